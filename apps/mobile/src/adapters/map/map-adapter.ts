@@ -1,0 +1,43 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Coordinates } from '../location/device-location.ts';
+
+export interface MapPin {
+  id: string;
+  coordinates: Coordinates;
+  /** Short text on the pin, such as "Thu 21:30". */
+  label: string;
+  accessibilityLabel: string;
+  /** The number of sessions at this position; a badge shows it when it is above 1. */
+  count?: number;
+  isSelected?: boolean;
+  /** Uses the highlight colours, for a session that is on now. */
+  isHighlighted?: boolean;
+}
+
+export interface DraggableMapPin {
+  coordinates: Coordinates;
+  accessibilityLabel: string;
+  onDragEnd: (coordinates: Coordinates) => void;
+}
+
+export interface MapViewProps {
+  /** The camera fits this circle on mount and whenever `center` or `radiusKm` changes in value. */
+  center: Coordinates;
+  radiusKm: number;
+  accessibilityLabel: string;
+  pins?: readonly MapPin[];
+  draggablePin?: DraggableMapPin;
+  /** Draws the "you are here" dot. */
+  userCoordinates?: Coordinates;
+  /** Height in points of any overlay at the bottom edge; the map's legal notice moves above it. */
+  bottomInset?: number;
+  onPinPress?: (pinId: string) => void;
+  /** Not called for a press on a pin. */
+  onMapPress?: (coordinates: Coordinates) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface MapAdapter {
+  MapView: ComponentType<MapViewProps>;
+}
