@@ -1,0 +1,100 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { startNotificationListener } from './database/notifications.ts';
+import { registerAccountRoutes } from './features/accounts/account-routes.ts';
+import { registerAuthRoutes } from './features/auth/auth-routes.ts';
+import { registerInsightRoutes } from './features/insights/insight-routes.ts';
+import { registerLiveLogRoutes } from './features/live-log/live-log-routes.ts';
+import { registerPlaceRoutes } from './features/places/place-routes.ts';
+import { registerRecognitionRoutes } from './features/recognition/recognition-routes.ts';
+import { registerSessionRoutes } from './features/sessions/session-routes.ts';
+import { registerTuneLibraryRoutes } from './features/tune-library/tune-library-routes.ts';
+import { registerTunebookSyncRoutes } from './features/tunebook-sync/tunebook-sync-routes.ts';
+import { registerTuneRoutes } from './features/tunes/tune-routes.ts';
+import { registerUserTuneRoutes } from './features/user-tunes/user-tune-routes.ts';
+import { registerAuthentication } from './http/authentication.ts';
+import { registerErrorHandling, sendError } from './http/error-handling.ts';
+import { registerHealthRoute } from './http/health-route.ts';
+import { logSerializers } from './http/log-serializers.ts';
+import { registerOpenApi } from './http/openapi.ts';
+import { registerCloseStaleNightsJob } from './jobs/close-stale-nights-job.ts';
+import { registerDeleteExpiredCredentialsJob } from './jobs/delete-expired-credentials-job.ts';
+import { startJobQueue } from './jobs/job-queue.ts';
+import { registerRefreshCatalogJob } from './jobs/refresh-catalog-job.ts';
+import { registerSyncTunebookJob } from './jobs/sync-tunebook-job.ts';
+import type { ServerContext, ServerDependencies } from './server-context.ts';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+/** Below this size, compression costs more time than it saves. */
+const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
+
+type RegisterFeature = (server: FastifyInstance, context: ServerContext) => Promise<void> | void;
+
+const FEATURES: RegisterFeature[] = [
+  registerHealthRoute,
+  registerAuthRoutes,
+  registerAccountRoutes,
+  registerTuneRoutes,
+  registerUserTuneRoutes,
+  registerTuneLibraryRoutes,
+  registerTunebookSyncRoutes,
+  registerSessionRoutes,
+  registerPlaceRoutes,
+  registerLiveLogRoutes,
+  registerRecognitionRoutes,
+  registerInsightRoutes,
+  registerCloseStaleNightsJob,
+  registerDeleteExpiredCredentialsJob,
+  registerRefreshCatalogJob,
+  registerSyncTunebookJob,
+];
+
+async function createHttpServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { config, clock, logStream, monitoring } = dependencies;
+  const server = Fastify({
+    logger: { level: config.LOG_LEVEL, stream: logStream, serializers: logSerializers },
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header(SERVER_TIME_HEADER, clock.getNow().getTime());
+  });
+  registerErrorHandling(server, monitoring);
+  await server.register(rateLimit, { max: config.REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  await registerOpenApi(server);
+  registerAuthentication(server, dependencies);
+  return server;
+}
+
+export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { config, database, monitoring } = dependencies;
+  const server = await createHttpServer(dependencies);
+  const notifications = await startNotificationListener(config.DATABASE_URL, server.log);
+  const jobQueue = await startJobQueue(config.DATABASE_URL, server.log);
+
+  // onClose hooks run in reverse order, so this one follows those of the features.
+  server.addHook('onClose', async () => {
+    await jobQueue.stop();
+    await notifications.close();
+    await database.destroy();
+    await monitoring.flushEvents();
+  });
+
+  for (const registerFeature of FEATURES) {
+    await registerFeature(server, { ...dependencies, notifications, jobQueue });
+  }
+  return server;
+}

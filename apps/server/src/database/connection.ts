@@ -1,0 +1,35 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables/tables.ts';
+
+export type Database = Kysely<Tables>;
+export type DatabaseTransaction = Transaction<Tables>;
+
+const POOL_SIZE = 10;
+export const CONNECTION_TIMEOUT_MS = 3000;
+
+const typeParsers = new pg.TypeOverrides();
+// By default pg turns a date into local midnight, and a count into a string.
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** A lost connection also rejects its running query, and the pool replaces it. */
+function ignoreConnectionError(): void {}
+
+export function createDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: typeParsers,
+  });
+  // An "error" event without a listener would end the process.
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

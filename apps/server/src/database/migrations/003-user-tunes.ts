@@ -1,0 +1,25 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table user_tunes (
+      user_id uuid not null references users on delete cascade,
+      tune_id uuid not null references tunes,
+      status text not null check (status in ('want', 'learning', 'known')),
+      source text not null check (source in ('manual', 'sync', 'listen')),
+      preferred_setting_id uuid references settings on delete set null,
+      added_at timestamptz not null default now(),
+      updated_at timestamptz not null default now(),
+      primary key (user_id, tune_id)
+    );
+    create index on user_tunes (tune_id);
+    create index on user_tunes (preferred_setting_id) where preferred_setting_id is not null;
+
+    alter table user_tunes enable row level security;
+    grant select, insert, update, delete on user_tunes to tune_tracker_restricted;
+    create policy select_own on user_tunes for select using (user_id = (select get_current_user_id()));
+    create policy insert_own on user_tunes for insert with check (user_id = (select get_current_user_id()));
+    create policy update_own on user_tunes for update using (user_id = (select get_current_user_id()));
+    create policy delete_own on user_tunes for delete using (user_id = (select get_current_user_id()));
+  `.execute(database);
+}

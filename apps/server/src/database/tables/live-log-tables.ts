@@ -1,0 +1,32 @@
+import type { Generated } from 'kysely';
+
+export interface LiveLogTables {
+  nights: {
+    id: string;
+    sessionId: string;
+    date: string;
+    status: 'open' | 'closed';
+    openedBy: string | null;
+    openedAt: Date;
+    closedAt: Date | null;
+    version: Generated<number>;
+  };
+  sets: {
+    id: string;
+    nightId: string;
+    position: number;
+    createdBy: string | null;
+    createdAt: Date;
+    removedAt: Date | null;
+  };
+  setTunes: {
+    id: string;
+    setId: string;
+    tuneId: string | null;
+    typedName: string | null;
+    position: number;
+    loggedBy: string | null;
+    loggedAt: Date;
+    clientId: string;
+  };
+}

@@ -1,0 +1,3 @@
+export interface PlayStatisticsTables {
+  sessionTuneTotals: { sessionId: string; tuneId: string; playCount: number };
+}

@@ -1,0 +1,22 @@
+import type { Generated } from 'kysely';
+
+export interface SessionTables {
+  sessions: {
+    id: Generated<string>;
+    name: string;
+    venueName: string;
+    address: string | null;
+    placeId: string | null;
+    lat: number;
+    lng: number;
+    weekdays: number[];
+    startTime: string;
+    timezone: string;
+    frequency: 'weekly' | 'monthly_first' | 'other';
+    note: string | null;
+    description: string | null;
+    createdBy: string | null;
+    archived: Generated<boolean>;
+  };
+  regulars: { sessionId: string; userId: string; joinedAt: Generated<Date> };
+}

@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from './connection.ts';
+
+/**
+ * Runs `callback` under the restricted role, so that the row-level security policies apply for
+ * `userId` (null for a guest), whichever role DATABASE_URL names.
+ */
+export function runTransactionAsUser<Result>(
+  database: Database,
+  userId: string | null,
+  callback: (transaction: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`
+      select set_config('role', 'tune_tracker_restricted', true),
+             set_config('app.user_id', ${userId ?? ''}, true)
+    `.execute(transaction);
+    return callback(transaction);
+  });
+}

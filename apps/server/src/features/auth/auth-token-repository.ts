@@ -1,0 +1,62 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Database } from '../../database/connection.ts';
+
+const AUTH_TOKEN_BYTES = 32;
+const IDLE_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+/** lastUsedAt advances at most this often, so that most reads cause no write. */
+const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
+
+function hashAuthToken(authToken: string): string {
+  return hash('sha256', authToken);
+}
+
+export async function createAuthToken(
+  database: Database,
+  userId: string,
+  now: Date,
+): Promise<string> {
+  const authToken = randomBytes(AUTH_TOKEN_BYTES).toString('base64url');
+  await database
+    .insertInto('authTokens')
+    .values({ tokenHash: hashAuthToken(authToken), userId, lastUsedAt: now })
+    .execute();
+  return authToken;
+}
+
+/** Renews a valid `authToken`. Returns null for one that is unknown, revoked or expired. */
+export async function findUserIdByAuthToken(
+  database: Database,
+  authToken: string,
+  now: Date,
+): Promise<string | null> {
+  const tokenHash = hashAuthToken(authToken);
+  const row = await database
+    .selectFrom('authTokens')
+    .select(['userId', 'lastUsedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (row === undefined) return null;
+
+  const idleMs = now.getTime() - row.lastUsedAt.getTime();
+  if (idleMs > IDLE_LIFETIME_MS) return null;
+  if (idleMs > RENEWAL_INTERVAL_MS) {
+    await database
+      .updateTable('authTokens')
+      .set({ lastUsedAt: now })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return row.userId;
+}
+
+export async function deleteAuthToken(database: Database, authToken: string): Promise<void> {
+  await database
+    .deleteFrom('authTokens')
+    .where('tokenHash', '=', hashAuthToken(authToken))
+    .execute();
+}
+
+export async function deleteExpiredAuthTokens(database: Database, now: Date): Promise<void> {
+  const oldestValidUse = new Date(now.getTime() - IDLE_LIFETIME_MS);
+  await database.deleteFrom('authTokens').where('lastUsedAt', '<', oldestValidUse).execute();
+}

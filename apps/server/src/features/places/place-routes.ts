@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../../server-context.ts';
+
+export function registerPlaceRoutes(_server: FastifyInstance, _context: ServerContext): void {}

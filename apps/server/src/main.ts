@@ -1,0 +1,40 @@
+import closeWithGrace from 'close-with-grace';
+import { systemClock } from './adapters/clock.ts';
+import { createSmtpMailer } from './adapters/mailer.ts';
+import { createSentryMonitoring } from './adapters/monitoring.ts';
+import { createTuneArchiveClient } from './adapters/tune-archive/tune-archive-client.ts';
+import { buildServer } from './build-server.ts';
+import { runCommand } from './cli/run-command.ts';
+import { readConfig } from './config.ts';
+import { createDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { loadBundledTowns } from './features/places/bundled-towns.ts';
+import { createPostgresPlaceSearch } from './features/places/postgres-place-search.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+await runCommand(async () => {
+  const config = readConfig(process.env);
+  const monitoring = createSentryMonitoring(config.SENTRY_DSN);
+  const database = createDatabase(config.DATABASE_URL);
+  await migrateDatabase(database);
+  await loadBundledTowns(database);
+
+  const server = await buildServer({
+    config,
+    database,
+    monitoring,
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    placeSearch: createPostgresPlaceSearch(database),
+    tuneArchive: createTuneArchiveClient(config, database),
+    logStream: process.stdout,
+  });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
+    if (err) server.log.error({ err }, 'Shutting down after an uncaught error');
+    else server.log.info({ signal }, 'Shutting down');
+    await server.close();
+  });
+  await server.listen({ host: config.HOST, port: config.PORT });
+});
