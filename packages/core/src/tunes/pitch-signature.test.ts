@@ -28,7 +28,7 @@ test('names the cause when the ABC has no notes', () => {
   expect(() => computeReelSignature('z4|z4')).toThrow('ABC contains no notes');
 });
 
-test('returns a bounded integer signature or InvalidAbcError for malformed ABC', () => {
+test('returns a bounded integer signature or InvalidAbcError for malformed ABC', async () => {
   const tokens = 'A f c\' B, ^ z Z 0 2 99999999 / > << (3 (9:1 |: :| :: |1 :|2 [ ] { } - " ! \n';
   const abcArbitrary = fastCheck.string({
     unit: fastCheck.constantFrom(...tokens.split(' ')),
@@ -48,10 +48,10 @@ test('returns a bounded integer signature or InvalidAbcError for malformed ABC',
     }
   };
 
-  const report = fastCheck.check(fastCheck.property(abcArbitrary, isHandled), {
+  const run = fastCheck.assert(fastCheck.property(abcArbitrary, isHandled), {
     seed: 1,
     numRuns: 500,
   });
 
-  expect(report.counterexample).toBeNull();
+  await expect(run).resolves.toBeUndefined();
 });
