@@ -1,0 +1,14 @@
+import { jest } from '@jest/globals';
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+/** Longer than the API client's 8 s timeout, so that a query can wait for that timeout's result. */
+const QUERY_TIMEOUT_MS = 15_000;
+
+configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
