@@ -1,0 +1,24 @@
+import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.ts';
+import { matchTune } from '@tune-tracker/core/recognition/matcher.ts';
+import { runSteps, runStepsInSlices } from '@tune-tracker/core/recognition/steps.ts';
+import type { TuneFeatures } from '@tune-tracker/core/recognition/tune-features.ts';
+import { buildIndex, type TuneIndex } from '@tune-tracker/core/recognition/tune-index.ts';
+import { createDatabase } from '../../database/connection.ts';
+import { runTransactionAsUser } from '../../database/transactions.ts';
+import { listIndexedSettings } from './recognition-repository.ts';
+
+let index: TuneIndex | undefined;
+
+/** Rebuilds the index from the database. Matches use the previous one in the meantime. */
+export async function refreshIndex(databaseUrl: string): Promise<void> {
+  const database = createDatabase(databaseUrl);
+  const settings = await runTransactionAsUser(database, null, listIndexedSettings).finally(() =>
+    database.destroy(),
+  );
+  index = await runStepsInSlices(buildIndex(settings));
+}
+
+/** Returns null while this thread has no index. */
+export function matchFeatures(features: TuneFeatures): MatchCandidate[] | null {
+  return index ? runSteps(matchTune(index, features)) : null;
+}
