@@ -1,0 +1,26 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { createSqliteDatabase } from './create-sqlite-database.ts';
+import type { Sqlite, SqliteConnection } from './sqlite.ts';
+
+function createConnection(database: SQLiteDatabase): SqliteConnection {
+  return {
+    executeScript: (sql) => database.execAsync(sql),
+    async runStatement(sql, parameters = []) {
+      await database.runAsync(sql, [...parameters]);
+    },
+    async runBatch(sql, parameterRows) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        for (const parameters of parameterRows) await statement.executeAsync([...parameters]);
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    selectRows: (sql, parameters = []) => database.getAllAsync(sql, [...parameters]),
+  };
+}
+
+export const nativeSqlite: Sqlite = {
+  openDatabase: async (fileName) =>
+    createSqliteDatabase(createConnection(await openDatabaseAsync(fileName))),
+};
