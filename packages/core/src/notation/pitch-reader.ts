@@ -21,9 +21,9 @@ export class PitchReader {
   private keyAccidentalsByDegree = new Map<number, AccidentalName>();
   private readonly barAccidentalsByPosition = new Map<number, AccidentalName>();
 
-  setKey({ accidentals = [] }: KeySignature): void {
+  setKey(key: KeySignature | undefined): void {
     this.keyAccidentalsByDegree = new Map(
-      accidentals.map(({ note, acc }) => [NOTE_LETTERS.indexOf(note.toUpperCase()), acc]),
+      key?.accidentals?.map(({ note, acc }) => [NOTE_LETTERS.indexOf(note.toUpperCase()), acc]),
     );
   }
 

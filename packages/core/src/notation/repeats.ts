@@ -5,12 +5,12 @@ const PASS_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 interface Ending {
   passNumbers: number[];
-  barIndexes: number[];
+  bars: WrittenBar[];
 }
 
 /** Bars that are played once or repeated as a unit, such as a tune's A part. */
 interface Section {
-  barIndexes: number[];
+  bars: WrittenBar[];
   endings: Ending[];
   hasRepeatStart: boolean;
   hasRepeatEnd: boolean;
@@ -32,42 +32,40 @@ function isSectionContinued(section: Section, previousBar: WrittenBar, bar: Writ
   // Without "|:", a repeat goes back only as far as the latest double bar line.
   if (firstEnding === undefined) return section.hasRepeatStart || !isSectionEnd(previousBar);
   // Typists often leave the last ending unclosed; it is then as long as the first.
-  const isLastEndingFull = laterEndings.at(-1)?.barIndexes.length === firstEnding.barIndexes.length;
+  const isLastEndingFull = laterEndings.at(-1)?.bars.length === firstEnding.bars.length;
   return !isSectionEnd(previousBar) && !isLastEndingFull;
 }
 
 function groupSections(bars: WrittenBar[]): Section[] {
   const sections: Section[] = [];
-  bars.forEach((bar, barIndex) => {
-    const previousBar = bars[barIndex - 1];
+  for (const bar of bars) {
+    const previousBar = bars[bar.index - 1];
     let section = sections.at(-1);
     if (!section || !previousBar || !isSectionContinued(section, previousBar, bar)) {
       const hasRepeatStart = isRepeatStart(bar);
-      section = { barIndexes: [], endings: [], hasRepeatStart, hasRepeatEnd: false };
+      section = { bars: [], endings: [], hasRepeatStart, hasRepeatEnd: false };
       sections.push(section);
     }
     const passNumbers = parsePassNumbers(getEndingLabel(bar));
-    if (passNumbers.length > 0) section.endings.push({ passNumbers, barIndexes: [] });
-    (section.endings.at(-1) ?? section).barIndexes.push(barIndex);
+    if (passNumbers.length > 0) section.endings.push({ passNumbers, bars: [] });
+    (section.endings.at(-1) ?? section).bars.push(bar);
     section.hasRepeatEnd ||= isRepeatEnd(bar);
-  });
+  }
   return sections;
 }
 
-function expandSection({ barIndexes, endings, hasRepeatEnd }: Section): number[] {
+function expandSection({ bars, endings, hasRepeatEnd }: Section): WrittenBar[] {
   const passCount = Math.max(
     hasRepeatEnd ? 2 : 1,
     ...endings.flatMap(({ passNumbers }) => passNumbers),
   );
   return PASS_NUMBERS.slice(0, passCount).flatMap((passNumber) => [
-    ...barIndexes,
-    ...endings.flatMap((ending) =>
-      ending.passNumbers.includes(passNumber) ? ending.barIndexes : [],
-    ),
+    ...bars,
+    ...endings.flatMap((ending) => (ending.passNumbers.includes(passNumber) ? ending.bars : [])),
   ]);
 }
 
-/** Returns indexes into `bars` in playing order, with repeats and endings expanded. */
-export function expandRepeats(bars: WrittenBar[]): number[] {
+/** Returns `bars` in playing order, with repeats and endings expanded. */
+export function expandRepeats(bars: WrittenBar[]): WrittenBar[] {
   return groupSections(bars).flatMap(expandSection);
 }

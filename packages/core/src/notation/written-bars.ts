@@ -1,11 +1,14 @@
 import abcjs from 'abcjs';
-import type { AbcElem, Meter, Staff, TuneObject, VoiceItemBar, VoiceItemNote } from 'abcjs';
-import { InvalidAbcError } from '../tunes/abc-source.ts';
+import type { AbcElem, Meter, TuneLine, VoiceItem, VoiceItemBar, VoiceItemNote } from 'abcjs';
+import { buildAbcDocument, InvalidAbcError, type AbcSource } from '../tunes/abc-source.ts';
 import { PitchReader } from './pitch-reader.ts';
 
-const QUAVERS_PER_WHOLE_NOTE = 8;
+export const QUAVERS_PER_WHOLE_NOTE = 8;
 
-export interface WrittenNote {
+type Staff = NonNullable<TuneLine['staff']>[number];
+type StaffSignatures = Pick<Staff, 'clef' | 'key' | 'meter'>;
+
+interface WrittenNote {
   /** Null for a rest. A chord is reduced to its highest note. */
   midiPitch: number | null;
   durationQuavers: number;
@@ -14,10 +17,15 @@ export interface WrittenNote {
 
 /** The notes between two bar lines. A pickup counts as a bar. */
 export interface WrittenBar {
+  index: number;
   notes: WrittenNote[];
   durationQuavers: number;
   /** The length of a full bar under the meter in force. */
   meterQuavers: number;
+  /** The clef, key and meter in force at the first note. */
+  signatures: StaffSignatures;
+  /** The abcjs items from the first note up to the bar line, after any part label. */
+  items: VoiceItem[];
   /** Bar lines between the previous note and this bar's first note, such as ":|" and "|:". */
   barLinesBefore: VoiceItemBar[];
   /** The same array as the next bar's `barLinesBefore`. */
@@ -27,15 +35,20 @@ export interface WrittenBar {
 /** abcjs sets the tuplet fields on note items but declares them only on `AbcElem`. */
 type NoteItem = VoiceItemNote & Pick<AbcElem, 'tripletMultiplier' | 'endTriplet'>;
 
-/** Whether `item` takes time. Spacers ("y") and zero-length notes belong to no bar. */
-export function hasDuration(item: VoiceItemNote): boolean {
+/** Whether `item` takes time. Spacers ("y") and zero-length notes never start a bar. */
+function hasDuration(item: VoiceItemNote): boolean {
   return item.rest?.type !== 'spacer' && item.duration > 0;
 }
 
-function getMeterQuavers(meter: Meter): number {
-  const fraction = meter.value?.[0];
+function getMeterQuavers(meter: Meter | undefined): number {
+  const fraction = meter?.value?.[0];
   const wholeNoteCount = fraction ? fraction.num / (fraction.den ?? 1) : 1;
   return (wholeNoteCount > 0 ? wholeNoteCount : 1) * QUAVERS_PER_WHOLE_NOTE;
+}
+
+/** Drops the naturals that cancel the previous key; abcjs does not transpose them. */
+function removeNaturals(key: KeySignature): KeySignature {
+  return { ...key, accidentals: key.accidentals?.filter(({ acc }) => acc !== 'natural') };
 }
 
 /** Collects the first voice of consecutive staves into bars. */
@@ -44,18 +57,23 @@ class BarReader {
   private readonly pitchReader = new PitchReader();
   private openBar: WrittenBar | null = null;
   private barLines: VoiceItemBar[] = [];
-  private meterQuavers = QUAVERS_PER_WHOLE_NOTE;
+  private partLabels: VoiceItem[] = [];
+  private signatures: StaffSignatures = {};
   private tupletRatio = 1;
   private openTie: { staffPosition: number; midiPitch: number } | null = null;
 
-  readStaff(staff: Staff): void {
-    if (staff.key) this.pitchReader.setKey(staff.key);
-    if (staff.meter) this.meterQuavers = getMeterQuavers(staff.meter);
-    for (const item of staff.voices?.[0] ?? []) {
-      if (item.el_type === 'key') this.pitchReader.setKey(item);
-      if (item.el_type === 'meter') this.meterQuavers = getMeterQuavers(item);
+  readStaff({ clef, key, meter = this.signatures.meter, voices }: Staff): void {
+    this.signatures = { clef, key: key && removeNaturals(key), meter };
+    this.pitchReader.setKey(this.signatures.key);
+    for (const item of voices?.[0] ?? []) {
+      if (item.el_type === 'clef') this.signatures = { ...this.signatures, clef: item };
+      // A key change ends the bar. It also ends the line, so the next staff carries the new key.
+      if (item.el_type === 'key') this.openBar = null;
+      if (item.el_type === 'meter') this.signatures = { ...this.signatures, meter: item };
+      if (item.el_type === 'part' && !this.openBar) this.partLabels.push(item);
       if (item.el_type === 'bar') this.readBarLine(item);
       if (item.el_type === 'note' && hasDuration(item)) this.readNote(item);
+      this.openBar?.items.push(item);
     }
   }
 
@@ -94,35 +112,38 @@ class BarReader {
 
   private startBar(): WrittenBar {
     const bar: WrittenBar = {
+      index: this.bars.length,
       notes: [],
       durationQuavers: 0,
-      meterQuavers: this.meterQuavers,
+      meterQuavers: getMeterQuavers(this.signatures.meter),
+      signatures: this.signatures,
+      items: this.partLabels,
       barLinesBefore: this.barLines,
       barLinesAfter: [],
     };
     this.barLines = bar.barLinesAfter;
+    this.partLabels = [];
     this.bars.push(bar);
     return bar;
   }
 }
 
-function parseAbcDocument(abcDocument: string): TuneObject {
-  try {
-    return abcjs.parseOnly(abcDocument)[0];
-  } catch (cause) {
-    throw new InvalidAbcError(`ABC does not parse: ${String(cause)}`, { cause });
-  }
-}
-
-/**
- * Returns the bars of the first voice of `abcDocument`, in written order.
- * @throws InvalidAbcError when the document does not parse.
- */
-export function parseWrittenBars(abcDocument: string): WrittenBar[] {
+/** Returns the bars of the first voice of a parsed tune's `lines`, in written order. */
+export function readWrittenBars(lines: TuneLine[]): WrittenBar[] {
   const reader = new BarReader();
-  for (const line of parseAbcDocument(abcDocument).lines) {
+  for (const line of lines) {
     const staff = line.staff?.[0];
     if (staff) reader.readStaff(staff);
   }
   return reader.bars;
+}
+
+/** @throws InvalidAbcError when `source.abc` is too long or does not parse. */
+export function parseWrittenBars(source: AbcSource): WrittenBar[] {
+  const abcDocument = buildAbcDocument(source);
+  try {
+    return readWrittenBars(abcjs.parseOnly(abcDocument)[0].lines);
+  } catch (cause) {
+    throw new InvalidAbcError(`ABC does not parse: ${String(cause)}`, { cause });
+  }
 }

@@ -1,6 +1,6 @@
 import { expandRepeats } from '../notation/repeats.ts';
 import { parseWrittenBars, type WrittenBar } from '../notation/written-bars.ts';
-import { buildAbcDocument, InvalidAbcError, type AbcSource } from './abc-source.ts';
+import { InvalidAbcError, type AbcSource } from './abc-source.ts';
 
 /** The longest melody with its repeats expanded: 1,000 bars of a reel. */
 export const MAX_MELODY_QUAVERS = 8_000;
@@ -16,7 +16,6 @@ export interface TimedNote {
 }
 
 export interface TimedBar {
-  barIndex: number;
   startQuavers: number;
   writtenBar: WrittenBar;
 }
@@ -28,8 +27,9 @@ export interface Melody {
   durationQuavers: number;
 }
 
-function appendBar(melody: Melody, writtenBar: WrittenBar, barIndex: number): void {
-  melody.bars.push({ barIndex, startQuavers: melody.durationQuavers, writtenBar });
+function appendBar(melody: Melody, writtenBar: WrittenBar): void {
+  const barIndex = writtenBar.index;
+  melody.bars.push({ startQuavers: melody.durationQuavers, writtenBar });
   for (const { midiPitch, durationQuavers, isTiedToPrevious } of writtenBar.notes) {
     const previousNote = melody.notes.at(-1);
     const startQuavers = melody.durationQuavers;
@@ -48,12 +48,8 @@ function appendBar(melody: Melody, writtenBar: WrittenBar, barIndex: number): vo
  * @throws InvalidAbcError when there are no notes, or MAX_ABC_LENGTH or MAX_MELODY_QUAVERS is passed.
  */
 export function parseAbcMelody(source: AbcSource): Melody {
-  const writtenBars = parseWrittenBars(buildAbcDocument(source));
   const melody: Melody = { notes: [], bars: [], durationQuavers: 0 };
-  for (const barIndex of expandRepeats(writtenBars)) {
-    const writtenBar = writtenBars[barIndex];
-    if (writtenBar) appendBar(melody, writtenBar, barIndex);
-  }
+  for (const writtenBar of expandRepeats(parseWrittenBars(source))) appendBar(melody, writtenBar);
   if (melody.notes.length === 0) throw new InvalidAbcError('ABC contains no notes');
   if (melody.durationQuavers > MAX_MELODY_QUAVERS) {
     throw new InvalidAbcError(

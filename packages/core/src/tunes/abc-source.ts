@@ -14,11 +14,13 @@ export class InvalidAbcError extends Error {}
 
 const COMMENT = /(?<!\\)%.*/s;
 const LINE_CONTINUATION = /\\$/;
+/** Moved to a line of its own, because abcjs transposes an inline key change wrongly. */
+const INLINE_KEY_FIELD = /\[(K:[^[\]\n]*)\]/;
 /** A field other than key, unit length, meter, part or voice. */
 const IGNORED_FIELD = /^(?![KLMPV])[A-Za-z+]:/;
 
 /** Separates a line's first note from a repeat sign, because abcjs reads "A:|" as an A: field. */
-export function escapeFieldLookalike(line: string): string {
+function escapeFieldLookalike(line: string): string {
   return line.replace(/^([A-Ga-gz]):(?=[|:])/, '$1 :');
 }
 
@@ -26,7 +28,8 @@ export function escapeFieldLookalike(line: string): string {
 function listMusicLines(abc: string): string[] {
   return abc
     .split(/[\r\n]+/)
-    .map((line) => line.replace(COMMENT, '').trim().replace(LINE_CONTINUATION, ''))
+    .flatMap((line) => line.replace(COMMENT, '').split(INLINE_KEY_FIELD))
+    .map((line) => line.trim().replace(LINE_CONTINUATION, ''))
     .map(escapeFieldLookalike)
     .filter((line) => line !== '' && !IGNORED_FIELD.test(line));
 }

@@ -1,7 +1,5 @@
 import type { DrawnElement } from './notation-dom.ts';
-
-const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
-const LINE_HEIGHT_EM = 1.2;
+import { estimateTextWidth, LINE_HEIGHT_EM } from './text-metrics.ts';
 
 /** An in-memory element with the subset of the DOM API that abcjs's renderer calls. */
 export class VirtualElement implements DrawnElement {
@@ -59,9 +57,9 @@ export class VirtualElement implements DrawnElement {
   /** Estimates the size of a `<text>` element, whose children are its lines. */
   getBBox(): { width: number; height: number } {
     const fontSize = Number(this.getAttribute('font-size'));
-    const characterCount = Math.max(0, ...this.children.map((line) => line.textContent.length));
+    const lineWidths = this.children.map((line) => estimateTextWidth(line.textContent, fontSize));
     return {
-      width: characterCount * fontSize * AVERAGE_CHARACTER_WIDTH_EM,
+      width: Math.max(0, ...lineWidths),
       height: this.children.length * fontSize * LINE_HEIGHT_EM,
     };
   }

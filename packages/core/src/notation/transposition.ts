@@ -1,0 +1,13 @@
+import abcjs from 'abcjs';
+
+/** Every other tonic once, each in the octave nearest the written one. */
+export const TRANSPOSITION_SEMITONES = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
+
+const TONIC = /^[A-G][#b]?/;
+
+/** Returns `key` moved by `semitones`, spelled as abcjs draws it: "Edorian" + 2 is "F#dorian". */
+export function transposeKey(key: string, semitones: number): string {
+  const [tune] = abcjs.parseOnly(`X:1\nK:${key}\nz`, { visualTranspose: semitones });
+  const { root, acc } = tune.getKeySignature();
+  return key.replace(TONIC, root + acc);
+}
