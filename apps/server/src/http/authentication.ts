@@ -1,3 +1,5 @@
+import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findUserIdByAuthToken } from '../features/auth/auth-token-repository.ts';
 import type { ServerDependencies } from '../server-context.ts';
@@ -6,13 +8,16 @@ declare module 'fastify' {
   interface FastifyRequest {
     userId: string | null;
   }
+  interface FastifyContextConfig {
+    access?: Endpoint['access'];
+  }
 }
 
 export function getAuthToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-/** Sets `request.userId`. An invalid authToken counts as none, so public routes keep working. */
+/** Sets `request.userId` from the authToken, and enforces each route's `access`. */
 export function registerAuthentication(
   server: FastifyInstance,
   { database, clock }: ServerDependencies,
@@ -20,8 +25,13 @@ export function registerAuthentication(
   server.decorateRequest('userId', null);
   // preParsing follows the rate limit's onRequest hook, so a refused request costs no query.
   server.addHook('preParsing', async (request) => {
+    const { access = 'public' } = request.routeOptions.config;
     const authToken = getAuthToken(request);
-    if (authToken === undefined) return;
-    request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
+    if (access !== 'public' && authToken !== undefined) {
+      request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
+    }
+    if (access === 'signedIn' && request.userId === null) {
+      throw new ApiError('UNAUTHENTICATED', 'Missing, revoked or expired authToken');
+    }
   });
 }

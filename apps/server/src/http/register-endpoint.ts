@@ -3,20 +3,21 @@ import type {
   EndpointResponse,
   ParsedEndpointInput,
 } from '@tune-tracker/core/api/endpoint.ts';
-import { ApiError, errorResponseSchema } from '@tune-tracker/core/api/errors.ts';
+import { errorResponseSchema } from '@tune-tracker/core/api/errors.ts';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+
+interface UserIdByAccess {
+  public: null;
+  personalized: string | null;
+  signedIn: string;
+}
 
 type EndpointRequest<Definition extends Endpoint> = ParsedEndpointInput<Definition> & {
   /** From the authToken, and from nothing else. Null for a guest. */
-  userId: Definition['access'] extends 'signedIn' ? string : string | null;
+  userId: UserIdByAccess[Definition['access']];
   request: FastifyRequest;
   reply: FastifyReply;
 };
-
-function requireUser(request: FastifyRequest): Promise<void> {
-  if (request.userId !== null) return Promise.resolve();
-  return Promise.reject(new ApiError('UNAUTHENTICATED', 'Missing, revoked or expired authToken'));
-}
 
 /** Adds a route that enforces `endpoint`'s access level and its request and response schemas. */
 export function registerEndpoint<Definition extends Endpoint>(
@@ -25,21 +26,20 @@ export function registerEndpoint<Definition extends Endpoint>(
   handleRequest: (request: EndpointRequest<Definition>) => Promise<EndpointResponse<Definition>>,
   routeOptions: RouteShorthandOptions = {},
 ): void {
-  const isSignInRequired = endpoint.access === 'signedIn';
   server.route({
     ...routeOptions,
     method: endpoint.method,
     url: endpoint.path,
     schema: {
       summary: endpoint.summary,
-      security: isSignInRequired ? [{ authToken: [] }] : [],
+      security: endpoint.access === 'signedIn' ? [{ authToken: [] }] : [],
       // Fastify warns about a schema key whose value is undefined.
       ...(endpoint.params && { params: endpoint.params }),
       ...(endpoint.query && { querystring: endpoint.query }),
       ...(endpoint.body && { body: endpoint.body }),
       response: { 200: endpoint.response, default: errorResponseSchema },
     },
-    preValidation: isSignInRequired ? [requireUser] : [],
+    config: { ...routeOptions.config, access: endpoint.access },
     handler(request, reply) {
       const { params, query, body, userId } = request;
       // Fastify has replaced each part with the output of its schema.

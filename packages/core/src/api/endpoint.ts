@@ -6,8 +6,11 @@ export interface Endpoint {
   /** Each `:name` segment is a key of `params`. */
   path: string;
   summary: string;
-  /** A public endpoint still identifies the caller when the request has a valid authToken. */
-  access: 'public' | 'signedIn';
+  /**
+   * "public" gives every caller the same response and ignores the authToken. "personalized" is open
+   * to guests, and its response depends on the caller. "signedIn" answers 401 to a guest.
+   */
+  access: 'public' | 'personalized' | 'signedIn';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -44,7 +44,7 @@ export const searchTunesEndpoint = defineEndpoint({
   method: 'GET',
   path: '/tunes',
   summary: 'Search the catalogue by name or alias',
-  access: 'public',
+  access: 'personalized',
   query: z.object({ query: createTextSchema(TUNE_QUERY_MAX_LENGTH) }),
   response: z.object({ tunes: z.array(tuneSearchResultSchema) }),
 });

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/tokens.ts';
+import { Text } from './text.tsx';
+
+export interface FormFieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+/** A label above any control, and its hint or error below. */
+export function FormField({
+  label,
+  hint,
+  error,
+  children,
+}: FormFieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text variant="captionStrong" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+      {error !== undefined && (
+        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

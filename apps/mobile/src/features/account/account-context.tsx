@@ -1,0 +1,95 @@
+import type { User } from '@tune-tracker/core/api/accounts.ts';
+import type { Credentials } from '@tune-tracker/core/api/auth.ts';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useReducer,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useAdapters } from '../../adapters/adapters-context.tsx';
+import { useRequiredContext } from '../../hooks/use-required-context.ts';
+import { writeStoredValue } from '../../storage/stored-value.ts';
+import {
+  createAccountState,
+  CREDENTIALS_FORMAT,
+  reduceAccountState,
+  type AccountEvent,
+  type AuthTokenRejection,
+  type SignInRequest,
+} from './account-state.ts';
+
+interface AccountActions {
+  openSignIn: (request?: SignInRequest) => void;
+  closeSignIn: () => void;
+  setCredentials: (credentials: Credentials) => void;
+  clearCredentials: () => void;
+  setUser: (user: User) => void;
+  reportExpiredAuthToken: (rejection: AuthTokenRejection) => void;
+}
+
+interface Account extends AccountActions {
+  /** Null for a guest. */
+  user: User | null;
+  authToken: string | null;
+  isAuthTokenExpired: boolean;
+  signInRequest: SignInRequest | null;
+}
+
+const AccountContext = createContext<Account | null>(null);
+
+function createAccountActions(dispatch: Dispatch<AccountEvent>): AccountActions {
+  return {
+    openSignIn: (request = {}) => dispatch({ type: 'signInOpened', request }),
+    closeSignIn: () => dispatch({ type: 'signInClosed' }),
+    setCredentials: (credentials) => dispatch({ type: 'signedIn', credentials }),
+    clearCredentials: () => dispatch({ type: 'signedOut' }),
+    setUser: (user) => dispatch({ type: 'userUpdated', user }),
+    reportExpiredAuthToken: (rejection) => dispatch({ type: 'authTokenRejected', ...rejection }),
+  };
+}
+
+interface AccountProviderProps {
+  initialCredentials: Credentials | null;
+  children: ReactNode;
+}
+
+export function AccountProvider({
+  initialCredentials,
+  children,
+}: AccountProviderProps): ReactElement {
+  const { secureStorage, monitoring } = useAdapters();
+  const [state, dispatch] = useReducer(reduceAccountState, initialCredentials, createAccountState);
+  const { credentials, isAuthTokenExpired, signInRequest, fulfilledRequest } = state;
+
+  useEffect(() => {
+    const write = credentials
+      ? writeStoredValue(secureStorage, CREDENTIALS_FORMAT, credentials)
+      : secureStorage.removeItem(CREDENTIALS_FORMAT.key);
+    write.catch(monitoring.captureError);
+  }, [credentials, secureStorage, monitoring]);
+
+  // A parent's effects run after its children's, so the action finds the user's queues started.
+  useEffect(() => {
+    fulfilledRequest?.onSignedIn?.();
+  }, [fulfilledRequest]);
+
+  const actions = useMemo(() => createAccountActions(dispatch), []);
+  const account = useMemo(
+    () => ({
+      ...actions,
+      user: credentials?.user ?? null,
+      authToken: credentials?.authToken ?? null,
+      isAuthTokenExpired,
+      signInRequest,
+    }),
+    [actions, credentials, isAuthTokenExpired, signInRequest],
+  );
+  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountProvider');
+}

@@ -1,0 +1,3 @@
+export function LearnNextScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListenScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListenToLogScreen(): null {
+  return null;
+}

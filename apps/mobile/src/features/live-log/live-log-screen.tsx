@@ -1,0 +1,3 @@
+export function LiveLogScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NightDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenNightBar(): null {
+  return null;
+}

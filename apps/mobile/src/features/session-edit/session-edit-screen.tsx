@@ -1,0 +1,3 @@
+export function SessionEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SessionDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TunebookSyncScreen(): null {
+  return null;
+}

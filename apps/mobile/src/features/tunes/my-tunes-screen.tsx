@@ -1,0 +1,3 @@
+export function MyTunesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TuneDetailScreen(): null {
+  return null;
+}

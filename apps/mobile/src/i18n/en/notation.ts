@@ -1,0 +1,1 @@
+export const notation = {} as const;

@@ -1,0 +1,1 @@
+export const tunes = {} as const;

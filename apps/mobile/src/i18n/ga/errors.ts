@@ -1,0 +1,35 @@
+import type { errors as english } from '../en/errors.ts';
+import type { IrishStrings } from '../irish-strings.ts';
+
+export const errors: IrishStrings<typeof english> = {
+  UNREACHABLE: 'Níl teacht ar an bhfreastalaí. Seiceáil do cheangal agus bain triail eile as.',
+  UNEXPECTED: 'Tharla earráid. Bain triail eile as.',
+  INVALID_REQUEST: 'Níor glacadh le cuid de sin. Seiceáil é agus bain triail eile as.',
+  SIGN_IN_CODE_INCORRECT: 'Níl an cód sin ceart. Féach ar an ríomhphost is déanaí.',
+  SIGN_IN_CODE_EXPIRED: 'Tá an cód sin as feidhm. Iarr ceann nua.',
+  UNAUTHENTICATED: 'Logáil isteach arís chun leanúint ar aghaidh.',
+  FORBIDDEN: 'Ní cheadaítear é sin',
+  NOT_A_REGULAR: 'Ní féidir ach le gnáthóirí tús a chur le hoíche.',
+  NOT_FOUND: 'Níor aimsíodh é sin.',
+  TUNE_NOT_FOUND: 'Níl an fonn sin sa chatalóg.',
+  TUNEBOOK_NOT_FOUND: 'Níor aimsíodh leabhar fonn don bhall sin',
+  SESSION_NOT_FOUND: 'Níor aimsíodh an seisiún sin.',
+  NIGHT_NOT_FOUND: 'Níor aimsíodh an oíche sin.',
+  SET_NOT_FOUND: 'Níor aimsíodh an tsraith sin.',
+  ENTRY_NOT_FOUND: 'Níl an iontráil sin ann a thuilleadh.',
+  SESSION_ARCHIVED: 'Tá an seisiún seo sa chartlann.',
+  NIGHT_CLOSED: 'Tá an oíche seo thart.',
+  NIGHT_FULL: 'Tá liosta na hoíche seo lán.',
+  SET_NOT_EMPTY: 'Tá foinn sa tsraith sin.',
+  TUNE_LIST_FULL: 'Tá do liosta fonn lán.',
+  SYNC_IN_PROGRESS: 'Tá sioncronú ar siúl cheana.',
+  REQUEST_TOO_LARGE: 'Tá an iomarca ansin le seoladh in éineacht.',
+  RATE_LIMITED: 'An iomarca iarratas. Fan nóiméad agus bain triail eile as.',
+  SIGN_IN_RATE_LIMITED: 'An iomarca iarrachtaí. Fan uair an chloig agus bain triail eile as.',
+  INTERNAL_ERROR: 'Bhí fadhb ag an bhfreastalaí. Bain triail eile as.',
+  ARCHIVE_UNAVAILABLE: 'Níl cartlann na bhfonn ar fáil, bain triail eile as ar ball',
+  DATABASE_UNAVAILABLE: 'Níl an tseirbhís ar fáil faoi láthair. Bain triail eile as ar ball.',
+  MAIL_UNAVAILABLE:
+    'Níorbh fhéidir an ríomhphost a sheoladh. Seiceáil an seoladh, nó bain triail eile as ar ball.',
+  OVERLOADED: 'Tá an freastalaí gnóthach. Bain triail eile as i gceann nóiméid.',
+};

@@ -1,0 +1,53 @@
+import type { music as english } from '../en/music.ts';
+import type { IrishStrings } from '../irish-strings.ts';
+
+export const music: IrishStrings<typeof english> = {
+  tuneType: {
+    reel: 'Ríl',
+    jig: 'Port',
+    'slip jig': 'Port luascach',
+    hornpipe: 'Cornphíopa',
+    polka: 'Polca',
+    slide: 'Sleamhnán',
+    waltz: 'Válsa',
+    barndance: 'Damhsa sciobóil',
+    strathspey: 'Srathspé',
+    march: 'Máirseáil',
+    mazurka: 'Masúrca',
+    other: 'Eile',
+  },
+  tuneTypePlural: {
+    reel: 'Ríleanna',
+    jig: 'Poirt',
+    'slip jig': 'Poirt luascacha',
+    hornpipe: 'Cornphíopaí',
+    polka: 'Polcaí',
+    slide: 'Sleamhnáin',
+    waltz: 'Válsaí',
+    barndance: 'Damhsaí sciobóil',
+    strathspey: 'Srathspéanna',
+    march: 'Máirseálacha',
+    mazurka: 'Masúrcaí',
+    other: 'Foinn eile',
+  },
+  key: {
+    major: '{{tonic}} mór',
+    minor: '{{tonic}} mion',
+    dorian: '{{tonic}} Dórach',
+    mixolydian: '{{tonic}} Miocsailidiach',
+    lydian: '{{tonic}} Lidiach',
+    phrygian: '{{tonic}} Frigiach',
+    locrian: '{{tonic}} Lócrach',
+  },
+  shortKey: {
+    major: '{{tonic}}',
+    minor: '{{tonic}} mion',
+    dorian: '{{tonic}} Dór',
+    mixolydian: '{{tonic}} Miocs',
+    lydian: '{{tonic}} Lid',
+    phrygian: '{{tonic}} Frig',
+    locrian: '{{tonic}} Lóc',
+  },
+  status: { want: 'Le foghlaim', learning: 'Á fhoghlaim', known: 'Ar eolas', none: 'Dada' },
+  unknownTune: 'Fonn gan ainm',
+};
