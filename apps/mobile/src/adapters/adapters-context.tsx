@@ -1,4 +1,5 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useRequiredContext } from '../hooks/use-required-context.ts';
 import type { AppAdapters } from './app-adapters.ts';
 
 const AdaptersContext = createContext<AppAdapters | null>(null);
@@ -13,7 +14,5 @@ export function AdaptersProvider({ adapters, children }: AdaptersProviderProps):
 }
 
 export function useAdapters(): AppAdapters {
-  const adapters = use(AdaptersContext);
-  if (adapters === null) throw new Error('useAdapters was called outside AdaptersProvider');
-  return adapters;
+  return useRequiredContext(AdaptersContext, 'AdaptersProvider');
 }

@@ -1,0 +1,138 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import MapView, {
+  Marker,
+  type LatLng,
+  type MapPressEvent,
+  type MapStyleElement,
+} from 'react-native-maps';
+import { useTheme } from '../../theme/theme-context.tsx';
+import { ANIMATION_DURATION_MS } from '../../theme/tokens.ts';
+import type { Coordinates } from '../location/device-location.ts';
+import type { DraggableMapPin, MapPin, MapViewProps } from './map-adapter.ts';
+import { useMapColors, type MapColors } from './map-colors.ts';
+import { LabelPin, PIN_HEIGHT, UserDot, VENUE_PIN_HEIGHT, VenuePin } from './map-markers.tsx';
+import { getMapRegion } from './map-region.ts';
+
+function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+/** For Android. Apple Maps has no custom styles and follows `userInterfaceStyle`. */
+function buildGoogleMapStyle(mapColors: MapColors, labelColor: string): MapStyleElement[] {
+  return [
+    { elementType: 'geometry', stylers: [{ color: mapColors.land }] },
+    { elementType: 'labels.text.fill', stylers: [{ color: labelColor }] },
+    { elementType: 'labels.text.stroke', stylers: [{ color: mapColors.land }] },
+    { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
+    { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: mapColors.park }] },
+    { featureType: 'road', elementType: 'geometry', stylers: [{ color: mapColors.road }] },
+    { featureType: 'water', elementType: 'geometry', stylers: [{ color: mapColors.water }] },
+  ];
+}
+
+/** Android draws a marker to a bitmap and redraws it only after a layout change. */
+function getMarkerKey(
+  { id, label, count, isSelected, isHighlighted }: MapPin,
+  isDark: boolean,
+): string {
+  return JSON.stringify([id, label, count, isSelected, isHighlighted, isDark]);
+}
+
+function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+  return (
+    <Marker
+      coordinate={convertToLatLng(pin.coordinates)}
+      centerOffset={{ x: 0, y: -PIN_HEIGHT / 2 }}
+      zIndex={pin.isSelected ? 2 : 1}
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={pin.accessibilityLabel}
+      accessibilityState={{ selected: pin.isSelected }}
+      stopPropagation
+      onPress={onPress}
+    >
+      <LabelPin pin={pin} />
+    </Marker>
+  );
+}
+
+function DraggableMarker({ pin }: { pin: DraggableMapPin }): ReactElement {
+  return (
+    <Marker
+      coordinate={convertToLatLng(pin.coordinates)}
+      centerOffset={{ x: 0, y: -VENUE_PIN_HEIGHT / 2 }}
+      accessible
+      accessibilityLabel={pin.accessibilityLabel}
+      stopPropagation
+      draggable
+      onDragEnd={({ nativeEvent }) => pin.onDragEnd(convertToCoordinates(nativeEvent.coordinate))}
+    >
+      <VenuePin />
+    </Marker>
+  );
+}
+
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const {
+    center: { lat, lng },
+    radiusKm,
+    pins = [],
+    draggablePin,
+    userCoordinates,
+    bottomInset = 0,
+  } = props;
+  const { colors, isDark, isMotionReduced } = useTheme();
+  const mapColors = useMapColors();
+  const mapRef = useRef<MapView>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const region = useMemo(() => getMapRegion({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
+
+  useEffect(() => {
+    // Android drops a camera move that comes before onMapReady.
+    if (!isMapReady) return;
+    mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : ANIMATION_DURATION_MS);
+  }, [isMapReady, region, isMotionReduced]);
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action === 'marker-press') return;
+    props.onMapPress?.(convertToCoordinates(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={props.style}
+      accessibilityLabel={props.accessibilityLabel}
+      initialRegion={region}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      customMapStyle={buildGoogleMapStyle(mapColors, colors.textSecondary)}
+      showsPointsOfInterests={false}
+      poiClickEnabled={false}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      onMapReady={() => setIsMapReady(true)}
+      onPress={handlePress}
+    >
+      {userCoordinates && (
+        <Marker coordinate={convertToLatLng(userCoordinates)} anchor={{ x: 0.5, y: 0.5 }}>
+          <UserDot />
+        </Marker>
+      )}
+      {pins.map((pin) => (
+        <PinMarker
+          key={getMarkerKey(pin, isDark)}
+          pin={pin}
+          onPress={() => props.onPinPress?.(pin.id)}
+        />
+      ))}
+      {draggablePin && <DraggableMarker pin={draggablePin} />}
+    </MapView>
+  );
+}
