@@ -1,14 +1,13 @@
 const ExpoNativeEnvironment = require('jest-expo/src/preset/nativeEnvironment.js');
 
-/** jest-expo's environment with a working `fetch`, and timers that end with the test file. */
+/** jest-expo's environment with Node's `fetch` as `nodeFetch`, and timers that end with the test file. */
 module.exports = class NativeEnvironment extends ExpoNativeEnvironment {
   #timers = new Set();
 
   async setup() {
     await super.setup();
 
-    // Stops Expo from replacing Node's fetch with expo/fetch, whose native half is a stub in Jest.
-    this.global.process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+    this.global.nodeFetch = fetch;
 
     // Query garbage collection and toasts leave timers that would keep the process alive.
     for (const name of ['setTimeout', 'setInterval']) {

@@ -7,6 +7,9 @@ const QUERY_TIMEOUT_MS = 15_000;
 
 configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
 
+// The preset installs expo/fetch, whose native half is a stub in Jest.
+globalThis.fetch = globalThis.nodeFetch;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

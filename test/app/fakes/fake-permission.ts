@@ -1,0 +1,21 @@
+import type {
+  PermissionAdapter,
+  PermissionStatus,
+} from '@tune-tracker/mobile/adapters/permission-status.ts';
+
+export class FakePermission implements PermissionAdapter {
+  permissionStatus: PermissionStatus = 'undetermined';
+  /** What the user chooses when the system prompt appears. */
+  promptAnswer: PermissionStatus = 'granted';
+  promptCount = 0;
+
+  getPermissionStatus = async () => this.permissionStatus;
+
+  requestPermission = async () => {
+    if (this.permissionStatus === 'undetermined' || this.permissionStatus === 'denied') {
+      this.promptCount += 1;
+      this.permissionStatus = this.promptAnswer;
+    }
+    return this.permissionStatus;
+  };
+}

@@ -1,0 +1,62 @@
+import { jest } from '@jest/globals';
+import type { App } from '@tune-tracker/mobile/app.tsx';
+import type { MemoryStorage } from '../../dev/harness/memory-storage.ts';
+import type { FakeSystem } from './fakes/fake-system.ts';
+
+/**
+ * Every launch reuses these: React must be the renderer's copy, and the rest are slow to load and
+ * hold no app state.
+ */
+const SHARED_MODULE_NAMES = [
+  'react',
+  'react/jsx-runtime',
+  'react/jsx-dev-runtime',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+  '@shopify/flash-list',
+  'expo',
+  'expo-crypto',
+  'expo-font',
+  'expo-haptics',
+  'expo-keep-awake',
+  'expo-splash-screen',
+  'expo-status-bar',
+  'expo-system-ui',
+  'abcjs',
+  'xstate',
+  'zod',
+];
+
+for (const name of SHARED_MODULE_NAMES) {
+  const moduleExports = require(name);
+  jest.doMock(name, () => moduleExports);
+}
+
+const reactNative = require('react-native');
+
+/**
+ * Evaluates the app in a new module registry, as a new process would, so that no module-level state
+ * passes between two phones or survives a restart.
+ */
+export function loadApp(system: FakeSystem, asyncStorage: MemoryStorage): typeof App {
+  const phoneModules = {
+    // A Proxy, because spreading react-native would evaluate all of its lazy exports.
+    'react-native': new Proxy(reactNative, {
+      get: (target, name) => Reflect.get(system.reactNativeModules, name) ?? target[name],
+    }),
+    '@react-native-async-storage/async-storage': asyncStorage,
+    '@react-native-community/netinfo': system.netInfo,
+    'expo-localization': system.localization,
+  };
+  for (const [name, moduleExports] of Object.entries(phoneModules)) {
+    jest.doMock(name, () => moduleExports);
+  }
+
+  let appComponent!: typeof App;
+  jest.isolateModules(() => {
+    appComponent = require('@tune-tracker/mobile/app.tsx').App;
+  });
+  Object.keys(phoneModules).forEach((name) => jest.dontMock(name));
+  return appComponent;
+}
