@@ -1,0 +1,48 @@
+import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
+import { ApiError, type ErrorCode } from '@tune-tracker/core/api/errors.ts';
+import type { Page, Request, Route } from 'playwright-core';
+
+export interface RequestInterceptor {
+  /** Answers each request to `endpoint` with the error `code`, by default INTERNAL_ERROR. */
+  failEndpoint: (endpoint: Endpoint, code?: ErrorCode) => Promise<void>;
+  /** Leaves each request to `endpoint` without a response. */
+  hangEndpoint: (endpoint: Endpoint) => Promise<void>;
+  /** Counts the API requests in flight, except those that hangEndpoint holds. */
+  getPendingRequestCount: () => number;
+}
+
+export function interceptRequests(page: Page, apiUrl: string): RequestInterceptor {
+  const pendingRequests = new Set<Request>();
+  page.on('request', (request) => {
+    if (request.url().startsWith(apiUrl)) pendingRequests.add(request);
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  async function routeEndpoint(
+    endpoint: Endpoint,
+    handleRoute: (route: Route) => unknown,
+  ): Promise<void> {
+    const pathPattern = new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`);
+    await page.route(
+      (url) => url.origin === apiUrl && pathPattern.test(url.pathname),
+      (route, request) =>
+        request.method() === endpoint.method ? handleRoute(route) : route.fallback(),
+    );
+  }
+
+  return {
+    failEndpoint(endpoint, code = 'INTERNAL_ERROR') {
+      const { statusCode, message } = new ApiError(
+        code,
+        `Simulated failure: path=${endpoint.path}`,
+      );
+      return routeEndpoint(endpoint, (route) =>
+        route.fulfill({ status: statusCode, json: { code, message } }),
+      );
+    },
+    hangEndpoint: (endpoint) =>
+      routeEndpoint(endpoint, (route) => pendingRequests.delete(route.request())),
+    getPendingRequestCount: () => pendingRequests.size,
+  };
+}

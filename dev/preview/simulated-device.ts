@@ -1,0 +1,26 @@
+import type { PositionResult } from '@tune-tracker/mobile/adapters/location/device-location.ts';
+import type { PermissionStatus } from '@tune-tracker/mobile/adapters/permission-status.ts';
+
+export interface SimulatedAudio {
+  samples: Float32Array;
+  sampleRate: number;
+  /** Seconds of audio delivered per second. Defaults to 1; 0 stalls the stream, as a call does. */
+  speed?: number;
+}
+
+/** The state of a phone that Playwright controls. The adapters read it on each call. */
+export interface SimulatedDevice {
+  apiUrl: string;
+  microphonePermission: PermissionStatus;
+  locationPermission: PermissionStatus;
+  /** What the user chooses at either permission prompt. */
+  promptAnswer: PermissionStatus;
+  positionResult: PositionResult;
+  /** Played in a loop, from its start, into each microphone stream. */
+  audio?: SimulatedAudio;
+}
+
+declare global {
+  /** Set by dev/harness/browser-phone.ts, and undefined under `npm run dev:preview`. */
+  var simulatedDevice: SimulatedDevice | undefined;
+}

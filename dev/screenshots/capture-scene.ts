@@ -1,0 +1,67 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Language } from '@tune-tracker/core/api/accounts.ts';
+import { createLocalization } from '@tune-tracker/mobile/i18n/localization.ts';
+import type { Page } from 'playwright-core';
+import { openBrowserPhone } from '../harness/browser-phone.ts';
+import type { PhoneWidth } from '../harness/phone-page.ts';
+import type { Preview } from '../harness/start-preview.ts';
+import { startTemporaryServer } from '../harness/temporary-server.ts';
+import type { CaptureOptions } from './parse-options.ts';
+import { SCENE_TIME, type NamedScene } from './scene.ts';
+import { waitUntilStable } from './wait-until-stable.ts';
+
+const SYSTEM_BARS_PATH = join(import.meta.dirname, 'system-bars.css');
+
+export interface SceneVariant extends NamedScene {
+  language: Language;
+  width: PhoneWidth;
+}
+
+export function getVariantName({ name, language, width }: SceneVariant): string {
+  return `${name}.${language}.${width}`;
+}
+
+function logPageErrors(page: Page, variantName: string): void {
+  page.on('pageerror', (error) => console.warn(`${variantName}: ${error.stack ?? error.message}`));
+  page.on('console', (message) => {
+    // Chromium's own messages, such as a failed request in an offline scene, have no arguments.
+    if (message.type() === 'error' && message.args().length > 0) {
+      console.warn(`${variantName}: ${message.text()}`);
+    }
+  });
+}
+
+/** Runs the scene once and captures each theme. On failure it saves NAME.failed.png and rejects. */
+export async function captureScene(
+  preview: Preview,
+  variant: SceneVariant,
+  options: CaptureOptions,
+): Promise<void> {
+  const { language, runScene } = variant;
+  const pathPrefix = join(options.outputDirectory, getVariantName(variant));
+  const failurePath = `${pathPrefix}.failed.png`;
+  await rm(failurePath, { force: true });
+
+  const server = await startTemporaryServer({ seed: 'demo', now: SCENE_TIME });
+  const phone = await openBrowserPhone(preview, server.url, variant);
+  const { page } = phone;
+  try {
+    logPageErrors(page, getVariantName(variant));
+    await page.clock.install({ time: server.clock.getNow() });
+    await runScene({ ...createLocalization(language), phone, server });
+
+    await page.addStyleTag({ path: SYSTEM_BARS_PATH });
+    for (const theme of options.themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await waitUntilStable(phone);
+      await page.screenshot({ path: `${pathPrefix}.${theme}.png`, animations: 'disabled' });
+    }
+  } catch (error) {
+    await page.screenshot({ path: failurePath });
+    throw error;
+  } finally {
+    await phone.close();
+    await server.close();
+  }
+}
