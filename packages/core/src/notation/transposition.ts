@@ -5,8 +5,14 @@ export const TRANSPOSITION_SEMITONES = [-5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6]
 
 const TONIC = /^[A-G][#b]?/;
 
+/** Returns the tonic of `key` for display: "F#dorian" gives "F♯". */
+export function formatTonic(key: string): string {
+  return (TONIC.exec(key)?.[0] ?? key).replace('b', '♭').replace('#', '♯');
+}
+
 /** Returns `key` moved by `semitones`, spelled as abcjs draws it: "Edorian" + 2 is "F#dorian". */
 export function transposeKey(key: string, semitones: number): string {
+  if (semitones === 0) return key;
   const [tune] = abcjs.parseOnly(`X:1\nK:${key}\nz`, { visualTranspose: semitones });
   const { root, acc } = tune.getKeySignature();
   return key.replace(TONIC, root + acc);

@@ -38,6 +38,10 @@ export interface Rhythm {
   swingDelays: number[];
 }
 
+export function getUsualBeatsPerMinute(type: TuneType): number {
+  return TUNE_STYLES[type].beatsPerMinute;
+}
+
 /** Returns the usual tempo and swing of `type`. A `meter` that is not a fraction counts as 4/4. */
 export function getRhythm(type: TuneType, meter: string): Rhythm {
   const { beatsPerMinute, isCountedInTwo, swingRatio } = TUNE_STYLES[type];

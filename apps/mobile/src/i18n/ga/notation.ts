@@ -1,4 +1,30 @@
 import type { notation as english } from '../en/notation.ts';
 import type { IrishStrings } from '../irish-strings.ts';
 
-export const notation: IrishStrings<typeof english> = {};
+export const notation: IrishStrings<typeof english> = {
+  scoreLabel: 'Nodaireacht, {{key}}',
+  cannotDraw: 'Ní féidir an leagan seo a tharraingt. Seo é mar ABC.',
+  noSettings: 'Níl aon nodaireacht ag an bhfonn seo fós',
+  settingPosition: 'Leagan {{position}} as {{total}}',
+  previousSetting: 'An leagan roimhe seo',
+  nextSetting: 'An chéad leagan eile',
+  preferSetting: 'Roghnaigh an leagan seo',
+  preferredSetting: 'Mo leagan féin',
+  submittedBy: 'Foinse: {{name}}',
+  fullScreen: 'Nodaireacht ar an scáileán iomlán',
+  smaller: 'Nodaireacht níos lú',
+  larger: 'Nodaireacht níos mó',
+  play: 'Seinn',
+  pause: 'Cuir ar sos',
+  backToStart: 'Ar ais go dtí an tús',
+  playFromHere: 'Seinn ón mbarra seo',
+  loop: 'Seinn arís is arís',
+  cannotPlay: 'Ní féidir an leagan seo a sheinm',
+  speedTitle: 'Luas',
+  speed: 'Luas {{percent}}%',
+  tempo: '{{beatsPerMinute}} sa nóiméad',
+  keyTitle: 'Athraigh an gléas',
+  key: 'Gléas {{tonic}}',
+  writtenKey: 'Bunghléas',
+  transposedFrom: 'Bunghléas: {{key}}',
+};

@@ -3,13 +3,9 @@ import { breakLinesAtPhrases } from '@tune-tracker/core/notation/line-breaks.ts'
 import { estimateLineWidth } from '@tune-tracker/core/notation/line-width.ts';
 import { buildStaffLines } from '@tune-tracker/core/notation/staff-lines.ts';
 import { readWrittenBars, type WrittenBar } from '@tune-tracker/core/notation/written-bars.ts';
-import {
-  buildAbcDocument,
-  InvalidAbcError,
-  type AbcSource,
-} from '@tune-tracker/core/tunes/abc-source.ts';
+import { buildAbcDocument, type AbcSource } from '@tune-tracker/core/tunes/abc-source.ts';
 import abcjs, { type AbcVisualParams, type TuneObject } from 'abcjs';
-import type { NotationDom } from '../../../adapters/notation-dom/notation-dom.ts';
+import type { DrawnElement, NotationDom } from '../../../adapters/notation-dom/notation-dom.ts';
 import type { Engraving } from './engraving.ts';
 import { measureLines } from './line-geometry.ts';
 import { listLineGroups, readShapes } from './svg-shapes.ts';
@@ -18,7 +14,7 @@ import { listLineGroups, readShapes } from './svg-shapes.ts';
 const MAX_STAFF_WIDTH_RATIO = 1.25;
 /** abcjs multiplies `formatting.staffwidth` by this. */
 const UNITS_PER_FORMATTING_POINT = 1.33;
-export const INCIPIT_STAFF_WIDTH = 350;
+const INCIPIT_STAFF_WIDTH = 350;
 
 const DRAWING_OPTIONS: AbcVisualParams = {
   ariaLabel: '',
@@ -37,24 +33,34 @@ const DRAWING_OPTIONS: AbcVisualParams = {
   },
 };
 
+function readEngraving(tune: TuneObject, container: DrawnElement): Engraving | null {
+  const [svg] = Array.from(container.children);
+  if (!svg) return null;
+  const width = Number(svg.getAttribute('width'));
+  const lineGroups = listLineGroups(svg);
+  const lines = measureLines(tune, width).flatMap((geometry, lineIndex) => {
+    const lineGroup = lineGroups[lineIndex];
+    return lineGroup ? { ...geometry, ...readShapes(lineGroup, width) } : [];
+  });
+  return lines.length > 0 ? { width, lines } : null;
+}
+
 function drawTune(
   notationDom: NotationDom,
   source: AbcSource,
   options: AbcVisualParams,
-): Engraving {
+): Engraving | null {
   return notationDom.runWithContainer(({ id, element }) => {
-    const [tune] = abcjs.renderAbc(id, buildAbcDocument(source), {
-      ...DRAWING_OPTIONS,
-      ...options,
-    });
-    const width = Number(Array.from(element.children).at(-1)?.getAttribute('width'));
-    const lineGroups = listLineGroups(element);
-    const lines = measureLines(tune, width).flatMap((geometry, lineIndex) => {
-      const lineGroup = lineGroups[lineIndex];
-      return lineGroup ? { ...geometry, ...readShapes(lineGroup, width) } : [];
-    });
-    if (lines.length === 0) throw new InvalidAbcError('ABC contains no bars');
-    return { width, lines };
+    try {
+      const [tune] = abcjs.renderAbc(id, buildAbcDocument(source), {
+        ...DRAWING_OPTIONS,
+        ...options,
+      });
+      return readEngraving(tune, element);
+    } catch {
+      // abcjs throws plain TypeErrors on some malformed ABC. The caller displays the text instead.
+      return null;
+    }
   });
 }
 
@@ -77,13 +83,13 @@ export interface SettingLayout {
 /**
  * Engraves a whole setting with its lines broken at phrases. A setting for several voices keeps
  * the lines that it was typed with.
- * @throws when `source` cannot be drawn.
+ * Returns null when `source` cannot be drawn.
  */
 export function engraveSetting(
   notationDom: NotationDom,
   source: AbcSource,
   { staffWidth, transpositionSemitones }: SettingLayout,
-): Engraving {
+): Engraving | null {
   return drawTune(notationDom, source, {
     staffwidth: staffWidth,
     visualTranspose: transpositionSemitones,
@@ -97,9 +103,9 @@ export function engraveSetting(
 
 /**
  * Engraves the opening bars of a setting on one line, at least INCIPIT_STAFF_WIDTH wide.
- * @throws when `source` cannot be drawn.
+ * Returns null when `source` cannot be drawn.
  */
-export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving {
+export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving | null {
   return drawTune(notationDom, extractIncipitSource(source), {
     afterParsing(tune) {
       replaceLines(tune, [selectIncipitBars(readWrittenBars(tune.lines))], INCIPIT_STAFF_WIDTH);

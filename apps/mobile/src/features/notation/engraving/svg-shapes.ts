@@ -21,11 +21,9 @@ function isStaffGroup(element: DrawnElement): boolean {
   return element.children[0]?.getAttribute('class') === 'abcjs-top-line';
 }
 
-/** Returns the group of each line of music in the container that abcjs drew into. */
-export function listLineGroups(container: DrawnElement): DrawnElement[] {
-  return Array.from(container.children)
-    .flatMap((svg) => Array.from(svg.children))
-    .filter((group) => Array.from(group.children).some(isStaffGroup));
+/** Returns the group of each line of music in the `<svg>` that abcjs drew. */
+export function listLineGroups(svg: DrawnElement): DrawnElement[] {
+  return Array.from(svg.children).filter((group) => Array.from(group.children).some(isStaffGroup));
 }
 
 function readLabels(textElement: DrawnElement): EngravedLabel[] {
