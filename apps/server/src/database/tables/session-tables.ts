@@ -1,3 +1,4 @@
+import type { Frequency, WeekOfMonth } from '@tune-tracker/core/api/schedules.ts';
 import type { Generated } from 'kysely';
 
 export interface SessionTables {
@@ -12,7 +13,10 @@ export interface SessionTables {
     weekdays: number[];
     startTime: string;
     timezone: string;
-    frequency: 'weekly' | 'monthly_first' | 'other';
+    frequency: Frequency;
+    weeksOfMonth: Generated<WeekOfMonth[]>;
+    anchorDate: string | null;
+    cancelledDates: Generated<string[]>;
     note: string | null;
     description: string | null;
     createdBy: string | null;

@@ -1,0 +1,45 @@
+import {
+  DAY_END_HOUR,
+  OCCURRENCE_DURATION_MS,
+  type Occurrence,
+} from '@tune-tracker/core/api/schedules.ts';
+import type { Session } from '@tune-tracker/core/api/sessions.ts';
+import {
+  getLocalEpochDay,
+  HOUR_MS,
+  MINUTE_MS,
+  parseEpochDay,
+} from '@tune-tracker/core/calendar/epoch-day.ts';
+
+/** An occurrence as seen at one instant. Days and times are those of the session's time zone. */
+export interface SessionTiming extends Occurrence {
+  isInProgress: boolean;
+  /** Calendar days from today to `date`; -1 for an occurrence that began yesterday. */
+  daysAway: number;
+  /** True if it starts before the coming night ends at DAY_END_HOUR. */
+  isTonight: boolean;
+  /** "HH:mm". Differs from the session's startTime only when the clocks skip that time. */
+  localTime: string;
+}
+
+/** Picks the first occurrence that has not ended, however long ago the server sent the list. */
+export function getSessionTiming(
+  { occurrences }: Pick<Session, 'occurrences'>,
+  now: Date,
+): SessionTiming | null {
+  const occurrence = occurrences.find(
+    ({ startsAt }) => Date.parse(startsAt) + OCCURRENCE_DURATION_MS > now.getTime(),
+  );
+  if (occurrence === undefined) return null;
+
+  const { date, startsAt, utcOffsetMinutes } = occurrence;
+  const startMs = Date.parse(startsAt);
+  const today = getLocalEpochDay(now.getTime(), utcOffsetMinutes);
+  return {
+    ...occurrence,
+    isInProgress: startMs <= now.getTime(),
+    daysAway: parseEpochDay(date) - today,
+    isTonight: getLocalEpochDay(startMs - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes) <= today,
+    localTime: new Date(startMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16),
+  };
+}

@@ -1,0 +1,51 @@
+/** WGS 84 degrees. */
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371;
+
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The great-circle distance, by the haversine formula. */
+export function computeDistanceKm(from: Position, to: Position): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Three decimal places are about 100 m. */
+export function roundPosition({ lat, lng }: Position): Position {
+  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
+export interface BoundingBox {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+/** Returns boxes that together contain the circle: two if it crosses the antimeridian, else one. */
+export function computeBoundingBoxes(center: Position, radiusKm: number): BoundingBox[] {
+  const radiusRadians = radiusKm / EARTH_RADIUS_KM;
+  const south = center.lat - radiusRadians / RADIANS_PER_DEGREE;
+  const north = center.lat + radiusRadians / RADIANS_PER_DEGREE;
+  const buildBox = (west: number, east: number) => ({ south, north, west, east });
+
+  const containsPole = south <= -90 || north >= 90;
+  if (containsPole) return [buildBox(-180, 180)];
+
+  const halfWidthDegrees =
+    Math.asin(Math.sin(radiusRadians) / Math.cos(center.lat * RADIANS_PER_DEGREE)) /
+    RADIANS_PER_DEGREE;
+  const west = center.lng - halfWidthDegrees;
+  const east = center.lng + halfWidthDegrees;
+  if (west < -180) return [buildBox(west + 360, 180), buildBox(-180, east)];
+  if (east > 180) return [buildBox(west, 180), buildBox(-180, east - 360)];
+  return [buildBox(west, east)];
+}

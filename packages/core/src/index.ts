@@ -1,0 +1,1 @@
+export { getNextOccurrence } from './schedule/occurrences.ts';

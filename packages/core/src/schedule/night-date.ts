@@ -1,0 +1,18 @@
+import { IANAZone } from 'luxon';
+import { DAY_END_HOUR, type Schedule } from '../api/schedules.ts';
+import { formatEpochDay, getLocalEpochDay, HOUR_MS } from '../calendar/epoch-day.ts';
+import { getNextOccurrence } from './occurrences.ts';
+
+/**
+ * Returns the date of a night opened at `openedAt`: that of the occurrence in progress, or else the
+ * local date, where a day ends at DAY_END_HOUR.
+ */
+export function getNightDate(schedule: Schedule, openedAt: Date): string {
+  const occurrence = getNextOccurrence(schedule, openedAt);
+  if (occurrence?.isInProgress) return occurrence.date;
+
+  const utcOffsetMinutes = IANAZone.create(schedule.timezone).offset(openedAt.getTime());
+  return formatEpochDay(
+    getLocalEpochDay(openedAt.getTime() - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes),
+  );
+}
