@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
 import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
 import { ApiError, type ErrorCode } from '@tune-tracker/core/api/errors.ts';
 import type { Page, Request, Route } from 'playwright-core';
@@ -9,6 +10,14 @@ export interface RequestInterceptor {
   hangEndpoint: (endpoint: Endpoint) => Promise<void>;
   /** Counts the API requests in flight, except those that hangEndpoint holds. */
   getPendingRequestCount: () => number;
+}
+
+/** Without these, the app takes a response for a captive portal's. */
+async function getServerHeaders(page: Page): Promise<Record<string, string>> {
+  return {
+    [SERVER_TIME_HEADER]: String(await page.evaluate(() => Date.now())),
+    'access-control-expose-headers': SERVER_TIME_HEADER,
+  };
 }
 
 export function interceptRequests(page: Page, apiUrl: string): RequestInterceptor {
@@ -37,8 +46,12 @@ export function interceptRequests(page: Page, apiUrl: string): RequestIntercepto
         code,
         `Simulated failure: path=${endpoint.path}`,
       );
-      return routeEndpoint(endpoint, (route) =>
-        route.fulfill({ status: statusCode, json: { code, message } }),
+      return routeEndpoint(endpoint, async (route) =>
+        route.fulfill({
+          status: statusCode,
+          headers: await getServerHeaders(page),
+          json: { code, message },
+        }),
       );
     },
     hangEndpoint: (endpoint) =>
