@@ -29,4 +29,11 @@ export interface LiveLogTables {
     loggedAt: Date;
     clientId: string;
   };
+  processedMutations: {
+    userId: string;
+    clientId: string;
+    nightId: string | null;
+    version: number | null;
+  };
+  nightPresences: { socketId: string; nightId: string; userId: string; expiresAt: Date };
 }

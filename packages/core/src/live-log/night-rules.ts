@@ -1,0 +1,40 @@
+import type { Night } from '../api/nights.ts';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+export const MAX_NIGHT_DURATION_MS = 6 * HOUR_MS;
+export const EDIT_PERIOD_MS = 7 * 24 * HOUR_MS;
+export const MAX_ENTRIES_PER_NIGHT = 500;
+/** Counts removed sets too. */
+export const MAX_SETS_PER_NIGHT = 500;
+
+type NightTimes = Pick<Night, 'openedAt' | 'closedAt'> | { openedAt: Date; closedAt: Date | null };
+
+/** When the night closed, or else when it will close by itself. */
+export function getClosingTime({ openedAt, closedAt }: NightTimes): Date {
+  return new Date(closedAt ?? new Date(openedAt).getTime() + MAX_NIGHT_DURATION_MS);
+}
+
+export function isNightOpen(night: NightTimes, now: Date): boolean {
+  return night.closedAt === null && now < getClosingTime(night);
+}
+
+/** After this time the night accepts no mutation from anyone. */
+export function getEditDeadline(night: NightTimes): Date {
+  return new Date(getClosingTime(night).getTime() + EDIT_PERIOD_MS);
+}
+
+interface NightChange {
+  /** When the player made the change, which for a queued one is before `now`. */
+  createdAt: Date;
+  isByOpener: boolean;
+  isNamingUnknownTune: boolean;
+}
+
+/** The closed-night rule. Whose entry it is is checked separately. */
+export function isChangeAllowed(night: NightTimes, change: NightChange, now: Date): boolean {
+  if (now > getEditDeadline(night)) return false;
+  return (
+    change.createdAt < getClosingTime(night) || change.isByOpener || change.isNamingUnknownTune
+  );
+}
