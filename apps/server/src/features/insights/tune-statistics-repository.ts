@@ -1,0 +1,83 @@
+import type { CountedTune, TuneSession } from '@tune-tracker/core/api/insights.ts';
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../../database/connection.ts';
+import { OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
+
+const MAX_OTHER_SESSION_COUNT = 3;
+const MAX_ADJACENT_TUNE_COUNT = 2;
+const MAX_UNLISTED_TUNE_COUNT = 500;
+
+interface TuneSessionRow extends TuneSession {
+  /** One date per play after the cutoff date. Empty unless `isRegular`. */
+  playDates: string[];
+}
+
+/** Returns the caller's sessions that play the tune, then the active others that play it most. */
+export async function listTuneSessions(
+  transaction: DatabaseTransaction,
+  tuneId: string,
+  cutoffDate: string,
+): Promise<TuneSessionRow[]> {
+  const { rows } = await sql<TuneSessionRow>`
+    (
+      select sessions.id, name, true as is_regular, play_count, last_played_date,
+        to_json(play_dates[width_bucket(${cutoffDate}::date, play_dates) + 1:]) as play_dates
+      from session_tune_totals join sessions on sessions.id = session_id
+      where tune_id = ${tuneId} and session_id in (${OWN_SESSION_IDS})
+    ) union all (
+      select sessions.id, name, false, play_count, last_played_date, '[]'
+      from session_tune_totals join sessions on sessions.id = session_id
+      where tune_id = ${tuneId} and session_id not in (${OWN_SESSION_IDS}) and not archived
+      order by play_count desc, last_played_date desc
+      limit ${MAX_OTHER_SESSION_COUNT}
+    )
+    order by is_regular desc, play_count desc, last_played_date desc
+  `.execute(transaction);
+  return rows;
+}
+
+interface AdjacentTuneRow extends CountedTune {
+  side: 'previous' | 'next';
+}
+
+export async function listAdjacentTunes(
+  transaction: DatabaseTransaction,
+  tuneId: string,
+  sessionIds: string[],
+): Promise<AdjacentTuneRow[]> {
+  const { rows } = await sql<AdjacentTuneRow>`
+    select side, ${TUNE_SUMMARY_COLUMNS}, play_count
+    from (
+      (
+        select 'previous' as side, tune_id as id, sum(play_count) as play_count
+        from usual_transitions where session_id = any(${sessionIds}) and next_tune_id = ${tuneId}
+        group by id order by play_count desc, id limit ${MAX_ADJACENT_TUNE_COUNT}
+      ) union all (
+        select 'next' as side, next_tune_id as id, sum(play_count) as play_count
+        from usual_transitions where session_id = any(${sessionIds}) and tune_id = ${tuneId}
+        group by id order by play_count desc, id limit ${MAX_ADJACENT_TUNE_COUNT}
+      )
+    ) adjacent join tunes using (id)
+    order by play_count desc, name
+  `.execute(transaction);
+  return rows;
+}
+
+/** Covers the tunes on the caller's list, and the most played ones that are not on it. */
+export async function getPlayCountByTuneId(
+  transaction: DatabaseTransaction,
+): Promise<Record<string, number>> {
+  const { rows } = await sql<{ tuneId: string; playCount: number }>`
+    with totals as (
+      select tune_id, sum(play_count) as play_count, tune_id in (select tune_id from user_tunes) as is_listed
+      from session_tune_totals where session_id in (${OWN_SESSION_IDS})
+      group by tune_id
+    )
+    select tune_id, play_count from totals where is_listed
+    union all (
+      select tune_id, play_count from totals where not is_listed
+      order by play_count desc, tune_id limit ${MAX_UNLISTED_TUNE_COUNT}
+    )
+  `.execute(transaction);
+  return Object.fromEntries(rows.map(({ tuneId, playCount }) => [tuneId, playCount]));
+}
