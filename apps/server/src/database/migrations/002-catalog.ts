@@ -15,9 +15,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       key text,
       -- The number of archive tunebooks that hold the tune.
       popularity integer not null default 0,
-      -- Advances when the tune or one of its settings changes.
-      updated_at timestamptz not null default now()
+      -- True for a tune known only from a tunebook listing, until the archive is asked for it.
+      is_notation_pending boolean not null default false,
+      -- Advances when the tune or one of its settings changes, but not with popularity.
+      updated_at timestamptz not null default now(),
+      -- Advances with every change. A search index reads the rows above its last revision.
+      revision bigint generated always as identity
     );
+    create index on tunes (revision);
+    create index on tunes (id) where is_notation_pending;
 
     create table settings (
       id uuid primary key default gen_random_uuid(),
@@ -37,9 +43,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Phones can still hold the id of a tune that the archive has merged into another.
     create table tune_merges (
       merged_tune_id uuid primary key,
-      merged_archive_tune_id integer unique,
       tune_id uuid not null references tunes
     );
+    create index on tune_merges (tune_id);
 
     grant select on tunes, settings, tune_merges to tune_tracker_restricted;
   `.execute(database);

@@ -11,7 +11,9 @@ export interface CatalogTables {
     meter: string;
     key: string | null;
     popularity: Generated<number>;
+    isNotationPending: Generated<boolean>;
     updatedAt: Generated<Date>;
+    revision: Generated<number>;
   };
   settings: {
     id: Generated<string>;
@@ -25,5 +27,5 @@ export interface CatalogTables {
     pitchSignature: number[];
     firstPitch: number | null;
   };
-  tuneMerges: { mergedTuneId: string; mergedArchiveTuneId: number | null; tuneId: string };
+  tuneMerges: { mergedTuneId: string; tuneId: string };
 }

@@ -1,0 +1,57 @@
+import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
+import type { SearchableTune, SearchRanking } from '@tune-tracker/core/tunes/tune-search-index.ts';
+import { sql } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+
+export type SearchedTune = TuneSummary & SearchableTune;
+
+interface ChangedTune extends SearchedTune {
+  revision: number;
+  mergedTuneIds: string[];
+}
+
+/** Returns the first `limit` tunes whose revision is above `revision`. */
+export function listChangedTunes(
+  database: Database,
+  revision: number,
+  limit: number,
+): Promise<ChangedTune[]> {
+  return database
+    .selectFrom('tunes')
+    .select(['id', 'archiveTuneId', 'name', 'aliases', 'type', 'key', 'popularity', 'revision'])
+    .select(
+      sql<string[]>`array(select merged_tune_id from tune_merges where tune_id = tunes.id)`.as(
+        'mergedTuneIds',
+      ),
+    )
+    .where('revision', '>', revision)
+    .orderBy('revision')
+    .limit(limit)
+    .execute();
+}
+
+export async function getSearchRanking(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<SearchRanking> {
+  // One row of JSON is several times faster to read than a row per tune.
+  const { rows } = await sql<{
+    ownTuneIds: string[] | null;
+    playCounts: [string, number][] | null;
+  }>`
+    select
+      (select json_agg(tune_id) from user_tunes where user_id = ${userId}) as "ownTuneIds",
+      (
+        select json_agg(json_build_array(tune_id, play_count)) from (
+          select tune_id, sum(play_count) as play_count
+          from regulars join session_tune_totals using (session_id)
+          where user_id = ${userId}
+          group by tune_id
+        ) as totals
+      ) as "playCounts"
+  `.execute(transaction.withoutPlugins());
+  return {
+    ownTuneIds: new Set(rows[0]?.ownTuneIds),
+    playCountByTuneId: new Map(rows[0]?.playCounts),
+  };
+}
