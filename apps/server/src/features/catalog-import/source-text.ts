@@ -1,0 +1,41 @@
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+const DOWNLOAD_TIMEOUT_MS = 10 * 60 * 1000;
+/** About ten times the size of the archive's dump. */
+const MAX_SOURCE_BYTES = 200 * 1024 * 1024;
+
+function isUrl(source: string): boolean {
+  return /^https?:\/\//i.test(source);
+}
+
+/** Returns the lower-case path of `source`, without a URL's query string. */
+export function getSourcePath(source: string): string {
+  return (isUrl(source) ? new URL(source).pathname : source).toLowerCase();
+}
+
+async function openSource(source: string): Promise<Readable> {
+  if (!isUrl(source)) return createReadStream(source);
+  const response = await fetch(source, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+  if (!response.ok || !response.body) throw new Error(`Download failed: status=${response.status}`);
+  return Readable.from(response.body);
+}
+
+/** Streams a path or http(s) URL as UTF-8 text, decompressing it if its name ends in ".gz". */
+export async function* readTextChunks(source: string): AsyncGenerator<string, void> {
+  const stream = await openSource(source);
+  const chunks: AsyncIterable<Uint8Array> = getSourcePath(source).endsWith('.gz')
+    ? stream.compose(createGunzip())
+    : stream;
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_SOURCE_BYTES) {
+      throw new Error(`File is too large: limitBytes=${MAX_SOURCE_BYTES}`);
+    }
+    yield decoder.decode(chunk, { stream: true });
+  }
+  yield decoder.decode();
+}
