@@ -1,3 +1,4 @@
+import { parseEpochDay } from '@tune-tracker/core/calendar/epoch-day.ts';
 import type { FormatMessage } from './messages.ts';
 
 const WEEKDAYS = [
@@ -23,7 +24,6 @@ const MONTHS = [
   'november',
   'december',
 ] as const;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 type NameLength = 'long' | 'short';
 
@@ -88,7 +88,7 @@ export function createDateFormatters(formatMessage: FormatMessage): DateFormatte
   }
 
   function formatTimeSince(date: string, today: string): string {
-    const dayCount = (Date.parse(today) - Date.parse(date)) / DAY_MS;
+    const dayCount = parseEpochDay(today) - parseEpochDay(date);
     if (dayCount < 1) return formatMessage('dates.today');
     if (dayCount < 7) return formatMessage('dates.daysAgo', { count: dayCount });
     if (dayCount < 30) return formatMessage('dates.weeksAgo', { count: Math.floor(dayCount / 7) });

@@ -14,13 +14,10 @@ export interface StoredFormat<Value> {
   schema: z.ZodType<Value>;
 }
 
-/** Returns null when nothing is stored. Throws, and leaves the value as it is, when it is unreadable. */
-export async function readStoredValue<Value>(
-  storage: KeyValueStorage,
+export function parseStoredValue<Value>(
+  json: string,
   { key, version, schema }: StoredFormat<Value>,
-): Promise<Value | null> {
-  const json = await storage.getItem(key);
-  if (json === null) return null;
+): Value {
   try {
     const envelopeSchema = z.object({ version: z.literal(version), value: z.unknown() });
     return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
@@ -29,6 +26,15 @@ export async function readStoredValue<Value>(
       cause: error,
     });
   }
+}
+
+/** Returns null when nothing is stored. Throws, and leaves the value as it is, when it is unreadable. */
+export async function readStoredValue<Value>(
+  storage: KeyValueStorage,
+  format: StoredFormat<Value>,
+): Promise<Value | null> {
+  const json = await storage.getItem(format.key);
+  return json === null ? null : parseStoredValue(json, format);
 }
 
 export function writeStoredValue<Value>(

@@ -1,12 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from '@jest/globals';
+import { DAY_MS, MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { createTestServer, setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { SIGN_IN_LIMITS } from './sign-in-limits.ts';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-service.ts';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const { database, databaseUrl, clock, mailer, sendRequest } = await setUpTestServer();
 

@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import type { Database } from '../../database/connection.ts';
 
 const AUTH_TOKEN_BYTES = 32;
-const IDLE_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+const IDLE_LIFETIME_MS = 90 * DAY_MS;
 /** lastUsedAt advances at most this often, so that most reads cause no write. */
-const RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
+const RENEWAL_INTERVAL_MS = HOUR_MS;
 
 function hashAuthToken(authToken: string): string {
   return hash('sha256', authToken);
