@@ -1,3 +1,5 @@
+import type { Place } from '../api/places.ts';
+
 /** WGS 84 degrees. */
 export interface Position {
   lat: number;
@@ -7,6 +9,10 @@ export interface Position {
 export const EARTH_RADIUS_KM = 6371;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+
+export function getPlacePosition({ latitude, longitude }: Place): Position {
+  return { lat: latitude, lng: longitude };
+}
 
 /** The great-circle distance, by the haversine formula. */
 export function computeDistanceKm(from: Position, to: Position): number {

@@ -1,3 +1,4 @@
+import type { Place } from '@tune-tracker/core/api/places.ts';
 import type { Frequency, WeekOfMonth } from '@tune-tracker/core/api/schedules.ts';
 import type { Generated } from 'kysely';
 
@@ -23,4 +24,5 @@ export interface SessionTables {
     archived: Generated<boolean>;
   };
   regulars: { sessionId: string; userId: string; joinedAt: Generated<Date> };
+  places: Place & { population: number | null };
 }

@@ -1,1 +1,11 @@
-export type PlaceSearch = object;
+import type { Place, PlaceKind } from '@tune-tracker/core/api/places.ts';
+
+export const PLACE_RESULT_LIMIT = 15;
+
+export interface PlaceSearch {
+  /**
+   * Returns up to PLACE_RESULT_LIMIT places, best first. Without `lat` and `lng`, distance does not
+   * affect the order. Without `kind`, it returns both towns and venues.
+   */
+  search: (query: string, lat?: number, lng?: number, kind?: PlaceKind) => Promise<Place[]>;
+}

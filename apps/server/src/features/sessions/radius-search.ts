@@ -1,27 +1,17 @@
 import {
   computeBoundingBoxes,
   computeDistanceKm,
-  EARTH_RADIUS_KM,
   type Position,
 } from '@tune-tracker/core/geography/position.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { buildDistanceExpression } from '../places/distance-expression.ts';
 import type { SessionRow } from './session-repository.ts';
 
 export type NearbySessionRow = SessionRow & { distanceKm: number };
 
 /** Absorbs the rounding difference between a distance computed here and in SQL. */
 const DISTANCE_MARGIN_KM = 0.001;
-
-/**
- * The haversine formula, with hav(x) = (1 - cos x) / 2. The form with a squared sine makes
- * PostgreSQL raise an underflow error for a tiny difference.
- */
-function buildDistanceExpression({ lat, lng }: Position): RawBuilder<number> {
-  return sql`${sql.lit(2 * EARTH_RADIUS_KM)} * asin(least(1, sqrt(
-    (1 - cosd(lat - ${lat}) + cosd(lat) * cosd(${lat}) * (1 - cosd(lng - ${lng}))) / 2
-  )))`;
-}
 
 /** Returns up to `limit` unarchived sessions, nearest first. */
 export function listSessionRowsWithin(

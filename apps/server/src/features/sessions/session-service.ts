@@ -11,6 +11,7 @@ import type { Position } from '@tune-tracker/core/geography/position.ts';
 import { listUpcomingOccurrences } from '@tune-tracker/core/schedule/occurrences.ts';
 import { IANAZone } from 'luxon';
 import type { DatabaseTransaction } from '../../database/connection.ts';
+import { updateSessionVenue } from '../places/session-venues.ts';
 import { findNearestSessionRow, listSessionRowsWithin } from './radius-search.ts';
 import { insertRegular } from './regular-repository.ts';
 import {
@@ -75,6 +76,7 @@ export async function saveSession(
   } else {
     await insertRegular(transaction, { sessionId, userId, joinedAt: now });
   }
+  await updateSessionVenue(transaction, row);
   return row;
 }
 
@@ -85,6 +87,7 @@ export async function setSessionArchived(
 ): Promise<SessionRow> {
   await lockOwnSession(transaction, sessionId);
   const row = await updateSession(transaction, sessionId, { archived });
+  await updateSessionVenue(transaction, row);
   return row;
 }
 

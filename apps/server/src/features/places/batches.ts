@@ -1,0 +1,14 @@
+/** Reads `items` lazily. Only the last batch can be shorter than `batchSize`, and none is empty. */
+export function* splitIntoBatches<Item>(
+  items: Iterable<Item>,
+  batchSize: number,
+): Generator<Item[]> {
+  let batch: Item[] = [];
+  for (const item of items) {
+    batch.push(item);
+    if (batch.length < batchSize) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}

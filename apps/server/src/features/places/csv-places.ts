@@ -1,0 +1,66 @@
+import { createTextSchema } from '@tune-tracker/core/api/common.ts';
+import {
+  ADDRESS_MAX_LENGTH,
+  PLACE_ID_MAX_LENGTH,
+  PLACE_NAME_MAX_LENGTH,
+  positionSchema,
+} from '@tune-tracker/core/api/places.ts';
+import { z } from 'zod';
+import { readCsvRows } from '../catalog-import/csv-rows.ts';
+import { formatAddress, getCountryName } from './place-address.ts';
+import type { PlaceRecord } from './place-terms.ts';
+
+const nameSchema = createTextSchema(PLACE_NAME_MAX_LENGTH).normalize();
+const addressPartSchema = createTextSchema(ADDRESS_MAX_LENGTH).normalize().optional();
+
+/** Degrees have no thousands separator, so a comma is a decimal comma. */
+const degreesSchema = z
+  .string()
+  .regex(/^[+-]?\d+([.,]\d+)?$/, 'Expected decimal degrees, such as -9.378')
+  .transform((text) => Number(text.replace(',', '.')));
+
+const rowSchema = z.object({
+  id: createTextSchema(PLACE_ID_MAX_LENGTH).min(1),
+  name: nameSchema.min(1),
+  latitude: degreesSchema.pipe(positionSchema.shape.lat),
+  longitude: degreesSchema.pipe(positionSchema.shape.lng),
+  irish_name: nameSchema.default(''),
+  alternate_names: z.string().default(''),
+  address: addressPartSchema,
+  town: addressPartSchema,
+  region: addressPartSchema,
+  country: z
+    .string()
+    .regex(/^([a-z]{2})?$/i, 'Expected a two-letter code, such as IE')
+    .default(''),
+  population: z
+    .string()
+    .regex(/^\d{0,9}$/, 'Expected digits only')
+    .default(''),
+});
+
+function convertRowToPlace(row: z.infer<typeof rowSchema>): PlaceRecord {
+  const isVenue = row.address !== undefined || row.town !== undefined;
+  return {
+    id: row.id,
+    kind: isVenue ? 'venue' : 'town',
+    name: row.name,
+    irishName: row.irish_name || null,
+    alternateNames: row.alternate_names.split('|').filter(Boolean),
+    address: isVenue
+      ? formatAddress([row.address, row.town])
+      : formatAddress([row.region, row.country && getCountryName(row.country)]),
+    latitude: row.latitude,
+    longitude: row.longitude,
+    population: row.population ? Number(row.population) : null,
+  };
+}
+
+/** A file with an `address` or `town` column holds venues; any other holds towns. */
+export async function readCsvPlaces(source: string): Promise<PlaceRecord[]> {
+  const places = await Array.fromAsync(readCsvRows(source, rowSchema), ({ values }) =>
+    convertRowToPlace(values),
+  );
+  if (places.length === 0) throw new Error(`File has a header and no rows: source=${source}`);
+  return places;
+}

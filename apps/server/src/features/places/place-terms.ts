@@ -1,0 +1,59 @@
+import type { Place } from '@tune-tracker/core/api/places.ts';
+import { getSortName, normalizeSearchText } from '@tune-tracker/core/tunes/tune-name.ts';
+
+const TERM_MAX_LENGTH = 60;
+const MAX_INDEXED_WORD_COUNT = 8;
+
+/** Split off as a word, so that "connors" finds "O'Connor's". */
+const SURNAME_PREFIX = /\bO['’]/gi;
+
+export interface PlaceRecord extends Place {
+  alternateNames: string[];
+  population: number | null;
+}
+
+/** A place matches a query when one of its terms starts with the query's term. */
+export interface PlaceTerm {
+  placeId: string;
+  term: string;
+  /** False for a term that starts at a later word of the name. */
+  isNameStart: boolean;
+}
+
+function splitWords(name: string): string[] {
+  return getSortName(name.replace(SURNAME_PREFIX, 'O ')).split(' ');
+}
+
+/** Terms have no spaces, so that "Mc Gann" and "McGann" are equal. */
+function joinWords(words: string[]): string {
+  return words.join('').slice(0, TERM_MAX_LENGTH);
+}
+
+export function buildQueryTerm(query: string): string {
+  return joinWords(splitWords(query));
+}
+
+/** A venue's address ends with its town. */
+function listTownWords({ kind, address }: Place): string[] {
+  const town = kind === 'venue' ? address?.split(',').at(-1) : undefined;
+  return town === undefined ? [] : normalizeSearchText(town).split(' ');
+}
+
+/** "The Old Forge" in Doolin gives "oldforge", "oldforgedoolin" and "forgedoolin". */
+export function listPlaceTerms(place: PlaceRecord): PlaceTerm[] {
+  const townWords = listTownWords(place);
+  const nameTerms = new Set<string>();
+  const wordTerms = new Set<string>();
+  for (const name of [place.name, place.irishName ?? place.name, ...place.alternateNames]) {
+    const words = splitWords(name);
+    nameTerms.add(joinWords(words)).add(joinWords([...words, ...townWords]));
+    for (let index = 1; index < Math.min(words.length, MAX_INDEXED_WORD_COUNT); index++) {
+      wordTerms.add(joinWords([...words.slice(index), ...townWords]));
+    }
+  }
+  return [...nameTerms.union(wordTerms)].map((term) => ({
+    placeId: place.id,
+    term,
+    isNameStart: nameTerms.has(term),
+  }));
+}

@@ -1,0 +1,11 @@
+import type { Position } from '@tune-tracker/core/geography/position.ts';
+import geoTz from 'geo-tz/all';
+
+// The default cache keeps every boundary that it decodes, which grows to about 1 GB.
+geoTz.setCache({ store: { get: () => undefined, set: () => undefined } });
+
+/** Returns an IANA name. At sea it is a fixed offset, such as "Etc/GMT+2". */
+export function findTimeZone({ lat, lng }: Position): string {
+  const [timezone = 'UTC'] = geoTz.find(lat, lng);
+  return timezone;
+}
