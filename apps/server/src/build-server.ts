@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { startNotificationListener } from './database/notifications.ts';
 import { registerAccountRoutes } from './features/accounts/account-routes.ts';
 import { registerAuthRoutes } from './features/auth/auth-routes.ts';
+import { registerExportRoutes } from './features/export/export-routes.ts';
 import { registerInsightRoutes } from './features/insights/insight-routes.ts';
 import { registerLiveLogRoutes } from './features/live-log/live-log-routes.ts';
 import { registerPlaceRoutes } from './features/places/place-routes.ts';
@@ -38,6 +39,7 @@ const FEATURES: RegisterFeature[] = [
   registerHealthRoute,
   registerAuthRoutes,
   registerAccountRoutes,
+  registerExportRoutes,
   registerTuneRoutes,
   registerUserTuneRoutes,
   registerTuneLibraryRoutes,
