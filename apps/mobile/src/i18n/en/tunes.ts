@@ -1,1 +1,57 @@
-export const tunes = {} as const;
+export const tunes = {
+  title: 'My Tunes',
+  syncTunebook: 'Sync tunebook',
+  emptyTitle: 'No tunes yet',
+  emptyMessage: 'Search for a tune, or bring in your tunebook from The Session.',
+  signInToRestore: 'Have a list already? Sign in',
+  emptyStatusTitle: {
+    want: 'Nothing to learn yet',
+    learning: 'Nothing on the go',
+    known: 'No known tunes yet',
+  },
+  emptyStatusMessage: {
+    want: 'Heard a tune you like? Find it and mark it Want.',
+    learning: 'Mark a tune Learning to keep it to hand while you practise.',
+    known: 'Mark a tune Known when you can play it at a session.',
+  },
+
+  sortTitle: 'Sort by',
+  sortOrder: { plays: 'Most played', name: 'Name', added: 'Recently added' },
+  typeFilter: 'Type',
+  allTypes: 'All types',
+  keyFilter: 'Key',
+  allKeys: 'All keys',
+  noFilterMatch: 'No tunes match',
+  clearFilters: 'Clear filters',
+
+  selectTunes: 'Select tunes',
+  selectedCount: '{{selectedCount}} selected',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  changeStatus: 'Change status',
+  movedTunes: '{{tuneCount}} moved to {{status}}',
+  removedTunes: '{{tuneCount}} removed from your list',
+
+  removeFromList: 'Remove from my list',
+  removedTune: '{{name}} removed from your list',
+  signInReason: 'Sign in to save {{name}} as {{status}}.',
+  additionRejected: '{{name}} wasn’t added. {{reason}}',
+  changeRejected: 'A change to your list wasn’t saved. {{reason}}',
+
+  searchLabel: 'Search all tunes',
+  popularTunes: 'Popular tunes',
+  searchPrompt: 'Find a tune by any of its names',
+  searchedSavedOnly: 'Only the tunes saved on this phone were searched.',
+  noResultsTitle: 'No tunes found',
+  noResultsMessage: 'Try fewer words or another name, or let Listen name the tune.',
+  searchArchive: 'Search The Session',
+  archiveResults: 'From The Session',
+  noArchiveResults: 'No other tunes there by that name.',
+
+  alsoKnownAs: 'Also {{aliases}}',
+  moreAliases: '+{{hiddenCount}} more',
+  aliasesTitle: 'Other names',
+  shareAbc: 'Share as ABC',
+  viewSource: 'View on The Session',
+  sourceCredit: 'Tune data from The Session, available under the Open Database License.',
+} as const;

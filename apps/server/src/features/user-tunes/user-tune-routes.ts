@@ -1,4 +1,27 @@
+import {
+  changeUserTunesEndpoint,
+  listUserTunesEndpoint,
+} from '@tune-tracker/core/api/user-tunes.ts';
 import type { FastifyInstance } from 'fastify';
+import { runTransactionAsUser } from '../../database/transactions.ts';
+import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { changeUserTunes } from './change-user-tunes.ts';
+import { listUserTunes } from './user-tune-repository.ts';
 
-export function registerUserTuneRoutes(_server: FastifyInstance, _context: ServerContext): void {}
+export function registerUserTuneRoutes(
+  server: FastifyInstance,
+  { database, clock }: ServerContext,
+): void {
+  registerEndpoint(server, listUserTunesEndpoint, ({ userId }) =>
+    runTransactionAsUser(database, userId, async (transaction) => ({
+      tunes: await listUserTunes(transaction, userId),
+    })),
+  );
+
+  registerEndpoint(server, changeUserTunesEndpoint, ({ userId, body }) =>
+    runTransactionAsUser(database, userId, (transaction) =>
+      changeUserTunes(transaction, body.changes, { userId, now: clock.getNow() }),
+    ),
+  );
+}
