@@ -40,6 +40,11 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Phone keyboards type a curly apostrophe, and the archive's names have the straight one. */
+export function straightenApostrophes(text: string): string {
+  return text.replace(APOSTROPHES, "'");
+}
+
 /** "Kesh, The" gives "The Kesh". */
 export function getDisplayName(name: string): string {
   return name.trim().replace(/\s+/g, ' ').replace(TRAILING_ARTICLE, '$2 $1');

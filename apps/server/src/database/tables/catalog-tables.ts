@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@tune-tracker/core/api/errors.ts';
+import type { ImportStatus, TunebookSync } from '@tune-tracker/core/api/tunebook-sync.ts';
 import type { TuneType } from '@tune-tracker/core/tunes/tune-types.ts';
 import type { Generated } from 'kysely';
 
@@ -28,4 +30,21 @@ export interface CatalogTables {
     firstPitch: number | null;
   };
   tuneMerges: { mergedTuneId: string; tuneId: string };
+  tunebookSyncs: {
+    userId: string;
+    id: Generated<string>;
+    memberId: number;
+    status: ImportStatus;
+    phase: Generated<TunebookSync['phase']>;
+    errorCode: ErrorCode | null;
+    failureCount: Generated<number>;
+    nextPage: Generated<number>;
+    readTuneIds: Generated<string[]>;
+    tuneCount: Generated<number>;
+    addedCount: Generated<number>;
+    existingCount: Generated<number>;
+    remainingCount: Generated<number>;
+    notationCount: Generated<number>;
+  };
+  archiveRateLimit: { nextRequestAt: Date };
 }

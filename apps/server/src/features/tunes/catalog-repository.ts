@@ -48,6 +48,17 @@ export async function insertPendingTunes(
   `.execute(transaction);
 }
 
+export async function clearNotationPending(
+  database: Database,
+  archiveTuneId: number,
+): Promise<void> {
+  await database
+    .updateTable('tunes')
+    .set({ isNotationPending: false })
+    .where('archiveTuneId', '=', archiveTuneId)
+    .execute();
+}
+
 /** Leaves an unchanged row as it is, so that phones and search indexes do not read it again. */
 export async function upsertTunes(
   transaction: DatabaseTransaction,
@@ -86,6 +97,10 @@ export async function upsertSettings(
   settings: SettingRow[],
 ): Promise<void> {
   const rows = settings.map((setting, inputIndex) => ({ ...setting, inputIndex }));
+  const formerSettings = await listStoredSettings(
+    transaction,
+    settings.map(({ id }) => id),
+  );
   await sql`
     insert into settings as stored (
       id, tune_id, archive_setting_id, key, meter, abc, submitted_by, pitch_signature, first_pitch,
@@ -110,8 +125,7 @@ export async function upsertSettings(
       position =
         case when stored.tune_id = excluded.tune_id then stored.position else excluded.position end
   `.execute(transaction);
-  await markSettingsChanged(
-    transaction,
-    settings.map(({ tuneId }) => tuneId),
-  );
+  // A setting that moves changes its former tune too.
+  const tuneIds = [...formerSettings, ...settings].map(({ tuneId }) => tuneId);
+  await markSettingsChanged(transaction, tuneIds);
 }

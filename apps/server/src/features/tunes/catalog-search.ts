@@ -11,7 +11,8 @@ export class CatalogSearch {
   private readonly database: Database;
   private readonly index = new TuneSearchIndex<SearchedTune>();
   private revision = 0;
-  private runningRefresh: Promise<void> | undefined;
+  private lastRefresh = Promise.resolve();
+  private queuedRefresh: Promise<void> | undefined;
 
   constructor(database: Database) {
     this.database = database;
@@ -26,12 +27,17 @@ export class CatalogSearch {
     return this.index.searchTunes(query, ranking);
   }
 
-  /** Concurrent callers share one refresh. */
+  /**
+   * Resolves when the index has every change committed before the call. A running refresh may have
+   * missed one, so callers share the next refresh instead.
+   */
   refreshIndex(): Promise<void> {
-    this.runningRefresh ??= this.indexChangedTunes().finally(() => {
-      this.runningRefresh = undefined;
+    this.queuedRefresh ??= Promise.allSettled([this.lastRefresh]).then(() => {
+      this.queuedRefresh = undefined;
+      this.lastRefresh = this.indexChangedTunes();
+      return this.lastRefresh;
     });
-    return this.runningRefresh;
+    return this.queuedRefresh;
   }
 
   private async indexChangedTunes(): Promise<void> {

@@ -11,15 +11,21 @@ async function moveUserTunes(
 ): Promise<void> {
   await sql`
     with moved as (delete from user_tunes where tune_id = ${mergedTuneId} returning *)
-    insert into user_tunes as kept (user_id, tune_id, status, source, preferred_setting_id, added_at)
-    select user_id, ${tuneId}, status, source, preferred_setting_id, added_at from moved
+    insert into user_tunes as kept (
+      user_id, tune_id, status, source, preferred_setting_id, added_at, updated_at,
+      setting_preferred_at
+    )
+    select user_id, ${tuneId}, status, source, preferred_setting_id, added_at, updated_at,
+      setting_preferred_at
+    from moved
     on conflict (user_id, tune_id) do update set
       status = case
         when kept.status = 'want' or excluded.status = 'known' then excluded.status else kept.status
       end,
       preferred_setting_id = coalesce(kept.preferred_setting_id, excluded.preferred_setting_id),
       added_at = least(kept.added_at, excluded.added_at),
-      updated_at = now()
+      updated_at = greatest(kept.updated_at, excluded.updated_at),
+      setting_preferred_at = greatest(kept.setting_preferred_at, excluded.setting_preferred_at)
   `.execute(transaction);
 }
 

@@ -40,7 +40,8 @@ export function findTune(database: Database, tuneId: string): Promise<StoredTune
       jsonArrayFrom(
         builder
           .selectFrom('settings')
-          .select(['id', 'archiveSettingId', 'key', 'meter', 'abc', 'submittedBy'])
+          .select(['settings.id', 'settings.key', 'settings.meter'])
+          .select(['archiveSettingId', 'abc', 'submittedBy'])
           .whereRef('tuneId', '=', 'tunes.id')
           .orderBy('position'),
       ).as('settings'),

@@ -1,33 +1,58 @@
-import { ApiError } from '@tune-tracker/core/api/errors.ts';
-import { getTuneEndpoint, searchTunesEndpoint } from '@tune-tracker/core/api/tunes.ts';
+import {
+  cacheArchiveTuneEndpoint,
+  getTuneEndpoint,
+  searchArchiveEndpoint,
+  searchTunesEndpoint,
+} from '@tune-tracker/core/api/tunes.ts';
+import { straightenApostrophes } from '@tune-tracker/core/tunes/tune-name.ts';
 import { isGoodMatch } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import type { FastifyInstance } from 'fastify';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
+import { ARCHIVE_ROUTE_OPTIONS } from './archive-route-options.ts';
 import { CatalogSearch } from './catalog-search.ts';
-import { findTune } from './tune-repository.ts';
+import { getArchiveTune, getTune } from './tune-service.ts';
 
 export async function registerTuneRoutes(
   server: FastifyInstance,
-  { database }: ServerContext,
+  context: ServerContext,
 ): Promise<void> {
-  const catalogSearch = new CatalogSearch(database);
+  const catalogSearch = new CatalogSearch(context.database);
   await catalogSearch.refreshIndex();
+  // Without this, the first search after an import would wait for the indexing.
+  context.notifications.onNotification('catalog_changed', () => {
+    catalogSearch.refreshIndex().catch((error: unknown) => {
+      server.log.warn({ err: error }, 'Could not refresh the search index');
+    });
+  });
 
-  registerEndpoint(server, searchTunesEndpoint, async ({ query, userId }) => {
-    const matches = await catalogSearch.searchTunes(query.query, userId);
+  registerEndpoint(server, searchTunesEndpoint, async ({ query: { query }, userId }) => {
+    const matches = await catalogSearch.searchTunes(query, userId);
     return {
       tunes: matches.map(({ tune, matchedAlias }) => ({ ...tune, matchedAlias })),
       hasGoodMatch: matches.some(isGoodMatch),
     };
   });
 
-  registerEndpoint(server, getTuneEndpoint, async ({ params: { tuneId }, userId }) => {
-    const tune = await runTransactionAsUser(database, userId, (transaction) =>
-      findTune(transaction, tuneId),
-    );
-    if (!tune) throw new ApiError('TUNE_NOT_FOUND', `Unknown tune: tuneId=${tuneId}`);
-    return tune;
-  });
+  registerEndpoint(server, getTuneEndpoint, ({ params }) => getTune(context, params.tuneId));
+
+  registerEndpoint(
+    server,
+    searchArchiveEndpoint,
+    async ({ query: { query } }) => {
+      if (query === '') return { tunes: [] };
+      const tunes = await context.tuneArchive.searchTunes(straightenApostrophes(query), {
+        priority: 'interactive',
+      });
+      return { tunes };
+    },
+    ARCHIVE_ROUTE_OPTIONS,
+  );
+
+  registerEndpoint(
+    server,
+    cacheArchiveTuneEndpoint,
+    ({ params }) => getArchiveTune(context, params.archiveTuneId),
+    ARCHIVE_ROUTE_OPTIONS,
+  );
 }
