@@ -1,7 +1,21 @@
 import type { FastifyInstance } from 'fastify';
+import { closeStaleNights } from '../features/live-log/night-repository.ts';
+import { deleteExpiredPresences } from '../features/live-log/presence-repository.ts';
 import type { ServerContext } from '../server-context.ts';
+import { scheduleRecurringJob } from './job-queue.ts';
 
-export async function registerCloseStaleNightsJob(
-  _server: FastifyInstance,
-  _context: ServerContext,
-): Promise<void> {}
+/** Every write enforces the 6-hour limit itself. This job only records the close. */
+export function registerCloseStaleNightsJob(
+  server: FastifyInstance,
+  context: ServerContext,
+): Promise<void> {
+  const { database, clock } = context;
+  return scheduleRecurringJob(context, server.log, {
+    name: 'close-stale-nights',
+    cron: '*/15 * * * *',
+    async runJob() {
+      await closeStaleNights(database, clock.getNow());
+      await deleteExpiredPresences(database, clock.getNow());
+    },
+  });
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { publicUserSchema } from './accounts.ts';
 import { dateSchema, timestampSchema } from './common.ts';
+import { cursorQuerySchema, nextCursorSchema } from './cursor.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { tuneSummarySchema } from './tunes.ts';
 
@@ -79,6 +80,6 @@ export const listNightsEndpoint = defineEndpoint({
   summary: 'List a page of a session’s nights, newest first',
   access: 'public',
   params: z.object({ sessionId: z.uuid() }),
-  query: z.object({ cursor: z.uuid().optional() }),
-  response: z.object({ nights: z.array(nightSummarySchema), nextCursor: z.uuid().nullable() }),
+  query: cursorQuerySchema,
+  response: z.object({ nights: z.array(nightSummarySchema), nextCursor: nextCursorSchema }),
 });

@@ -1,7 +1,8 @@
 import type { Entry, Night, TuneSet } from '../api/nights.ts';
+import { MINUTE_MS } from '../calendar/epoch-day.ts';
 import { listEntries } from './ordering.ts';
 
-export const DUPLICATE_WINDOW_MS = 10 * 60 * 1000;
+const DUPLICATE_WINDOW_MS = 10 * MINUTE_MS;
 
 function isDuplicateOf(entry: Entry, set: TuneSet, original: Entry): boolean {
   if (entry.tune === null || entry.tune.id !== original.tune?.id) return false;

@@ -1,9 +1,8 @@
 import type { Night } from '../api/nights.ts';
-
-const HOUR_MS = 60 * 60 * 1000;
+import { DAY_MS, HOUR_MS } from '../calendar/epoch-day.ts';
 
 export const MAX_NIGHT_DURATION_MS = 6 * HOUR_MS;
-export const EDIT_PERIOD_MS = 7 * 24 * HOUR_MS;
+export const EDIT_PERIOD_MS = 7 * DAY_MS;
 export const MAX_ENTRIES_PER_NIGHT = 500;
 /** Counts removed sets too. */
 export const MAX_SETS_PER_NIGHT = 500;

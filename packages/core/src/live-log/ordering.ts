@@ -18,10 +18,19 @@ export function listDisplayedSets({ sets }: Night): TuneSet[] {
   return sets.filter((set, index) => set.entries.length > 0 || index === sets.length - 1);
 }
 
+export function listPlayedSets({ sets }: Night): TuneSet[] {
+  return sets.filter((set) => set.entries.length > 0);
+}
+
 export function getCurrentSet(night: Night): TuneSet | undefined {
   return night.sets.at(-1);
 }
 
 export function listEntries(night: Night): Entry[] {
   return night.sets.flatMap((set) => set.entries);
+}
+
+/** Snapshots arrive over both HTTP and the channel, so an older one can arrive later. */
+export function selectNewerSnapshot(current: Night | undefined, received: Night): Night {
+  return current !== undefined && current.version > received.version ? current : received;
 }

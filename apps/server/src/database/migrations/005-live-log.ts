@@ -7,12 +7,12 @@ const CREATE_TABLES = sql`
     date date not null,
     status text not null check (status in ('open', 'closed')),
     opened_by uuid references users on delete set null,
-    opened_at timestamptz not null,
+    opened_at timestamptz(3) not null,
     closed_at timestamptz,
     version integer not null default 1
   );
   create unique index on nights (session_id, date) where status = 'open';
-  create index on nights (session_id, opened_at);
+  create index on nights (session_id, opened_at, id);
   create index on nights (opened_by);
 
   create table sets (
@@ -20,7 +20,7 @@ const CREATE_TABLES = sql`
     night_id uuid not null references nights,
     position integer not null,
     created_by uuid references users on delete set null,
-    created_at timestamptz not null,
+    created_at timestamptz(3) not null,
     removed_at timestamptz,
     unique (night_id, position)
   );
@@ -35,19 +35,18 @@ const CREATE_TABLES = sql`
     typed_name text,
     position integer not null,
     logged_by uuid references users on delete set null,
-    logged_at timestamptz not null,
+    logged_at timestamptz(3) not null,
     client_id uuid not null
   );
   create index on set_tunes (set_id);
   create index on set_tunes (tune_id);
   create index on set_tunes (logged_by, logged_at, id);
 
-  -- The results of accepted mutations. night_id and version are null for Join and Leave.
+  -- Holds accepted mutations only, so that a retry of a rejected one is evaluated again.
   create table processed_mutations (
     user_id uuid not null references users on delete cascade,
     client_id uuid not null,
-    night_id uuid,
-    version integer,
+    result jsonb not null,
     primary key (user_id, client_id)
   );
 

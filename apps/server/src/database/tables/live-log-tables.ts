@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.ts';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface LiveLogTables {
   nights: {
@@ -32,8 +33,7 @@ export interface LiveLogTables {
   processedMutations: {
     userId: string;
     clientId: string;
-    nightId: string | null;
-    version: number | null;
+    result: JSONColumnType<MutationResult>;
   };
   nightPresences: { socketId: string; nightId: string; userId: string; expiresAt: Date };
 }

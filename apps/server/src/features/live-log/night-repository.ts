@@ -1,0 +1,176 @@
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import { NIGHTS_PAGE_SIZE, type NightSummary } from '@tune-tracker/core/api/nights.ts';
+import { MAX_NIGHT_DURATION_MS } from '@tune-tracker/core/live-log/night-rules.ts';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+import { buildPage, parseCursor } from '../../database/pagination.ts';
+import type { LiveLogTables } from '../../database/tables/live-log-tables.ts';
+import { createNightNotFoundError } from './snapshot-repository.ts';
+
+export type NightRow = Selectable<LiveLogTables['nights']>;
+
+/** A night that opened at or before the result has reached its time limit by `instant`. */
+function getExpiryThreshold(instant: Date): Date {
+  return new Date(instant.getTime() - MAX_NIGHT_DURATION_MS);
+}
+
+/** Serializes the mutations of a night until the transaction ends. */
+export async function lockNight(
+  transaction: DatabaseTransaction,
+  nightId: string,
+): Promise<NightRow> {
+  const { rows } = await sql<NightRow>`select * from lock_night(${nightId})`.execute(transaction);
+  if (rows[0] === undefined) throw createNightNotFoundError(nightId);
+  return rows[0];
+}
+
+/** Serializes Start, Join and Leave. It is advisory, since only the creator could lock the row. */
+export async function lockSession(
+  transaction: DatabaseTransaction,
+  sessionId: string,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${sessionId}, 0))`.execute(transaction);
+}
+
+export async function isRegular(
+  database: Database,
+  regular: { sessionId: string; userId: string },
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('regulars')
+    .select('userId')
+    .where((builder) => builder.and(regular))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Increments the version and notifies every process. Returns the new version. */
+export async function publishNightChange(database: Database, nightId: string): Promise<number> {
+  const { version } = await database
+    .selectNoFrom(sql<number>`publish_night_change(${nightId})`.as('version'))
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+export async function insertNight(
+  transaction: DatabaseTransaction,
+  night: Insertable<LiveLogTables['nights']>,
+): Promise<Pick<NightRow, 'id' | 'version'>> {
+  return transaction
+    .insertInto('nights')
+    .values(night)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning(['id', 'version'])
+    .executeTakeFirstOrThrow(
+      () => new ApiError('INVALID_REQUEST', `Id is already in use: nightId=${night.id}`),
+    );
+}
+
+export async function closeNight(
+  transaction: DatabaseTransaction,
+  nightId: string,
+  closedAt: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('nights')
+    .set({ status: 'closed', closedAt })
+    .where('id', '=', nightId)
+    .execute();
+}
+
+/** Records the automatic close of other users' nights, so it cannot run as the restricted role. */
+export async function closeStaleNights(
+  database: Database,
+  now: Date,
+  sessionId?: string,
+): Promise<void> {
+  const query = database
+    .updateTable('nights')
+    .set({
+      status: 'closed',
+      closedAt: sql`opened_at + ${MAX_NIGHT_DURATION_MS} * interval '1 millisecond'`,
+      version: sql`version + 1`,
+    })
+    .where('status', '=', 'open')
+    .where('openedAt', '<=', getExpiryThreshold(now))
+    .returning(sql`pg_notify('night_changed', id::text)`.as('notification'));
+  await (sessionId === undefined ? query : query.where('sessionId', '=', sessionId)).execute();
+}
+
+/** The first night that had not closed at `instant` and was either open then or belongs to `date`. */
+export function findNightToJoin(
+  transaction: DatabaseTransaction,
+  { sessionId, date, instant }: { sessionId: string; date: string; instant: Date },
+): Promise<Pick<NightRow, 'id' | 'version'> | undefined> {
+  return transaction
+    .selectFrom('nights')
+    .select(['id', 'version'])
+    .where('sessionId', '=', sessionId)
+    .where('openedAt', '>', getExpiryThreshold(instant))
+    .where((night) => night('closedAt', 'is', null).or('closedAt', '>', instant))
+    .where((night) => night('openedAt', '<=', instant).or('date', '=', date))
+    .orderBy('openedAt')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export async function findOpenNightId(
+  database: Database,
+  sessionId: string,
+  now: Date,
+): Promise<string | undefined> {
+  const night = await database
+    .selectFrom('nights')
+    .select('id')
+    .where('sessionId', '=', sessionId)
+    .where('openedAt', '>', getExpiryThreshold(now))
+    .where('status', '=', 'open')
+    .orderBy('openedAt')
+    .executeTakeFirst();
+  return night?.id;
+}
+
+/** Newest first. Omits nights that closed with no tunes. */
+export async function listNights(
+  database: Database,
+  { sessionId, cursor, now }: { sessionId: string; cursor?: string; now: Date },
+): Promise<{ nights: NightSummary[]; nextCursor: string | null }> {
+  let query = database
+    .selectFrom('nights')
+    .crossJoinLateral((night) =>
+      night
+        .selectFrom('sets')
+        .innerJoin('setTunes', 'setTunes.setId', 'sets.id')
+        .select((entry) => [
+          entry.fn.count<number>('sets.id').distinct().as('setCount'),
+          entry.fn.countAll<number>().as('tuneCount'),
+        ])
+        .whereRef('sets.nightId', '=', 'nights.id')
+        .as('counts'),
+    )
+    .select(['id', 'date', 'openedAt', 'closedAt', 'setCount', 'tuneCount'])
+    .where('sessionId', '=', sessionId)
+    .where((night) =>
+      night('tuneCount', '>', 0).or(
+        night('status', '=', 'open').and('openedAt', '>', getExpiryThreshold(now)),
+      ),
+    )
+    .orderBy('openedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(NIGHTS_PAGE_SIZE + 1);
+  if (cursor !== undefined) {
+    const { instant, id } = parseCursor(cursor);
+    query = query.where(sql<boolean>`(opened_at, id) < (${instant}, ${id})`);
+  }
+
+  const { pageRows, nextCursor } = buildPage(await query.execute(), NIGHTS_PAGE_SIZE, (row) => ({
+    instant: row.openedAt,
+    id: row.id,
+  }));
+  const nights = pageRows.map((row) => ({
+    ...row,
+    openedAt: row.openedAt.toISOString(),
+    closedAt: row.closedAt?.toISOString() ?? null,
+  }));
+  return { nights, nextCursor };
+}
