@@ -1,7 +1,7 @@
 import { errorResponseSchema } from '@tune-tracker/core/api/errors.ts';
 import { z } from 'zod';
 import {
-  readStoredValue,
+  parseStoredValue,
   writeStoredValue,
   type KeyValueStorage,
   type StoredFormat,
@@ -38,9 +38,7 @@ export async function loadQueueItems<Mutation, Result>(
   const json = await storage.getItem(format.key);
   if (json === null) return [];
   try {
-    return (
-      (await readStoredValue({ ...storage, getItem: () => Promise.resolve(json) }, format)) ?? []
-    );
+    return parseStoredValue(json, format);
   } catch (error) {
     onStorageError(error);
     await storage.setItem(`unreadable-${Date.now()}-${format.key}`, json);

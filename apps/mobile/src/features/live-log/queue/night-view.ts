@@ -1,0 +1,91 @@
+import type { PublicUser } from '@tune-tracker/core/api/accounts.ts';
+import type { Night } from '@tune-tracker/core/api/nights.ts';
+import { DAY_END_HOUR } from '@tune-tracker/core/api/schedules.ts';
+import {
+  formatEpochDay,
+  getLocalEpochDay,
+  HOUR_MS,
+} from '@tune-tracker/core/calendar/epoch-day.ts';
+import { applyMutation } from '@tune-tracker/core/live-log/apply-mutation.ts';
+import { resolveNightId, type LiveLogItem } from './live-log-queue.ts';
+
+export interface NightView {
+  night: Night;
+  /** The latest pending or failed item of each entry that has one, by entry id. */
+  unsyncedItemByEntryId: ReadonlyMap<string, LiveLogItem>;
+}
+
+function getItemNightId(item: LiveLogItem): string | undefined {
+  if (item.status === 'acknowledged') return item.result.night?.id;
+  return 'nightId' in item.mutation ? item.mutation.nightId : undefined;
+}
+
+/** Stands in for the first snapshot of a night that this phone started. It uses the phone's zone. */
+function createProvisionalNight(
+  nightId: string,
+  items: LiveLogItem[],
+  user: PublicUser,
+): Night | undefined {
+  const start = items
+    .map(({ mutation }) => mutation)
+    .find((mutation) => mutation.type === 'startNight');
+  if (start === undefined) return undefined;
+  const openedAt = new Date(start.createdAt);
+  const utcOffsetMinutes = -openedAt.getTimezoneOffset();
+  return {
+    id: nightId,
+    sessionId: start.sessionId,
+    date: formatEpochDay(
+      getLocalEpochDay(openedAt.getTime() - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes),
+    ),
+    utcOffsetMinutes,
+    openedBy: user,
+    openedAt: start.createdAt,
+    closedAt: null,
+    version: 0,
+    sets: [],
+  };
+}
+
+export function isShownBySnapshot(item: LiveLogItem, snapshot: Night): boolean {
+  if (item.status !== 'acknowledged' || item.result.night?.id !== snapshot.id) return false;
+  return item.result.night.version <= snapshot.version;
+}
+
+/** A rejected entry stays on screen with its reason. Any other rejected mutation is undone. */
+function isApplied(item: LiveLogItem, snapshot: Night): boolean {
+  if (item.status === 'failed') return item.mutation.type === 'addTune';
+  return !isShownBySnapshot(item, snapshot);
+}
+
+interface NightViewSource {
+  nightId: string;
+  snapshot: Night | undefined;
+  items: LiveLogItem[];
+  /** The owner of `items`. */
+  user: PublicUser | null;
+}
+
+/** The night as its player sees it: the queued mutations applied over the last snapshot. */
+export function buildNightView({
+  nightId,
+  snapshot,
+  items,
+  user,
+}: NightViewSource): NightView | undefined {
+  if (user === null) return snapshot && { night: snapshot, unsyncedItemByEntryId: new Map() };
+  const canonicalId = resolveNightId(items, nightId);
+  const nightItems = items.filter((item) => getItemNightId(item) === canonicalId);
+  const baseNight = snapshot ?? createProvisionalNight(canonicalId, nightItems, user);
+  if (baseNight === undefined) return undefined;
+
+  let night = baseNight;
+  const unsyncedItemByEntryId = new Map<string, LiveLogItem>();
+  for (const item of nightItems) {
+    const { mutation, status } = item;
+    if (isApplied(item, baseNight)) night = applyMutation(night, mutation, user);
+    if (status !== 'acknowledged' && 'entryId' in mutation)
+      unsyncedItemByEntryId.set(mutation.entryId, item);
+  }
+  return { night, unsyncedItemByEntryId };
+}
