@@ -12,7 +12,8 @@ export const MATCHER_SETTING_COUNT = 4_500;
 /** Rows become JavaScript objects on the JavaScript thread, so a long result is read in pages. */
 const PAGE_ROW_COUNT = 250;
 
-const TUNE_COLUMNS = 'id, archiveTuneId, name, type, key, aliasesJson';
+const SUMMARY_COLUMNS = 'id, archiveTuneId, name, type, key';
+const TUNE_COLUMNS = `${SUMMARY_COLUMNS}, aliasesJson`;
 const SETTING_COLUMNS = 'id, archiveSettingId, key, meter, abc, submittedBy';
 
 export interface LibraryStatus {
@@ -87,6 +88,16 @@ export async function findSavedSetting(
     [tuneId, settingId],
   );
   return setting ?? null;
+}
+
+export function listPopularTunes(
+  database: SqliteConnection,
+  tuneCount: number,
+): Promise<TuneSummary[]> {
+  return database.selectRows(
+    `select ${SUMMARY_COLUMNS} from tunes where isStaged = 0 order by popularity desc, name limit ?`,
+    [tuneCount],
+  );
 }
 
 export function listSearchableTunes(database: SqliteConnection): Promise<SearchableLibraryTune[]> {

@@ -1,5 +1,5 @@
 import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
-import type { Setting, Tune } from '@tune-tracker/core/api/tunes.ts';
+import type { Setting, Tune, TuneSummary } from '@tune-tracker/core/api/tunes.ts';
 import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.ts';
 import { runStepsInSlices, type Steps } from '@tune-tracker/core/recognition/steps.ts';
 import { buildIndex, type TuneIndex } from '@tune-tracker/core/recognition/tune-index.ts';
@@ -10,6 +10,7 @@ import {
   findSavedSetting,
   findSavedTune,
   listIndexedSettings,
+  listPopularTunes,
   listSearchableTunes,
   readLibraryStatus,
   type LibraryStatus,
@@ -66,6 +67,10 @@ export class TuneLibrary {
 
   async findSetting(tuneId: string, settingId: string | null): Promise<Setting | null> {
     return findSavedSetting(await this.database.load(), tuneId, settingId);
+  }
+
+  async listPopularTunes(tuneCount: number): Promise<TuneSummary[]> {
+    return listPopularTunes(await this.database.load(), tuneCount);
   }
 
   loadSearchIndex(): Promise<LibrarySearchIndex> {

@@ -14,14 +14,16 @@ import { useUserTunes } from '../user-tunes/user-tunes-provider.tsx';
 
 const NO_RESULTS: TuneSearchResult[] = [];
 
-interface TuneSearch {
+export interface TuneSearch {
   results: TuneSearchResult[];
   /** More or other results may follow. */
   isSearching: boolean;
   /** When set, `results` come from the saved tunes alone. */
   error: Error | null;
-  /** The server has answered, and found nothing or only approximate matches. */
-  isMissingFromCatalog: boolean;
+  /** The server is not expected to answer. Unlike `error`, this lasts between keystrokes. */
+  isSavedOnly: boolean;
+  /** Undefined until the server answers; false when it found only approximate matches, or none. */
+  hasGoodMatch: boolean | undefined;
 }
 
 function loadSearchIndex(library: TuneLibrary) {
@@ -60,6 +62,7 @@ export function useTuneSearch(text: string): TuneSearch {
     results: data?.tunes ?? savedResults ?? NO_RESULTS,
     isSearching: query !== '' && !data && (isWaitingForServer || savedResults === undefined),
     error: data ? null : error,
-    isMissingFromCatalog: data?.hasGoodMatch === false,
+    isSavedOnly: !data && !isWaitingForServer,
+    hasGoodMatch: data?.hasGoodMatch,
   };
 }

@@ -33,7 +33,7 @@ export function useSetTuneStatus(source: TuneSource = 'manual'): SetTuneStatus {
     }
   };
 
-  return useSignedInAction(setTuneStatus, ({ name }, status) =>
+  return useSignedInAction(setTuneStatus, (...[{ name }, status]) =>
     formatMessage('tunes.signInReason', {
       name,
       status: formatMessage(`music.status.${status ?? 'none'}`),

@@ -3,7 +3,6 @@ export const tunes = {
   syncTunebook: 'Sync tunebook',
   emptyTitle: 'No tunes yet',
   emptyMessage: 'Search for a tune, or bring in your tunebook from The Session.',
-  signInToRestore: 'Have a list already? Sign in',
   emptyStatusTitle: {
     want: 'Nothing to learn yet',
     learning: 'Nothing on the go',

@@ -6,7 +6,6 @@ export const tunes: IrishStrings<typeof english> = {
   syncTunebook: 'Sioncronaigh leabhar fonn',
   emptyTitle: 'Níl aon fhonn ann fós',
   emptyMessage: 'Cuardaigh fonn, nó tabhair isteach do leabhar fonn ó The Session.',
-  signInToRestore: 'Liosta agat cheana? Logáil isteach',
   emptyStatusTitle: {
     want: 'Níl aon fhonn le foghlaim fós',
     learning: 'Níl aon fhonn á fhoghlaim agat',

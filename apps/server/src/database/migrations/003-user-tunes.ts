@@ -8,7 +8,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       status text not null check (status in ('want', 'learning', 'known')),
       source text not null check (source in ('manual', 'sync', 'listen')),
       preferred_setting_id uuid references settings on delete set null,
-      added_at timestamptz not null default now(),
+      added_at timestamptz(3) not null default now(),
       -- When the user chose the status, and the preferred setting. An older change is ignored.
       updated_at timestamptz not null default now(),
       setting_preferred_at timestamptz,

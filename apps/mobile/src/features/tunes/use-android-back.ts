@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While the screen is focused and `onBack` is set, Android's back calls it and leaves no screen. */
+export function useAndroidBack(onBack: (() => void) | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (onBack === null) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}

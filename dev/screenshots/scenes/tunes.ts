@@ -1,0 +1,176 @@
+import { downloadLibraryTunesEndpoint } from '@tune-tracker/core/api/tune-library.ts';
+import { getTuneEndpoint, searchArchiveEndpoint } from '@tune-tracker/core/api/tunes.ts';
+import { listUserTunesEndpoint } from '@tune-tracker/core/api/user-tunes.ts';
+import { DEMO_PLAYER } from '../../server/demo/demo-players.ts';
+import { getDemoTuneId } from '../../server/demo/seed-demo-catalog.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+
+const KESH_ID = getDemoTuneId('The Kesh');
+
+async function launchAsDemoPlayer({ phone, server }: SceneContext, path: string): Promise<void> {
+  await phone.launchApp(path, await server.signInUser({ email: DEMO_PLAYER.email }));
+}
+
+/** Opening bars come from the offline library, so it is saved once a row has a drawing. */
+async function waitForLibrary({ phone }: SceneContext): Promise<void> {
+  await phone.page.getByRole('button', { name: / · / }).locator('svg').first().waitFor();
+}
+
+async function openList(context: SceneContext): Promise<void> {
+  await launchAsDemoPlayer(context, '/tunes');
+  await waitForLibrary(context);
+}
+
+async function openSearch(context: SceneContext, query: string): Promise<void> {
+  await openList(context);
+  await context.phone.enterText(context.formatMessage('tunes.searchLabel'), query);
+}
+
+async function selectTwoTunes(context: SceneContext): Promise<void> {
+  const { phone, formatMessage } = context;
+  await openList(context);
+  await phone.press(formatMessage('tunes.selectTunes'));
+  await phone.page.getByRole('checkbox').nth(0).click();
+  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.waitForText(formatMessage('tunes.selectedCount', { selectedCount: 2 }));
+}
+
+async function openKesh(context: SceneContext): Promise<void> {
+  await launchAsDemoPlayer(context, `/tunes/${KESH_ID}`);
+  await context.phone.waitForText(context.formatMessage('tunes.viewSource'));
+}
+
+const listScenes: Scenes = {
+  list: openList,
+  async 'list-learning'(context) {
+    await openList(context);
+    await context.phone.press(new RegExp(context.formatMessage('music.status.learning')), 'tab');
+  },
+  async 'list-guest'({ phone, formatMessage }) {
+    await phone.launchApp('/tunes');
+    await phone.waitForText(formatMessage('tunes.emptyTitle'));
+  },
+  async 'list-loading'(context) {
+    await context.phone.hangEndpoint(listUserTunesEndpoint);
+    await launchAsDemoPlayer(context, '/tunes');
+    await context.phone.waitForText(context.formatMessage('tunes.title'));
+  },
+  async 'list-error'(context) {
+    await context.phone.failEndpoint(listUserTunesEndpoint);
+    await launchAsDemoPlayer(context, '/tunes');
+    await context.phone.waitForText(context.formatMessage('common.loadFailed'));
+  },
+  async 'list-before-notation'(context) {
+    await context.phone.hangEndpoint(downloadLibraryTunesEndpoint);
+    await launchAsDemoPlayer(context, '/tunes');
+    await context.phone.waitForText(context.formatMessage('tunes.sortOrder.plays'));
+  },
+  async 'list-offline'(context) {
+    await openList(context);
+    await context.phone.setNetworkState('offline');
+    await context.phone.waitForText(context.formatMessage('common.offlineCached'));
+  },
+  async 'list-empty-status'(context) {
+    const { phone, server, formatMessage } = context;
+    await server.database.deleteFrom('userTunes').where('status', '=', 'want').execute();
+    await openList(context);
+    await phone.press(`${formatMessage('music.status.want')} 0`, 'tab');
+    await phone.waitForText(formatMessage('tunes.emptyStatusTitle.want'));
+  },
+  async 'list-key-filter'(context) {
+    const { phone, formatMessage } = context;
+    await openList(context);
+    await phone.press(formatMessage('tunes.typeFilter'));
+    await phone.press(new RegExp(formatMessage('music.tuneTypePlural.reel')), 'radio');
+    await phone.press(formatMessage('tunes.keyFilter'));
+    await phone.waitForText(formatMessage('tunes.allKeys'));
+  },
+  'list-selection': selectTwoTunes,
+  async 'list-selection-menu'(context) {
+    await selectTwoTunes(context);
+    await context.phone.press(context.formatMessage('tunes.changeStatus'));
+    await context.phone.waitForText(context.formatMessage('tunes.removeFromList'));
+  },
+};
+
+const searchScenes: Scenes = {
+  async search(context) {
+    await openSearch(context, 'ki');
+    await context.phone.waitForText('The Kincora');
+  },
+  async 'search-popular'(context) {
+    await context.phone.launchApp('/tunes');
+    await context.phone.press(context.formatMessage('common.search'));
+    await waitForLibrary(context);
+  },
+  async 'search-archive'(context) {
+    await openSearch(context, 'lighthouse');
+    await context.phone.waitForText("The Lighthouse Keeper's Cat");
+  },
+  async 'search-archive-unavailable'(context) {
+    await context.phone.failEndpoint(searchArchiveEndpoint, 'ARCHIVE_UNAVAILABLE');
+    await openSearch(context, 'lighthouse');
+    await context.phone.waitForText(context.formatMessage('errors.ARCHIVE_UNAVAILABLE'));
+  },
+  async 'search-offline'(context) {
+    await openList(context);
+    await context.phone.setNetworkState('offline');
+    await context.phone.enterText(context.formatMessage('tunes.searchLabel'), 'maid');
+    await context.phone.waitForText('The Wise Maid');
+  },
+};
+
+const detailScenes: Scenes = {
+  detail: openKesh,
+  async 'detail-statistics'(context) {
+    await openKesh(context);
+    await context.phone.waitForText(context.formatMessage('insights.wherePlayed'));
+    await context.phone.page
+      .getByText(context.formatMessage('tunes.sourceCredit'))
+      .scrollIntoViewIfNeeded();
+  },
+  async 'detail-guest-sign-in'({ phone, formatMessage }) {
+    await phone.launchApp(`/tunes/${KESH_ID}`);
+    await phone.press(formatMessage('music.status.learning'), 'radio');
+    await phone.waitForText(formatMessage('signIn.sendCode'));
+  },
+  async 'detail-long-names'(context) {
+    const name = 'The Night We Had the Goats and the Piper Fell Asleep in the Rushes';
+    const aliases = [
+      'An Oíche a Bhí na Gabhair Againn',
+      'The Goats',
+      'The Sleeping Piper',
+      'Rushes',
+    ];
+    await context.server.database
+      .updateTable('tunes')
+      .set({ name, aliases })
+      .where('id', '=', KESH_ID)
+      .execute();
+    await openKesh(context);
+  },
+  async 'detail-without-notation'(context) {
+    await context.server.database.deleteFrom('settings').where('tuneId', '=', KESH_ID).execute();
+    await openKesh(context);
+  },
+  async 'detail-offline'(context) {
+    await openList(context);
+    await context.phone.setNetworkState('offline');
+    await context.phone.page.getByRole('button', { name: / · / }).first().click();
+    await context.phone.waitForText(context.formatMessage('tunes.viewSource'));
+  },
+  async 'detail-loading'({ phone }) {
+    await phone.hangEndpoint(downloadLibraryTunesEndpoint);
+    await phone.hangEndpoint(getTuneEndpoint);
+    await phone.launchApp(`/tunes/${KESH_ID}`);
+    await phone.page.getByRole('progressbar').last().waitFor();
+  },
+  async 'detail-error'({ phone, formatMessage }) {
+    await phone.failEndpoint(downloadLibraryTunesEndpoint);
+    await phone.failEndpoint(getTuneEndpoint);
+    await phone.launchApp(`/tunes/${KESH_ID}`);
+    await phone.waitForText(formatMessage('common.loadFailed'));
+  },
+};
+
+export const scenes: Scenes = { ...listScenes, ...searchScenes, ...detailScenes };
