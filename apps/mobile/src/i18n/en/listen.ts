@@ -1,1 +1,82 @@
-export const listen = {} as const;
+export const listen = {
+  start: 'Start listening',
+  stop: 'Stop listening',
+  again: 'Listen again',
+  tapToListen: 'Tap to listen',
+  ofDuration: 'of {{duration}}',
+  idle: {
+    title: 'What’s that tune?',
+    message: 'A few bars are enough. No audio leaves your phone.',
+  },
+  idleOffline: 'You’re offline, so Listen will search the tunes saved on this phone.',
+  requestingPermission: {
+    title: 'Getting ready…',
+    message: 'Listen needs the microphone to hear the tune.',
+  },
+  recording: { title: 'Listening…', message: 'It stops as soon as it knows the tune' },
+  recordingQuiet: { title: 'It’s very quiet…', message: 'Move closer to the music' },
+  identifying: { title: 'Finding the tune…', message: 'Comparing the notes it heard' },
+  permissionDenied: {
+    title: 'Listen needs the microphone',
+    message:
+      'It uses the microphone to hear the tune, and no audio leaves your phone. Allow it in Settings, then come back.',
+  },
+  microphoneUnavailable: {
+    title: 'The microphone is busy',
+    message: 'A call or another app may be using it.',
+  },
+  tooQuiet: {
+    title: 'Too quiet to hear a tune',
+    message: 'Move closer to the music, and check that nothing covers the microphone.',
+  },
+  interrupted: {
+    title: 'Listening was interrupted',
+    message: 'Listen stops when you get a call or leave the app.',
+    identify: 'Try what it heard',
+  },
+  failed: { title: 'That didn’t work', message: 'Something went wrong. Please try again.' },
+  noMatch: {
+    title: 'No match',
+    message: 'Try again closer to a melody player, away from the talk.',
+  },
+  noSavedMatch: {
+    title: 'No match',
+    message:
+      'Only the tunes saved on this phone were searched. The notes are kept, and will be tried against the whole catalogue when the connection returns.',
+  },
+  unreachable: {
+    title: 'Can’t reach the server',
+    message: 'The notes are kept, and will be matched as soon as the connection returns.',
+  },
+  savedTunesOnly: 'Only saved tunes were searched',
+  bestMatch: 'Best match',
+  otherCandidates: 'It could also be',
+  confidence: '{{percent}}%',
+  playsAtYourSessions: '{{plays}} at your sessions',
+  addToList: 'Add to my list',
+  inList: 'In my list: {{status}}',
+  logToTonight: 'Log to tonight',
+  logAsNewSet: 'Log as new set',
+  logAsUnknown: 'Log as unknown tune',
+  logged: 'Logged: {{name}}',
+  logInstead: 'Log this instead',
+  logsToSet: 'Logs to set {{number}}',
+  signInToLog: 'Sign in to log this tune.',
+  nameEntry: 'Name the unknown tune',
+  nameOffer: {
+    title: 'Listen found a match',
+    message: 'What you logged as unknown has now been tried against the whole catalogue.',
+    loggedAt: 'Unknown tune · {{time}}',
+    accept: 'Use this name',
+    dismiss: 'Leave as unknown',
+  },
+  lateMatch: 'Listen found your tune: {{name}}',
+  recent: {
+    title: 'Recent results',
+    lastHeard: 'Last heard: {{name}}',
+    pending: 'Waiting for a connection',
+    clear: 'Clear',
+    clearTitle: 'Clear recent results?',
+    clearMessage: 'Any still waiting for a connection go too. Logged tunes stay in the log.',
+  },
+} as const;

@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSelector } from '@xstate/react';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement, ReactNode } from 'react';
+import { isListenProblem, ProblemView } from './problem-view.tsx';
+import { hasMatchableAudio } from './recording-progress.ts';
+import { ListenStage } from './recording/listen-stage.tsx';
+import { ResultView } from './results/result-view.tsx';
+import { useCandidateRanking } from './results/use-candidate-ranking.ts';
+import type { LogDestination } from './results/use-result-logging.ts';
+import type { Listen } from './use-listen.ts';
+
+interface ListenContentProps {
+  listen: Listen;
+  /** Null unless the user is in an open night. */
+  destination: LogDestination | null;
+  idleFooter?: ReactNode;
+}
+
+function KeepAwake(): null {
+  useKeepAwake();
+  return null;
+}
+
+function CurrentView({ listen, destination, idleFooter }: ListenContentProps): ReactElement {
+  const { actor, status, result, startListening } = listen;
+  const progress = useSelector(actor, ({ context }) => context.progress);
+  // The history loads before there is a result, so that candidates do not change order on screen.
+  const rankCandidates = useCandidateRanking(destination?.night.sessionId);
+  const identifyAudio = () => actor.send({ type: 'IDENTIFY' });
+
+  if (result) {
+    return (
+      <ResultView
+        key={result.id}
+        result={{ ...result, candidates: rankCandidates(result.candidates) }}
+        destination={destination}
+        onListenAgain={startListening}
+      />
+    );
+  }
+  if (isListenProblem(status)) {
+    const canIdentify = status === 'interrupted' && hasMatchableAudio(progress);
+    return (
+      <ProblemView
+        problem={status}
+        onRetry={startListening}
+        onIdentify={canIdentify ? identifyAudio : undefined}
+      />
+    );
+  }
+  return (
+    <ListenStage
+      phase={status}
+      progress={progress}
+      idleFooter={idleFooter}
+      onStart={startListening}
+      onStop={identifyAudio}
+    />
+  );
+}
+
+/** Everything under the header of a Listen screen. */
+export function ListenContent(props: ListenContentProps): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {isFocused && <KeepAwake />}
+      <CurrentView {...props} />
+    </>
+  );
+}
