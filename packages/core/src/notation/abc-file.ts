@@ -1,8 +1,8 @@
 import type { Setting, TuneSummary } from '../api/tunes.ts';
+import { getArchiveTuneUrl } from '../tunes/archive-url.ts';
 
 export const ABC_MIME_TYPE = 'text/vnd.abc';
 
-const ARCHIVE_TUNES_URL = 'https://thesession.org/tunes';
 const ARCHIVE_CREDIT =
   'Tune data from The Session (thesession.org), available under the Open Database License';
 
@@ -19,10 +19,9 @@ function formatField(letter: string, value: string): string {
 function listCreditFields({ tune, setting }: AbcFileEntry): string[] {
   const submitterFields = setting.submittedBy ? [formatField('Z', setting.submittedBy)] : [];
   if (tune.archiveTuneId === null) return submitterFields;
-  const fragment = setting.archiveSettingId === null ? '' : `#setting${setting.archiveSettingId}`;
   return [
     ...submitterFields,
-    formatField('S', `${ARCHIVE_TUNES_URL}/${tune.archiveTuneId}${fragment}`),
+    formatField('S', getArchiveTuneUrl(tune.archiveTuneId, setting.archiveSettingId)),
     formatField('N', ARCHIVE_CREDIT),
   ];
 }

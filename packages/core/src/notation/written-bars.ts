@@ -1,9 +1,19 @@
 import abcjs from 'abcjs';
-import type { AbcElem, Meter, TuneLine, VoiceItem, VoiceItemBar, VoiceItemNote } from 'abcjs';
+import type {
+  AbcElem,
+  KeySignature,
+  Meter,
+  TuneLine,
+  VoiceItem,
+  VoiceItemBar,
+  VoiceItemNote,
+} from 'abcjs';
 import { buildAbcDocument, InvalidAbcError, type AbcSource } from '../tunes/abc-source.ts';
 import { PitchReader } from './pitch-reader.ts';
 
 export const QUAVERS_PER_WHOLE_NOTE = 8;
+/** No note head or rest stands for more than a dotted breve. */
+const MAX_NOTE_QUAVERS = 24;
 
 type Staff = NonNullable<TuneLine['staff']>[number];
 type StaffSignatures = Pick<Staff, 'clef' | 'key' | 'meter'>;
@@ -38,6 +48,11 @@ type NoteItem = VoiceItemNote & Pick<AbcElem, 'tripletMultiplier' | 'endTriplet'
 /** Whether `item` takes time. Spacers ("y") and zero-length notes never start a bar. */
 function hasDuration(item: VoiceItemNote): boolean {
   return item.rest?.type !== 'spacer' && item.duration > 0;
+}
+
+function getMaxQuavers({ rest }: VoiceItemNote): number {
+  const restBarCount = rest?.text ?? 1;
+  return MAX_NOTE_QUAVERS * restBarCount;
 }
 
 function getMeterQuavers(meter: Meter | undefined): number {
@@ -88,6 +103,10 @@ class BarReader {
     this.tupletRatio = item.tripletMultiplier ?? this.tupletRatio;
     const durationQuavers = item.duration * this.tupletRatio * QUAVERS_PER_WHOLE_NOTE;
     if (item.endTriplet) this.tupletRatio = 1;
+    const isValidLength = durationQuavers > 0 && durationQuavers <= getMaxQuavers(item);
+    if (!isValidLength) {
+      throw new InvalidAbcError(`Note has an invalid length: durationQuavers=${durationQuavers}`);
+    }
 
     this.openBar ??= this.startBar();
     this.openBar.notes.push({ durationQuavers, ...this.readPitch(item) });

@@ -64,10 +64,15 @@ function drawTune(
   });
 }
 
-function replaceLines(tune: TuneObject, barsByLine: WrittenBar[][], minStaffWidth: number): void {
+function replaceLines(
+  tune: TuneObject,
+  barsByLine: WrittenBar[][],
+  minStaffWidth: number,
+): TuneObject {
   const staffWidth = Math.max(minStaffWidth, ...barsByLine.map(estimateLineWidth));
   tune.lines = buildStaffLines(barsByLine);
   tune.formatting.staffwidth = staffWidth / UNITS_PER_FORMATTING_POINT;
+  return tune;
 }
 
 function hasSeveralVoices(tune: TuneObject): boolean {
@@ -94,9 +99,13 @@ export function engraveSetting(
     staffwidth: staffWidth,
     visualTranspose: transpositionSemitones,
     afterParsing(tune) {
-      if (hasSeveralVoices(tune)) return;
+      if (hasSeveralVoices(tune)) return tune;
       const bars = readWrittenBars(tune.lines);
-      replaceLines(tune, breakLinesAtPhrases(bars, staffWidth * MAX_STAFF_WIDTH_RATIO), staffWidth);
+      return replaceLines(
+        tune,
+        breakLinesAtPhrases(bars, staffWidth * MAX_STAFF_WIDTH_RATIO),
+        staffWidth,
+      );
     },
   });
 }
@@ -108,7 +117,11 @@ export function engraveSetting(
 export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving | null {
   return drawTune(notationDom, extractIncipitSource(source), {
     afterParsing(tune) {
-      replaceLines(tune, [selectIncipitBars(readWrittenBars(tune.lines))], INCIPIT_STAFF_WIDTH);
+      return replaceLines(
+        tune,
+        [selectIncipitBars(readWrittenBars(tune.lines))],
+        INCIPIT_STAFF_WIDTH,
+      );
     },
   });
 }

@@ -28,8 +28,6 @@ export interface BarExtent {
 export interface EngravedLine extends EngravedShapes {
   top: number;
   height: number;
-  /** The y coordinate of the staff's middle line. */
-  staffCenter: number;
   bars: BarExtent[];
 }
 

@@ -2,8 +2,6 @@ import { readWrittenBars, type WrittenBar } from '@tune-tracker/core/notation/wr
 import type { AbcElem, AbsoluteElement, TuneObject, VoiceItem } from 'abcjs';
 import type { BarExtent, EngravedLine, EngravedShapes } from './engraving.ts';
 
-/** The distance from middle C up to the staff's middle line. */
-const STAFF_CENTER_OFFSET = 23.25;
 /** abcjs's line bounds leave out part of the clef, slurs and steep beams. */
 const LINE_MARGIN = 6;
 const BAR_LEFT_MARGIN = 6;
@@ -45,7 +43,6 @@ export function measureLines(tune: TuneObject, staffWidth: number): LineGeometry
       return {
         top: position.top - LINE_MARGIN,
         height: position.height + 2 * LINE_MARGIN,
-        staffCenter: position.zero - STAFF_CENTER_OFFSET,
         bars: bars.flatMap((bar) => measureBar(bar, lineItems, staffWidth)),
       };
     });
