@@ -3,36 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/badge.tsx';
-import { Divider } from '../../components/divider.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { NameRow } from '../../components/name-row.tsx';
 import { useLocalization } from '../../i18n/localization-context.tsx';
-import { useAppNavigation } from '../../navigation/use-app-navigation.ts';
 import { createThemedStyles } from '../../theme/theme-context.tsx';
 import { ICON_SIZE, RADIUS } from '../../theme/tokens.ts';
-import { Incipit } from '../notation/incipit.tsx';
-import { useSavedSetting } from '../tune-library/use-saved-setting.ts';
-
-const STAFF_LINE_INDEXES = [0, 1, 2, 3, 4];
-
-interface OpeningBarsProps {
-  tuneId: string;
-  settingId?: string | null;
-}
-
-/** Until the notation is saved and read, a blank staff of the same size keeps the row's height. */
-function OpeningBars({ tuneId, settingId }: OpeningBarsProps): ReactElement {
-  const styles = useStyles();
-  const setting = useSavedSetting(tuneId, settingId);
-  if (setting) return <Incipit source={setting} />;
-  return (
-    <View style={styles.blankStaff}>
-      {STAFF_LINE_INDEXES.map((lineIndex) => (
-        <Divider key={lineIndex} />
-      ))}
-    </View>
-  );
-}
+import { OpeningBars } from './opening-bars.tsx';
+import { useOpenTune } from './use-open-tune.ts';
 
 function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
   const styles = useStyles();
@@ -58,7 +35,7 @@ export const TuneRow = memo(function TuneRow({
   onToggle,
 }: TuneRowProps): ReactElement {
   const { formatMessage, formatTypeAndKey } = useLocalization();
-  const navigation = useAppNavigation();
+  const openTune = useOpenTune();
   const isSelecting = isSelected !== undefined;
   const playCountBadge = playCount > 0 && (
     <Badge label={formatMessage('common.playCount', { count: playCount })} />
@@ -66,7 +43,7 @@ export const TuneRow = memo(function TuneRow({
 
   function handlePress(): void {
     if (isSelecting) onToggle?.(tune.id);
-    else navigation.navigate('TuneDetail', { tuneId: tune.id });
+    else openTune(tune);
   }
 
   return (
@@ -84,7 +61,6 @@ export const TuneRow = memo(function TuneRow({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  blankStaff: { maxWidth: 256, height: 56, justifyContent: 'space-between', paddingVertical: 16 },
   mark: {
     width: 26,
     height: 26,

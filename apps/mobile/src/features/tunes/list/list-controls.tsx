@@ -115,5 +115,5 @@ export function SortAndFilterChips({ allTunes, view, updateView }: ListViewState
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: -SPACING.xs },
 });

@@ -84,8 +84,8 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
       ListHeaderComponent={
         <View style={styles.header}>
           <StaleDataNotice isRefetchError={error !== null} />
+          <LearnNextEntry />
           <StatusTabs {...listView} />
-          {listView.view.status !== 'known' && <LearnNextEntry style={styles.learnNext} />}
           <SortAndFilterChips {...listView} />
         </View>
       }
@@ -100,7 +100,6 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
-  header: { gap: SPACING.sm },
-  learnNext: { marginTop: SPACING.xs },
+  header: { gap: SPACING.md },
   skeletonRow: { gap: SPACING.sm, paddingTop: SPACING.lg },
 });

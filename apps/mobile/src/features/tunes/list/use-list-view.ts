@@ -13,21 +13,23 @@ export interface ListViewState {
   updateView: (changes: Partial<ListView>) => void;
 }
 
-export function useListView(): ListViewState {
+/** Each new `requestedView`, from a link to the screen, replaces the user's choices. */
+export function useListView(requestedView: Partial<ListView> | undefined): ListViewState {
   const { userTuneById } = useUserTunes();
   const playCountByTuneId = usePlayCounts();
   const [sortTunes] = useState(createTuneSorter);
-  const [choices, setChoices] = useState<Partial<ListView>>({});
+  const [state, setState] = useState({ requestedView, choices: requestedView });
 
   return useMemo(() => {
     const allTunes = [...userTuneById.values()];
+    const choices = state.requestedView === requestedView ? state.choices : requestedView;
     const view = { ...getDefaultView(allTunes), ...choices };
     return {
       allTunes,
       visibleTunes: sortTunes(filterTunes(allTunes, view), view.sortOrder, playCountByTuneId),
       playCountByTuneId,
       view,
-      updateView: (changes) => setChoices({ ...view, ...changes }),
+      updateView: (changes) => setState({ requestedView, choices: { ...view, ...changes } }),
     };
-  }, [userTuneById, choices, sortTunes, playCountByTuneId]);
+  }, [userTuneById, state, requestedView, sortTunes, playCountByTuneId]);
 }

@@ -1,6 +1,5 @@
 import type { TuneSearchResult } from '@tune-tracker/core/api/tunes.ts';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { Divider } from '../../../components/divider.tsx';
 import { NameRow } from '../../../components/name-row.tsx';
 import { Text } from '../../../components/text.tsx';
@@ -14,19 +13,13 @@ interface ResultRowProps {
 
 export function ResultRow({ result, trailing, onPress }: ResultRowProps): ReactElement {
   const { formatMessage, formatTypeAndKey } = useLocalization();
-
-  function handlePress(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
     <>
       <NameRow
         name={result.name}
         caption={formatTypeAndKey(result)}
         trailing={trailing}
-        onPress={handlePress}
+        onPress={onPress}
       >
         {result.matchedAlias !== null && (
           <Text variant="captionStrong" color="accent">
