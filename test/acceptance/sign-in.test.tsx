@@ -1,0 +1,96 @@
+import { expect, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
+import { getAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
+import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
+import { completeSignIn } from '../app/complete-sign-in.ts';
+import { renderApp } from '../app/render-app.tsx';
+import { startServer } from '../app/start-server.ts';
+
+const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife Ní Bhriain' };
+
+test('signs a new player in from Me with an emailed code and a display name', async () => {
+  const server = await startServer({ seed: 'none' });
+  const phone = await renderApp(server);
+  await phone.press('Me', 'tab');
+  await phone.press('Sign in');
+
+  await completeSignIn(phone, server, AOIFE);
+
+  expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
+
+test('signs a returning player in without asking for a display name', async () => {
+  const server = await startServer({ seed: 'none' });
+  await server.signInUser(AOIFE);
+  const phone = await renderApp(server, { path: '/me' });
+  await phone.press('Sign in');
+
+  await completeSignIn(phone, server, { email: AOIFE.email });
+
+  expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
+
+test('stays signed in after a restart without a connection', async () => {
+  const server = await startServer({ seed: 'none' });
+  const phone = await renderApp(server, { path: '/me' });
+  await phone.press('Sign in');
+  await completeSignIn(phone, server, AOIFE);
+  await phone.findByText(AOIFE.displayName);
+
+  await phone.setNetworkState('offline');
+  await phone.restartApp('/me');
+
+  expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
+
+test('is a guest after signing out and restarting', async () => {
+  const server = await startServer({ seed: 'none' });
+  const phone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
+  await phone.press('Sign out');
+  await phone.findByRole('button', { name: 'Sign in' });
+
+  await phone.restartApp('/me');
+
+  expect(await phone.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(phone.queryByText(AOIFE.displayName)).toBeNull();
+});
+
+test('revokes the authToken on sign-out', async () => {
+  const server = await startServer({ seed: 'none' });
+  const user = await server.signInUser(AOIFE);
+  const phone = await renderApp(server, { user, path: '/me' });
+
+  await phone.press('Sign out');
+
+  await waitFor(() =>
+    expect(server.callEndpoint(getAccountEndpoint, {}, user)).rejects.toMatchObject({
+      code: 'UNAUTHENTICATED',
+    }),
+  );
+});
+
+test("keeps a player's second phone signed in when the first signs out", async () => {
+  const server = await startServer({ seed: 'none' });
+  const firstPhone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
+  const secondPhone = await renderApp(server, { user: await server.signInUser(AOIFE) });
+
+  await firstPhone.press('Sign out');
+  await firstPhone.findByRole('button', { name: 'Sign in' });
+  await secondPhone.restartApp('/me');
+
+  expect(await secondPhone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
+
+test.each(['offline', 'unresponsive'] as const)(
+  'tells a guest that the server is unreachable when the network is %s',
+  async (networkState) => {
+    const phone = await renderApp(await startServer({ seed: 'none' }), { path: '/me' });
+    await phone.press('Sign in');
+    await phone.enterText('Email address', AOIFE.email);
+    await phone.setNetworkState(networkState);
+
+    await phone.press('Send code');
+
+    expect(await phone.findByText(errors.UNREACHABLE)).toBeOnTheScreen();
+  },
+);
