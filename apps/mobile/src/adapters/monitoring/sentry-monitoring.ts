@@ -5,7 +5,6 @@ import { redactEvent } from './redact-event.ts';
 function initializeSentry(dsn: string): void {
   init({
     dsn,
-    sendDefaultPii: false,
     // Breadcrumbs hold request URLs, and native crash reports bypass beforeSend.
     maxBreadcrumbs: 0,
     enableNetworkBreadcrumbs: false,
