@@ -4,7 +4,10 @@ import { configure } from '@testing-library/react-native';
 
 /** Longer than the API client's 8 s timeout, so that a query can wait for that timeout's result. */
 const QUERY_TIMEOUT_MS = 15_000;
+/** With a cold cache, a file's first test also compiles the app and seeds a database. */
+const TEST_TIMEOUT_MS = 180_000;
 
+jest.setTimeout(TEST_TIMEOUT_MS);
 configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
 
 // The preset installs expo/fetch, whose native half is a stub in Jest.
