@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { publicUserSchema } from './accounts.ts';
 import { createTextSchema, dateSchema, timestampSchema } from './common.ts';
+import { cursorQuerySchema, nextCursorSchema } from './cursor.ts';
 import { defineEndpoint } from './endpoint.ts';
 import {
   ADDRESS_MAX_LENGTH,
@@ -156,12 +157,6 @@ export const listRegularsEndpoint = defineEndpoint({
   summary: "List one page of a session's regulars, longest-standing first",
   access: 'public',
   params: sessionParamsSchema,
-  query: z.object({
-    /** The previous page's `nextCursor`: "<joinedAt in milliseconds>_<user id>". */
-    cursor: z
-      .string()
-      .regex(/^\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
-      .optional(),
-  }),
-  response: z.object({ regulars: z.array(regularSchema), nextCursor: z.string().nullable() }),
+  query: cursorQuerySchema,
+  response: z.object({ regulars: z.array(regularSchema), nextCursor: nextCursorSchema }),
 });

@@ -5,6 +5,7 @@ import {
 } from '@tune-tracker/core/api/schedules.ts';
 import type { Session } from '@tune-tracker/core/api/sessions.ts';
 import {
+  DAYS_PER_WEEK,
   getLocalEpochDay,
   HOUR_MS,
   MINUTE_MS,
@@ -18,8 +19,14 @@ export interface SessionTiming extends Occurrence {
   daysAway: number;
   /** True if it starts before the coming night ends at DAY_END_HOUR. */
   isTonight: boolean;
+  /** True within 6 days, when the weekday alone identifies the date. */
+  isWithinWeek: boolean;
   /** "HH:mm". Differs from the session's startTime only when the clocks skip that time. */
   localTime: string;
+}
+
+export function hasEnded({ startsAt }: Occurrence, now: Date): boolean {
+  return Date.parse(startsAt) + OCCURRENCE_DURATION_MS <= now.getTime();
 }
 
 /** Picks the first occurrence that has not ended, however long ago the server sent the list. */
@@ -27,19 +34,31 @@ export function getSessionTiming(
   { occurrences }: Pick<Session, 'occurrences'>,
   now: Date,
 ): SessionTiming | null {
-  const occurrence = occurrences.find(
-    ({ startsAt }) => Date.parse(startsAt) + OCCURRENCE_DURATION_MS > now.getTime(),
-  );
+  const occurrence = occurrences.find((candidate) => !hasEnded(candidate, now));
   if (occurrence === undefined) return null;
 
   const { date, startsAt, utcOffsetMinutes } = occurrence;
   const startMs = Date.parse(startsAt);
   const today = getLocalEpochDay(now.getTime(), utcOffsetMinutes);
+  const daysAway = parseEpochDay(date) - today;
   return {
     ...occurrence,
     isInProgress: startMs <= now.getTime(),
-    daysAway: parseEpochDay(date) - today,
+    daysAway,
+    isWithinWeek: daysAway < DAYS_PER_WEEK,
     isTonight: getLocalEpochDay(startMs - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes) <= today,
     localTime: new Date(startMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16),
   };
+}
+
+/** The cancelled dates from today until the next occurrence, on which a player might turn up. */
+export function listImminentCancellations(
+  session: Session,
+  timing: SessionTiming | null,
+): string[] {
+  if (timing === null) return [];
+  const today = parseEpochDay(timing.date) - timing.daysAway;
+  return session.cancelledDates.filter(
+    (date) => parseEpochDay(date) >= today && date < timing.date,
+  );
 }

@@ -1,4 +1,92 @@
 import type { sessionEdit as english } from '../en/session-edit.ts';
 import type { IrishStrings } from '../irish-strings.ts';
 
-export const sessionEdit: IrishStrings<typeof english> = {};
+export const sessionEdit: IrishStrings<typeof english> = {
+  createTitle: 'Seisiún nua',
+  editTitle: 'Cuir an seisiún in eagar',
+  create: 'Cuir an seisiún leis',
+  save: 'Sábháil na hathruithe',
+  saved: 'Sábháladh an seisiún',
+  invalid: 'Seiceáil na réimsí atá marcáilte thuas.',
+  guestTitle: 'Logáil isteach chun seisiún a chruthú nó a athrú',
+  signIn: 'Logáil isteach',
+  notCreatorTitle: 'Níl cead ach ag an eagraí an seisiún seo a athrú',
+  name: { label: 'Ainm', placeholder: 'Cad a thugtar air?', error: 'Tabhair ainm don seisiún.' },
+  venue: {
+    label: 'Ionad',
+    placeholder: 'Cuardaigh ionad',
+    error: 'Roghnaigh ionad.',
+    search: 'Teach tábhairne, halla nó baile',
+    searchHint: 'Mura bhfuil an t-ionad ar an liosta, roghnaigh an baile agus cuir biorán síos.',
+    enterByHand: 'Cuir an t-ionad isteach de láimh',
+    adjust: 'Athraigh an t-ainm nó an biorán',
+    conflict: 'Tá seisiún anseo an lá sin cheana: {{name}}. {{schedule}}.',
+    openConflict: 'Féach',
+  },
+  pin: {
+    title: 'Cuir biorán síos',
+    name: 'Ainm an ionaid',
+    nameError: 'Cuir isteach ainm an ionaid.',
+    address: 'Sráid agus baile',
+    mapLabel: 'Léarscáil do shuíomh an ionaid',
+    marker: 'Biorán an ionaid',
+    hint: 'Brúigh ar an léarscáil chun an biorán a chur ar an doras',
+    error: 'Brúigh ar an léarscáil san áit a bhfuil an t-ionad.',
+    confirm: 'Úsáid an t-ionad seo',
+  },
+  frequency: {
+    label: 'Minicíocht',
+    weekly: 'Gach seachtain',
+    fortnightly: 'Gach dara seachtain',
+    monthly_first: 'An chéad seachtain den mhí',
+    monthly_weeks: 'Seachtainí áirithe den mhí',
+    other: 'Eile',
+  },
+  weekdays: { label: 'Laethanta', error: 'Roghnaigh lá amháin ar a laghad.' },
+  weeksOfMonth: {
+    label: 'Seachtainí na míosa',
+    error: 'Roghnaigh seachtain amháin ar a laghad.',
+    option: {
+      week1: '1ú',
+      week2: '2ú',
+      week3: '3ú',
+      week4: '4ú',
+      week5: '5ú',
+      'week-1': 'Deireanach',
+    },
+  },
+  anchorDate: { label: 'An chéad dáta eile', error: 'Roghnaigh an chéad dáta eile.' },
+  note: {
+    label: 'Cathain a bhíonn sé ar siúl?',
+    placeholder: 'Laethanta saoire bainc, ó 19:00',
+    error: 'Abair cathain a bhíonn an seisiún ar siúl.',
+  },
+  startTime: 'Am tosaithe',
+  timezone: {
+    label: 'Crios ama',
+    placeholder: 'De réir an ionaid',
+    error: 'Roghnaigh crios ama.',
+    search: 'Cuardaigh cathair',
+    noResultsHint: 'Cuardaigh ainm Béarla na cathrach móire is gaire.',
+  },
+  description: {
+    label: 'Cur síos (roghnach)',
+    placeholder: 'An luas, an seomra, na ceoltóirí',
+    error: 'Ní féidir cuid den téacs seo a shábháil.',
+  },
+  cancelDate: 'Cealaigh dáta',
+  archive: {
+    action: 'Cuir an seisiún sa chartlann',
+    title: 'An gcuirfear an seisiún sa chartlann?',
+    message:
+      'Ní bheidh sé sa chuardach agus ní ghlacfar le hoícheanta nua. Fanfaidh a stair, agus is féidir leat é a athchóiriú.',
+    confirm: 'Cuir sa chartlann',
+    restore: 'Athchóirigh an seisiún',
+  },
+  discard: {
+    title: 'An scriosfar na hathruithe?',
+    message: 'Níor sábháladh an méid a chuir tú isteach.',
+    confirm: 'Scrios',
+    cancel: 'Lean den eagarthóireacht',
+  },
+};

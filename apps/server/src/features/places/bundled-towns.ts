@@ -5,14 +5,14 @@ import { loadDataSetOnce } from './place-data-sets.ts';
 const BUNDLED_TOWNS = {
   // A new name makes every database load the towns again, as after an upgrade of the package.
   name: 'geonames-cities500-2023-03',
-  async readPlaces() {
+  async *readPlaces() {
     // Imported on demand: its region tables are needed once per database, not at every start.
     const { readGeoNamesTowns } = await import('./geonames-towns.ts');
-    return readGeoNamesTowns();
+    yield* readGeoNamesTowns();
   },
 };
 
-/** Takes a minute or two the first time, and returns at once after that. */
+/** Takes about half a minute the first time, and returns at once after that. */
 export function loadBundledTowns(database: Database, signal?: AbortSignal): Promise<void> {
   return loadDataSetOnce(database, BUNDLED_TOWNS, signal);
 }

@@ -1,16 +1,25 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
-import { splitIntoBatches } from './batches.ts';
 import { analyzePlaces, savePlaces } from './place-repository.ts';
 import type { PlaceRecord } from './place-terms.ts';
 
-/** Small, because reading a batch blocks the event loop of a server that is answering requests. */
-const BACKGROUND_BATCH_SIZE = 100;
-const IMPORT_BATCH_SIZE = 2000;
+/** Building one batch's query blocks the event loop for about 10 ms. */
+const BATCH_SIZE = 500;
+
+type Places = Iterable<PlaceRecord> | AsyncIterable<PlaceRecord>;
 
 interface PlaceDataSet {
   name: string;
-  readPlaces: () => Promise<Iterable<PlaceRecord>>;
+  readPlaces: () => Places;
+}
+
+async function* splitIntoBatches(places: Places): AsyncGenerator<PlaceRecord[]> {
+  const batch: PlaceRecord[] = [];
+  for await (const place of places) {
+    batch.push(place);
+    if (batch.length === BATCH_SIZE) yield batch.splice(0);
+  }
+  if (batch.length > 0) yield batch;
 }
 
 /** Saves all of `places` or none. Of several with one id, the last is kept. Returns the count saved. */
@@ -19,7 +28,7 @@ export async function importPlaces(database: Database, places: PlaceRecord[]): P
   await database.transaction().execute(async (transaction) => {
     // Two concurrent imports can hold the same id.
     await sql`select pg_advisory_xact_lock(hashtext('import_places'))`.execute(transaction);
-    for (const batch of splitIntoBatches(placeById.values(), IMPORT_BATCH_SIZE)) {
+    for await (const batch of splitIntoBatches(placeById.values())) {
       await savePlaces(transaction, batch);
     }
   });
@@ -48,7 +57,7 @@ export async function loadDataSetOnce(
 ): Promise<void> {
   await database.transaction().execute(async (claimTransaction) => {
     if (!(await claimDataSet(claimTransaction, dataSet.name))) return;
-    for (const batch of splitIntoBatches(await dataSet.readPlaces(), BACKGROUND_BATCH_SIZE)) {
+    for await (const batch of splitIntoBatches(dataSet.readPlaces())) {
       signal?.throwIfAborted();
       await importPlaces(database, batch);
     }

@@ -1,6 +1,7 @@
 import { REGULARS_PAGE_SIZE, type Regular } from '@tune-tracker/core/api/sessions.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import { buildPage, parseCursor } from '../../database/pagination.ts';
 
 interface RegularKey {
   sessionId: string;
@@ -44,16 +45,14 @@ export async function listRegulars(
     .orderBy('userId')
     .limit(REGULARS_PAGE_SIZE + 1);
   if (cursor !== undefined) {
-    const [joinedAtMs, userId] = cursor.split('_');
-    const joinedAt = new Date(Number(joinedAtMs));
-    query = query.where(sql<boolean>`(joined_at, user_id) > (${joinedAt}, ${userId})`);
+    const { instant, id } = parseCursor(cursor);
+    query = query.where(sql<boolean>`(joined_at, user_id) > (${instant}, ${id})`);
   }
 
-  const rows = await query.execute();
-  const pageRows = rows.slice(0, REGULARS_PAGE_SIZE);
-  const cursorRow = rows.length > REGULARS_PAGE_SIZE ? pageRows.at(-1) : undefined;
-  return {
-    regulars: pageRows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() })),
-    nextCursor: cursorRow ? `${cursorRow.joinedAt.getTime()}_${cursorRow.id}` : null,
-  };
+  const { pageRows, nextCursor } = buildPage(await query.execute(), REGULARS_PAGE_SIZE, (row) => ({
+    instant: row.joinedAt,
+    id: row.id,
+  }));
+  const regulars = pageRows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+  return { regulars, nextCursor };
 }

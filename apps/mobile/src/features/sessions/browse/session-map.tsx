@@ -1,0 +1,105 @@
+import type { Position } from '@tune-tracker/core/geography/position.ts';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../../adapters/adapters-context.tsx';
+import type { MapPin } from '../../../adapters/map/map-adapter.ts';
+import { StaleDataNotice } from '../../../components/stale-data-notice.tsx';
+import { useLocalization } from '../../../i18n/localization-context.tsx';
+import type { Localization } from '../../../i18n/localization.ts';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
+import { useCoverageBySession } from '../../insights/use-coverage-by-session.ts';
+import { formatSchedule } from '../schedule-phrase.ts';
+import { formatShortTiming } from '../session-labels.ts';
+import { SessionCard } from './session-card.tsx';
+import { groupByVenue, type SessionListing, type VenueListings } from './session-groups.ts';
+
+const PIN_LABEL_MAX_LENGTH = 16;
+
+function truncateLabel(label: string): string {
+  const characters = Array.from(label);
+  if (characters.length <= PIN_LABEL_MAX_LENGTH) return label;
+  return `${characters
+    .slice(0, PIN_LABEL_MAX_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`;
+}
+
+/** A venue has one pin, which shows its soonest session. */
+function buildPin(localization: Localization, venue: VenueListings, isSelected: boolean): MapPin {
+  const [{ session, timing }] = venue;
+  const when = timing
+    ? formatShortTiming(localization, timing)
+    : formatSchedule(localization.formatMessage, session);
+  const names = venue.map((listing) => listing.session.name);
+  return {
+    id: session.id,
+    coordinates: { lat: session.lat, lng: session.lng },
+    label: timing ? when : truncateLabel(session.venueName),
+    accessibilityLabel: [...names, session.venueName, when].join(', '),
+    count: venue.length,
+    isHighlighted: timing?.isInProgress,
+    isSelected,
+  };
+}
+
+interface SessionMapProps {
+  listings: SessionListing[];
+  center: Position;
+  radiusKm: number;
+  devicePosition: Position | undefined;
+  isRefetchError: boolean;
+}
+
+export function SessionMap(props: SessionMapProps): ReactElement {
+  const { listings, center, radiusKm, devicePosition, isRefetchError } = props;
+  const { MapView } = useAdapters().map;
+  const localization = useLocalization();
+  const [selectedSessionId, setSelectedSessionId] = useState<string | null>(null);
+  const [cardsHeight, setCardsHeight] = useState(0);
+  const coverageBySession = useCoverageBySession(listings.map(({ session }) => session.id));
+
+  const venues = groupByVenue(listings);
+  const selectedVenue = venues.find((venue) =>
+    venue.some(({ session }) => session.id === selectedSessionId),
+  );
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        center={center}
+        radiusKm={radiusKm}
+        accessibilityLabel={localization.formatMessage('sessions.mapLabel')}
+        pins={venues.map((venue) => buildPin(localization, venue, venue === selectedVenue))}
+        userCoordinates={devicePosition}
+        bottomInset={selectedVenue ? cardsHeight : 0}
+        onPinPress={setSelectedSessionId}
+        onMapPress={() => setSelectedSessionId(null)}
+        style={StyleSheet.absoluteFill}
+      />
+      <StaleDataNotice isRefetchError={isRefetchError} style={styles.notice} />
+      {selectedVenue && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
+          style={styles.cards}
+          contentContainerStyle={styles.cardsContent}
+        >
+          {selectedVenue.map((listing) => (
+            <SessionCard
+              key={listing.session.id}
+              listing={listing}
+              coverage={coverageBySession.get(listing.session.id)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, marginTop: SPACING.sm },
+  notice: { margin: SCREEN_MARGIN },
+  cards: { position: 'absolute', right: 0, bottom: 0, left: 0, maxHeight: '50%' },
+  cardsContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+});
