@@ -22,6 +22,13 @@ export function listPlayedSets({ sets }: Night): TuneSet[] {
   return sets.filter((set) => set.entries.length > 0);
 }
 
+/** The displayed number of the set. A set that is not displayed gets the next free number. */
+export function getSetNumber(night: Night, setId: string | undefined): number {
+  const sets = listDisplayedSets(night);
+  const index = sets.findIndex(({ id }) => id === setId);
+  return (index === -1 ? sets.length : index) + 1;
+}
+
 export function getCurrentSet(night: Night): TuneSet | undefined {
   return night.sets.at(-1);
 }
