@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { loadBundledTowns } from '@tune-tracker/server/features/places/bundled-towns.ts';
+import { startLoadingBundledTowns } from '@tune-tracker/server/features/places/bundled-towns.ts';
 import { createPostgresPlaceSearch } from '@tune-tracker/server/features/places/postgres-place-search.ts';
 import closeWithGrace from 'close-with-grace';
 import { createDevServer, type DevServer } from './create-dev-server.ts';
@@ -26,7 +26,7 @@ async function createLiveServer(): Promise<DevServer> {
     environment: { ARCHIVE_URL: undefined, ARCHIVE_REQUEST_INTERVAL_MS: undefined },
     createPlaceSearch: createPostgresPlaceSearch,
   });
-  await loadBundledTowns(devServer.database);
+  startLoadingBundledTowns(devServer.server, devServer.database);
   return devServer;
 }
 

@@ -9,6 +9,7 @@ import { SheetProvider } from './components/sheet/sheet-host.tsx';
 import { ToastHost } from './components/toast.tsx';
 import { AccountProvider } from './features/account/account-context.tsx';
 import { SignInSheet } from './features/account/sign-in/sign-in-sheet.tsx';
+import { RepertoirePrefetcher } from './features/insights/repertoire-prefetcher.tsx';
 import { ListenProvider } from './features/listen/listen-provider.tsx';
 import { LiveLogProvider } from './features/live-log/live-log-provider.tsx';
 import { TuneLibraryProvider } from './features/tune-library/tune-library-provider.tsx';
@@ -29,6 +30,7 @@ function Features(): ReactElement {
               <RootNavigator />
               <SignInSheet />
               <ToastHost />
+              <RepertoirePrefetcher />
             </ListenProvider>
           </LiveLogProvider>
         </TuneLibraryProvider>

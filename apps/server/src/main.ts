@@ -8,7 +8,7 @@ import { runCommand } from './cli/run-command.ts';
 import { readConfig } from './config.ts';
 import { createDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import { loadBundledTowns } from './features/places/bundled-towns.ts';
+import { startLoadingBundledTowns } from './features/places/bundled-towns.ts';
 import { createPostgresPlaceSearch } from './features/places/postgres-place-search.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -18,7 +18,6 @@ await runCommand(async () => {
   const monitoring = createSentryMonitoring(config.SENTRY_DSN);
   const database = createDatabase(config.DATABASE_URL);
   await migrateDatabase(database);
-  await loadBundledTowns(database);
 
   const server = await buildServer({
     config,
@@ -30,6 +29,7 @@ await runCommand(async () => {
     tuneArchive: createTuneArchiveClient(config, database),
     logStream: process.stdout,
   });
+  startLoadingBundledTowns(server, database);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
     if (err) server.log.error({ err }, 'Shutting down after an uncaught error');

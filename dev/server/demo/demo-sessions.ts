@@ -1,18 +1,9 @@
+import type { Tables } from '@tune-tracker/server/database/tables/tables.ts';
+import type { Insertable } from 'kysely';
 import { DEMO_PLAYERS, type DemoPlayer } from './demo-players.ts';
 
-export interface DemoSession {
+export interface DemoSession extends Insertable<Tables['sessions']> {
   id: string;
-  name: string;
-  venueName: string;
-  address: string;
-  lat: number;
-  lng: number;
-  weekdays: number[];
-  startTime: string;
-  timezone: string;
-  frequency: 'weekly' | 'monthly_first' | 'other';
-  note: string | null;
-  description: string | null;
   /** The first is the session's creator. */
   regulars: [DemoPlayer, ...DemoPlayer[]];
   /** How far back its logged nights go. */
@@ -153,5 +144,20 @@ export const DEMO_SESSIONS = {
     timezone: 'America/New_York',
     regulars: [yuki, sean],
     historyDays: 60,
+  },
+  fiddleClub: {
+    ...WEEKLY_IN_IRELAND,
+    id: '00000000-0000-4000-8000-200000000010',
+    name: 'Fiddle Club',
+    venueName: 'The Anchor',
+    address: 'Doolin',
+    lat: 53.0128,
+    lng: -9.3812,
+    weekdays: [2],
+    startTime: '19:30',
+    frequency: 'monthly_weeks',
+    weeksOfMonth: [2, 4],
+    regulars: [maire, niamh],
+    historyDays: 90,
   },
 } satisfies Record<string, DemoSession>;

@@ -30,6 +30,8 @@ export function MenuRow({
   return (
     <Pressable
       role={isChecked === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-valuetext={caption}
       aria-checked={isChecked}
       onPress={() => onPress()}
       style={styles.row}

@@ -1,13 +1,13 @@
 import { SIGN_IN_CODE_LENGTH } from '@tune-tracker/core/api/auth.ts';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button.tsx';
+import { Spinner } from '../../../components/spinner.tsx';
 import { TextButton } from '../../../components/text-button.tsx';
 import { Text } from '../../../components/text.tsx';
 import { useNow } from '../../../hooks/use-now.ts';
 import { formatDuration } from '../../../i18n/date-formatters.ts';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
-import { useTheme } from '../../../theme/theme-context.tsx';
 import { SPACING } from '../../../theme/tokens.ts';
 import { CodeInput } from './code-input.tsx';
 
@@ -48,7 +48,6 @@ export function CodeForm({
   onResend,
   onChangeEmail,
 }: CodeFormProps): ReactElement {
-  const { colors } = useTheme();
   const { formatMessage, formatError } = useLocalization();
 
   function handleChange(newCode: string): void {
@@ -70,11 +69,7 @@ export function CodeForm({
       )}
       <View style={styles.footer}>
         <TextButton label={formatMessage('signIn.useAnotherEmail')} onPress={onChangeEmail} />
-        {isBusy ? (
-          <ActivityIndicator aria-label={formatMessage('common.loading')} color={colors.accent} />
-        ) : (
-          <ResendControl sentAt={sentAt} onResend={onResend} />
-        )}
+        {isBusy ? <Spinner /> : <ResendControl sentAt={sentAt} onResend={onResend} />}
       </View>
     </>
   );

@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { getAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
+import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
+import { getHealthEndpoint } from '@tune-tracker/core/api/health.ts';
+import { HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
+import { createApiClient, UnreachableError } from '@tune-tracker/mobile/api/api-client.ts';
+import { createServerClock } from '@tune-tracker/mobile/api/server-clock.ts';
+
+let server;
+
+afterEach(() => {
+  server.closeAllConnections();
+  server.close();
+});
+
+async function createClientFor(handleRequest, options = {}) {
+  server = createServer(handleRequest).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const apiUrl = `http://127.0.0.1:${server.address().port}`;
+  return createApiClient({ apiUrl, userId: 'user', authToken: 'token', ...options });
+}
+
+function sendJson(response, statusCode, body, serverTimeMs = Date.now()) {
+  response.writeHead(statusCode, { [SERVER_TIME_HEADER]: serverTimeMs }).end(JSON.stringify(body));
+}
+
+test('a request that gets no answer fails as unreachable at its timeout', async () => {
+  const client = await createClientFor(() => undefined);
+
+  await expect(client.sendRequest(getHealthEndpoint, { timeoutMs: 50 })).rejects.toThrow(
+    UnreachableError,
+  );
+});
+
+test('the timeout also covers a body that stops arriving', async () => {
+  const client = await createClientFor((_request, response) =>
+    response.writeHead(200, { [SERVER_TIME_HEADER]: 0 }).write('{'),
+  );
+
+  await expect(client.sendRequest(getHealthEndpoint, { timeoutMs: 200 })).rejects.toThrow(
+    UnreachableError,
+  );
+});
+
+test("a captive portal's 401 counts as unreachable, not as an expired authToken", async () => {
+  const client = await createClientFor((_request, response) =>
+    response.writeHead(401).end('<html>'),
+  );
+
+  await expect(client.sendRequest(getAccountEndpoint, {})).rejects.toThrow(UnreachableError);
+});
+
+test("a refusal carries the server's error code", async () => {
+  const client = await createClientFor((_request, response) =>
+    sendJson(response, 403, { code: 'FORBIDDEN', message: '' }),
+  );
+
+  await expect(client.sendRequest(getAccountEndpoint, {})).rejects.toMatchObject({
+    code: 'FORBIDDEN',
+  });
+});
+
+test('a request that its caller aborts does not report the phone as offline', async () => {
+  const controller = new AbortController();
+  const onReachabilityChange = jest.fn();
+  const client = await createClientFor(() => controller.abort(), { onReachabilityChange });
+
+  await client.sendRequest(getHealthEndpoint, { signal: controller.signal }).catch(() => undefined);
+
+  expect(onReachabilityChange).not.toHaveBeenCalled();
+});
+
+test('a response corrects a phone clock that is hours slow', async () => {
+  const serverClock = createServerClock(0);
+  const client = await createClientFor(
+    (_request, response) => sendJson(response, 200, { status: 'ok' }, Date.now() + 3 * HOUR_MS),
+    { serverClock },
+  );
+
+  await client.sendRequest(getHealthEndpoint, {});
+
+  expect(Math.round((serverClock.getNow() - Date.now()) / HOUR_MS)).toBe(3);
+});
