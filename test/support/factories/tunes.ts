@@ -36,3 +36,18 @@ export async function createTune(database, overrides = {}) {
   const { isNotationPending, ...tune } = await findTune(database, catalogTune.id);
   return tune;
 }
+
+/** Adds a tune to the fake archive only. */
+export function addArchiveTune(archive, overrides = {}) {
+  const tune = buildArchiveTune(overrides);
+  archive.tunes.set(tune.archiveTuneId, tune);
+  return tune;
+}
+
+/** Adds a member whose tunebook lists `tunes` to the fake archive, and returns the memberId. */
+export function addArchiveMember(archive, tunes) {
+  const memberId = createArchiveId();
+  const archiveTuneIds = tunes.map(({ archiveTuneId }) => archiveTuneId);
+  archive.members.set(memberId, { name: 'Test Member', archiveTuneIds });
+  return memberId;
+}

@@ -31,9 +31,10 @@ const KEY_BY_KEYWORD = new Map([
 
 /** "Double Jig", "slipjig" and "Barn Dances" each end with a type. */
 function findFinalType(text: string): TuneType | undefined {
-  const letters = normalizeSearchText(text).replaceAll(' ', '').replace(/s$/, '');
+  const words = normalizeSearchText(text).replace(/s$/, '').split(' ');
+  const endings = [words.at(-1), words.slice(-2).join('')];
   // "slip jig" follows "jig" in TUNE_TYPES.
-  return TUNE_TYPES.findLast((type) => letters.endsWith(type.replace(' ', '')));
+  return TUNE_TYPES.findLast((type) => endings.includes(type.replace(' ', '')));
 }
 
 function inferType(rhythm: string, name: string, meter: string | null): TuneType {

@@ -1,0 +1,143 @@
+import { describe, expect, test } from '@jest/globals';
+import { assert, property, string } from 'fast-check';
+import { getSortName } from './tune-name.ts';
+import { MAX_SEARCH_RESULT_COUNT, TuneSearchIndex } from './tune-search-index.ts';
+
+function buildTune(name, overrides = {}) {
+  return { id: name, name, aliases: [], type: 'reel', popularity: 0, ...overrides };
+}
+
+function searchIds(tunes, query, ranking = {}) {
+  return new TuneSearchIndex(tunes).searchTunes(query, ranking).map(({ tune }) => tune.id);
+}
+
+describe('matching', () => {
+  const tunes = [
+    buildTune("Cooley's"),
+    buildTune('Humors of Bandon, The'),
+    buildTune('Sí Bheag'),
+    buildTune('The Kesh', { type: 'jig', aliases: ['The Kincora', 'The Kesh Mountain'] }),
+    buildTune('The Boys of Bluehill', { type: 'hornpipe' }),
+    buildTune('The Swallow Tail'),
+    buildTune("The Connaughtman's Rambles"),
+    buildTune("O'Neill's March"),
+    buildTune('100% Proof'),
+    buildTune('Take_Two'),
+  ];
+
+  test.each([
+    ['Cooley’s', "Cooley's"],
+    ['cooleys', "Cooley's"],
+    ["colley's", "Cooley's"],
+    ['cooelys', "Cooley's"],
+    ['coolys', "Cooley's"],
+    ['kooleys', "Cooley's"],
+    ['humours of bandon', 'Humors of Bandon, The'],
+    ['humour', 'Humors of Bandon, The'],
+    ['bandon humors', 'Humors of Bandon, The'],
+    ['si bheag', 'Sí Bheag'],
+    ['kesh, the', 'The Kesh'],
+    ['THE KESH', 'The Kesh'],
+    ['teh kesh', 'The Kesh'],
+    ['kesh jig', 'The Kesh'],
+    ['ke', 'The Kesh'],
+    ['boys of blue hill', 'The Boys of Bluehill'],
+    ['boys hornp', 'The Boys of Bluehill'],
+    ['swallowtail', 'The Swallow Tail'],
+    ['connachtmans', "The Connaughtman's Rambles"],
+    ['o neills', "O'Neill's March"],
+    ['%', '100% Proof'],
+    ['_', 'Take_Two'],
+  ])('%j finds only %j', (query, expectedName) => {
+    expect(searchIds(tunes, query)).toEqual([expectedName]);
+  });
+
+  test.each(['', ' ?! ', 'k%', 'k_sh', '.*', 'zzzz', 'kesh polka'])('%j finds nothing', (query) => {
+    expect(searchIds(tunes, query)).toEqual([]);
+  });
+
+  test('reports the alias that matched', () => {
+    const matches = new TuneSearchIndex(tunes).searchTunes('kincora');
+
+    expect(matches).toMatchObject([{ matchedAlias: 'The Kincora' }]);
+  });
+
+  test('reports no alias when the name matches as well', () => {
+    const matches = new TuneSearchIndex(tunes).searchTunes('kes');
+
+    expect(matches).toMatchObject([{ matchedAlias: null }]);
+  });
+
+  test('finds any name by its own text', async () => {
+    const names = string({ unit: 'grapheme' }).filter((name) => getSortName(name) !== '');
+
+    await assert(
+      property(names, (name) => {
+        expect(searchIds([buildTune(name)], name)).toEqual([name]);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
+
+describe('ranking', () => {
+  const tunes = [
+    buildTune('The Lark on the Strand', { id: 'rare', popularity: 1 }),
+    buildTune('The Lark in the Morning', { id: 'popular', popularity: 900 }),
+    buildTune('The Lark', { id: 'exact' }),
+  ];
+
+  test('puts an exact match first, then follows popularity', () => {
+    expect(searchIds(tunes, 'lark')).toEqual(['exact', 'popular', 'rare']);
+  });
+
+  test("puts plays at the user's sessions before popularity", () => {
+    const playCountByTuneId = new Map([['rare', 3]]);
+
+    expect(searchIds(tunes, 'lark', { playCountByTuneId })).toEqual(['exact', 'rare', 'popular']);
+  });
+
+  test("puts the user's own tunes first", () => {
+    const ownTuneIds = new Set(['rare']);
+
+    expect(searchIds(tunes, 'lark', { ownTuneIds })).toEqual(['rare', 'exact', 'popular']);
+  });
+
+  test("puts a match with a typing error last, even from the user's list", () => {
+    const ownTuneIds = new Set(['The Park']);
+
+    const ids = searchIds([...tunes, buildTune('The Park')], 'lark', { ownTuneIds });
+
+    expect(ids.at(-1)).toBe('The Park');
+  });
+
+  test('keeps the best results when there are too many', () => {
+    const manyTunes = Array.from({ length: 100 }, (_, index) =>
+      buildTune(`Lark ${index}`, { popularity: (index * 37) % 100 }),
+    );
+
+    const matches = new TuneSearchIndex(manyTunes).searchTunes('l');
+
+    expect(matches.map(({ tune }) => tune.popularity)).toEqual(
+      Array.from({ length: MAX_SEARCH_RESULT_COUNT }, (_, index) => 99 - index),
+    );
+  });
+});
+
+describe('updates', () => {
+  test('forgets the former name of a replaced tune', () => {
+    const index = new TuneSearchIndex([buildTune('Before', { id: 'tune' })]);
+
+    index.setTune(buildTune('After', { id: 'tune' }));
+
+    expect(index.searchTunes('before')).toEqual([]);
+  });
+
+  test('forgets a deleted tune', () => {
+    const index = new TuneSearchIndex([buildTune('Gone')]);
+
+    index.deleteTune('Gone');
+
+    expect(index.searchTunes('gone')).toEqual([]);
+  });
+});
