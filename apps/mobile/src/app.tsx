@@ -13,6 +13,7 @@ import { RepertoirePrefetcher } from './features/insights/repertoire-prefetcher.
 import { ListenProvider } from './features/listen/listen-provider.tsx';
 import { LiveLogProvider } from './features/live-log/live-log-provider.tsx';
 import { TuneLibraryProvider } from './features/tune-library/tune-library-provider.tsx';
+import { TunebookSyncWatcher } from './features/tunebook-sync/tunebook-sync-watcher.tsx';
 import { UserTunesProvider } from './features/user-tunes/user-tunes-provider.tsx';
 import { LocalizationProvider } from './i18n/localization-context.tsx';
 import { RootNavigator } from './navigation/root-navigator.tsx';
@@ -31,6 +32,7 @@ function Features(): ReactElement {
               <SignInSheet />
               <ToastHost />
               <RepertoirePrefetcher />
+              <TunebookSyncWatcher />
             </ListenProvider>
           </LiveLogProvider>
         </TuneLibraryProvider>

@@ -11,6 +11,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  SOCKETS_PER_ADDRESS: z.coerce.number().int().positive().default(200),
   ARCHIVE_URL: z.url().default('https://thesession.org'),
   ARCHIVE_REQUEST_INTERVAL_MS: z.coerce.number().int().nonnegative().default(1000),
   CATALOG_DUMP_URL: z.url().optional(),

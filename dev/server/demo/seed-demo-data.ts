@@ -110,7 +110,10 @@ export async function seedDemoData(database: Database, now: Date): Promise<void>
     .orderBy('archiveTuneId')
     .execute();
   await database.transaction().execute(async (transaction) => {
-    for (const player of Object.values(DEMO_PLAYERS)) await insertUser(transaction, player);
+    const createdAt = new Date(now.getTime() - 365 * DAY_MS);
+    for (const player of Object.values(DEMO_PLAYERS)) {
+      await insertUser(transaction, { ...player, createdAt });
+    }
     for (const session of Object.values(DEMO_SESSIONS))
       await insertSession(transaction, session, now);
     await insertTuneList(transaction, tunes, now);

@@ -14,6 +14,7 @@ interface ChipProps extends Action {
   /** Shows a chevron, for a chip that opens a sheet of options. */
   hasMenu?: boolean;
   isSelected?: boolean;
+  size?: 'minimum' | 'large';
 }
 
 export function Chip({
@@ -23,6 +24,7 @@ export function Chip({
   accessibilityLabel = label,
   hasMenu = false,
   isSelected = false,
+  size = 'minimum',
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'text';
@@ -32,9 +34,9 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { minHeight: TOUCH_TARGET[size] }]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, size === 'large' && styles.large, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} color={color} size={ICON_SIZE.small} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -47,7 +49,6 @@ export function Chip({
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: {
-    minHeight: TOUCH_TARGET.minimum,
     maxWidth: '100%',
     flexShrink: 1,
     justifyContent: 'center',
@@ -64,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  large: { minHeight: 42 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
   label: { flexShrink: 1, fontSize: 13 },
 }));

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TuneStatus } from '@tune-tracker/core/api/user-tunes.ts';
 
 /** Registered in every stack, so that each opens above the screen that links to it. */
 type DetailRoutes = {
@@ -13,7 +14,7 @@ type DetailRoutes = {
 };
 
 type TabRootRoutes = {
-  MyTunes: undefined;
+  MyTunes: { status: TuneStatus } | undefined;
   Sessions: undefined;
   Listen: undefined;
   Me: undefined;
