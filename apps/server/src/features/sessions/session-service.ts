@@ -91,23 +91,28 @@ export async function setSessionArchived(
   return row;
 }
 
-/** Stores upcoming dates only, which bounds the length of `cancelledDates`. */
+/** Also drops the past dates from `cancelledDates`. */
 export async function setDateCancelled(
   transaction: DatabaseTransaction,
   { sessionId, date, isCancelled }: { sessionId: string; date: string; isCancelled: boolean },
   now: Date,
 ): Promise<SessionRow> {
-  const session = addOccurrences(await lockOwnSession(transaction, sessionId), now);
-  const isUpcoming =
-    session.cancelledDates.includes(date) ||
-    session.occurrences.some((occurrence) => occurrence.date === date);
-  if (!isUpcoming) {
+  const row = await lockOwnSession(transaction, sessionId);
+  const upcoming = listUpcomingOccurrences(row, now);
+  const upcomingDates = [
+    ...upcoming.cancelledDates,
+    ...upcoming.occurrences.map((occurrence) => occurrence.date),
+  ].sort();
+  if (!upcomingDates.includes(date)) {
     throw new ApiError(
       'INVALID_REQUEST',
       `Not an upcoming date of the session: sessionId=${sessionId}, date=${date}`,
     );
   }
-  const otherDates = session.cancelledDates.filter((cancelledDate) => cancelledDate !== date);
+  const [firstUpcomingDate = date] = upcomingDates;
+  const otherDates = row.cancelledDates.filter(
+    (other) => other !== date && other >= firstUpcomingDate,
+  );
   const cancelledDates = isCancelled ? [...otherDates, date] : otherDates;
   return updateSession(transaction, sessionId, { cancelledDates });
 }
