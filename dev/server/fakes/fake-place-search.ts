@@ -23,12 +23,19 @@ const TOWNS = [
   { name: 'Boston', irishName: 'Bostún', address: 'United States', lat: 42.36, lng: -71.06 },
 ];
 
+const DEMO_VENUE_BY_NAME = new Map(
+  Object.values(DEMO_SESSIONS).map(({ venueName: name, address, lat, lng }) => [
+    name,
+    { name, address, lat, lng },
+  ]),
+);
+
 /** Invented, like the demo sessions' venues. */
 const VENUES = [
   { name: 'The Piper’s Rest', address: 'Fisher Street, Doolin', lat: 53.0119, lng: -9.3851 },
   { name: 'O’Dea’s Corner House', address: 'Abbey Street, Ennis', lat: 52.8452, lng: -8.9826 },
   { name: 'An Fheadóg Mhór', address: 'Quay Lane, Galway', lat: 53.2702, lng: -9.0541 },
-  ...Object.values(DEMO_SESSIONS).map((session) => ({ ...session, name: session.venueName })),
+  ...DEMO_VENUE_BY_NAME.values(),
 ];
 
 interface FixedPlace {

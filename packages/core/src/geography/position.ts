@@ -8,6 +8,8 @@ export interface Position {
 
 export const EARTH_RADIUS_KM = 6371;
 
+export const CENTER_OF_IRELAND: Position = { lat: 53.4, lng: -8 };
+
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function getPlacePosition({ latitude, longitude }: Place): Position {

@@ -126,6 +126,6 @@ export const sessions = {
     cancelled: 'Cancelled',
     cancel: 'Cancel',
     reinstate: 'Reinstate',
-    creatorHint: 'Not on one week? Cancel that date, and players will see the next one.',
+    creatorHint: 'Skipping a week? Cancel that date, and players will see the next one.',
   },
 } as const;

@@ -16,7 +16,7 @@ export interface PlaceRecord extends Place {
 export interface PlaceTerm {
   placeId: string;
   term: string;
-  /** False for a term that starts at a later word of the name. */
+  /** False for a term that starts at a later word, or comes from an alternate name. */
   isNameStart: boolean;
 }
 
@@ -42,18 +42,22 @@ function listTownWords({ kind, address }: Place): string[] {
 /** "The Old Forge" in Doolin gives "oldforge", "oldforgedoolin" and "forgedoolin". */
 export function listPlaceTerms(place: PlaceRecord): PlaceTerm[] {
   const townWords = listTownWords(place);
-  const nameTerms = new Set<string>();
-  const wordTerms = new Set<string>();
-  for (const name of [place.name, place.irishName ?? place.name, ...place.alternateNames]) {
-    const words = splitWords(name);
-    nameTerms.add(joinWords(words)).add(joinWords([...words, ...townWords]));
-    for (let index = 1; index < Math.min(words.length, MAX_INDEXED_WORD_COUNT); index++) {
-      wordTerms.add(joinWords([...words.slice(index), ...townWords]));
-    }
-  }
-  return [...nameTerms.union(wordTerms)].map((term) => ({
+  const listStartTerms = (words: string[]) => [
+    joinWords(words),
+    joinWords([...words, ...townWords]),
+  ];
+  const listLaterTerms = (words: string[]) =>
+    words
+      .slice(1, MAX_INDEXED_WORD_COUNT)
+      .map((_word, index) => joinWords([...words.slice(index + 1), ...townWords]));
+
+  const mainNames = [place.name, place.irishName].filter((name) => name !== null).map(splitWords);
+  const allNames = [...mainNames, ...place.alternateNames.map(splitWords)];
+  const nameStartTerms = new Set(mainNames.flatMap(listStartTerms));
+  const terms = new Set([...allNames.flatMap(listStartTerms), ...allNames.flatMap(listLaterTerms)]);
+  return [...terms].map((term) => ({
     placeId: place.id,
     term,
-    isNameStart: nameTerms.has(term),
+    isNameStart: nameStartTerms.has(term),
   }));
 }

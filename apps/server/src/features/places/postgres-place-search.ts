@@ -1,5 +1,6 @@
 import type { Place, PlaceKind } from '@tune-tracker/core/api/places.ts';
 import {
+  CENTER_OF_IRELAND,
   computeDistanceKm,
   getPlacePosition,
   type Position,
@@ -54,13 +55,16 @@ function selectCandidates({ term, kinds, origin }: SearchCriteria): RawBuilder<u
   `;
 }
 
-/** One step of name match (later word, start of name, whole name) is worth ten times the distance. */
+/** One point is worth a tenth of the distance, or a thousand times the population. */
 function buildScoreExpression({ term, origin }: SearchCriteria): RawBuilder<number> {
-  const matchScore = sql`is_name_start::integer + (is_name_start and term = ${term})::integer`;
+  const matchScore = sql`is_name_start::integer + 0.8 * (term = ${term})::integer`;
   const sizeScore = sql`log(greatest(population, 1000)) / 3`;
-  const distancePenalty =
-    origin === null ? sql`0` : sql`log(5 + ${buildDistanceExpression(origin)})`;
-  return sql`${matchScore} + ${sizeScore} - ${distancePenalty}`;
+  // Differences that are small beside the added kilometres have little effect.
+  const distanceKm =
+    origin === null
+      ? sql`2000 + ${buildDistanceExpression(CENTER_OF_IRELAND)}`
+      : sql`5 + ${buildDistanceExpression(origin)}`;
+  return sql`${matchScore} + ${sizeScore} - log(${distanceKm})`;
 }
 
 async function listRankedPlaces(database: Database, criteria: SearchCriteria): Promise<Place[]> {
