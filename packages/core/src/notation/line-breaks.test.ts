@@ -11,12 +11,16 @@ function countBarsPerLine(abc: string, maxLineWidth: number): number[] {
 }
 
 test.each([
-  [900, [8]],
+  [2000, [4, 4]],
   [700, [4, 4]],
   [400, [2, 2, 2, 2]],
   [200, [1, 1, 1, 1, 1, 1, 1, 1]],
 ])('breaks an eight-bar strain within width %d into lines of %j bars', (width, expectedCounts) => {
   expect(countBarsPerLine(repeatBar(8), width)).toEqual(expectedCounts);
+});
+
+test('puts eight bars of long notes on a wide line', () => {
+  expect(countBarsPerLine('G3 B3|'.repeat(16), 900)).toEqual([8, 8]);
 });
 
 test('ignores the line breaks of the source', () => {

@@ -2,7 +2,8 @@ import { getEndingLabel, isPickup, isSectionEnd } from './bar-lines.ts';
 import { estimateLineWidth } from './line-width.ts';
 import type { WrittenBar } from './written-bars.ts';
 
-const LONG_PHRASE_BAR_COUNTS = [8, 4];
+/** Only a tune in long notes, such as a waltz, reads well at eight bars a line. */
+const MAX_SPARSE_NOTES_PER_BAR = 4.5;
 const SHORT_PHRASE_BAR_COUNT = 2;
 /** One heavily ornamented phrase is split by itself and does not shorten every other line. */
 const MIN_FITTING_PHRASE_FRACTION = 0.75;
@@ -40,8 +41,13 @@ function isWithinWidth(phrase: BarGroup[], maxLineWidth: number): boolean {
   return estimateLineWidth(phrase.flat()) <= maxLineWidth;
 }
 
+function isSparse(bars: WrittenBar[]): boolean {
+  return bars.flatMap(({ notes }) => notes).length <= bars.length * MAX_SPARSE_NOTES_PER_BAR;
+}
+
 function choosePhraseBarCount(strains: BarGroup[][], maxLineWidth: number): number {
-  const phraseBarCount = LONG_PHRASE_BAR_COUNTS.find((barCount) => {
+  const longPhraseBarCounts = isSparse(strains.flat(2)) ? [8, 4] : [4];
+  const phraseBarCount = longPhraseBarCounts.find((barCount) => {
     const phrases = strains.flatMap((strain) => splitIntoPhrases(strain, barCount));
     const fittingPhrases = phrases.filter((phrase) => isWithinWidth(phrase, maxLineWidth));
     return fittingPhrases.length >= phrases.length * MIN_FITTING_PHRASE_FRACTION;
@@ -59,8 +65,8 @@ function halveUntilWithinWidth(phrase: BarGroup[], maxLineWidth: number): Writte
 }
 
 /**
- * Breaks a tune's `bars` into lines of 8, 4, 2 or 1 bars, the most that fit `maxLineWidth` (in
- * abcjs's units). Every strain starts a line, with its pickup.
+ * Breaks a tune's `bars` into lines of 8, 4, 2 or 1 bars that fit `maxLineWidth` (in abcjs's
+ * units). Every strain starts a line, with its pickup.
  */
 export function breakLinesAtPhrases(bars: WrittenBar[], maxLineWidth: number): WrittenBar[][] {
   const strains = groupStrains(bars);

@@ -22,6 +22,11 @@ export class VirtualElement implements DrawnElement {
     return this.children[0] ?? null;
   }
 
+  /** abcjs assigns only the empty string, to clear the element. */
+  set innerHTML(_markup: '') {
+    this.children.length = 0;
+  }
+
   getAttribute(name: string): string | null {
     return this.attributes.get(name)?.toString() ?? null;
   }

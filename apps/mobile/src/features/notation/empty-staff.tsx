@@ -12,7 +12,7 @@ const LAYOUT = { staffWidth: 300, transpositionSemitones: 0 };
 export function EmptyStaff(): ReactElement {
   const { notationDom } = useAdapters();
   const engraving = useMemo(() => engraveSetting(notationDom, RESTS, LAYOUT), [notationDom]);
-  const line = engraving?.lines[0];
+  const line = engraving.lines[0];
   return (
     <View aria-hidden style={styles.illustration}>
       {line && <StaffLine line={line} engravingWidth={engraving.width} color="highlight" />}

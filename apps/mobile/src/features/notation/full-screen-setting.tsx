@@ -75,6 +75,7 @@ export function FullScreenSetting({
           transpositionSemitones={semitones}
           width={width - insets.left - insets.right - 2 * SCORE_MARGIN}
           scale={notationScale}
+          lineGap={isLandscape ? 0 : SPACING.sm}
           currentBarIndex={playback.barIndex}
           onPressBar={playback.playFromBar}
           onCurrentLineChange={scrollToLine}
@@ -86,7 +87,12 @@ export function FullScreenSetting({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  page: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  page: { flex: 1, borderTopWidth: 1, borderColor: colors.border },
   pageContent: { padding: SCORE_MARGIN },
-  footer: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
+  footer: {
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

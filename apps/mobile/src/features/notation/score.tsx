@@ -7,6 +7,7 @@ import { useLocalization } from '../../i18n/localization-context.tsx';
 import { AbcText } from './abc-text.tsx';
 import { engraveSetting } from './engraving/engraver.ts';
 import type { EngravedLine, Engraving } from './engraving/engraving.ts';
+import { tryEngraving } from './engraving/try-engraving.ts';
 import { ScoreLine } from './score-line.tsx';
 
 interface ScoreProps {
@@ -16,6 +17,8 @@ interface ScoreProps {
   width: number;
   /** Points per abcjs unit; at 1 a staff is 31 points high. Dense music is drawn smaller. */
   scale: number;
+  /** Extra space between lines, in points. */
+  lineGap?: number;
   currentBarIndex: number | null;
   onPressBar?: (barIndex: number) => void;
   /** Receives the distance in points from the top of the score to the current bar's line. */
@@ -29,12 +32,12 @@ function hasBar(line: EngravedLine, barIndex: number | null): boolean {
 function getLineOffset(
   { lines, width: engravingWidth }: Engraving,
   barIndex: number | null,
-  width: number,
+  { width, lineGap }: { width: number; lineGap: number },
 ): number | null {
   const lineIndex = lines.findIndex((line) => hasBar(line, barIndex));
   if (lineIndex === -1) return null;
   const heightAbove = lines.slice(0, lineIndex).reduce((total, { height }) => total + height, 0);
-  return (heightAbove * width) / engravingWidth;
+  return (heightAbove * width) / engravingWidth + lineIndex * lineGap;
 }
 
 /** A whole setting as notation, or as text when it cannot be drawn. */
@@ -43,19 +46,26 @@ export function Score({
   transpositionSemitones,
   width,
   scale,
+  lineGap = 0,
   currentBarIndex,
   onPressBar,
   onCurrentLineChange,
 }: ScoreProps): ReactElement {
-  const { notationDom } = useAdapters();
+  const { notationDom, monitoring } = useAdapters();
   const { formatMessage, formatKey } = useLocalization();
   const staffWidth = width / scale;
   const engraving = useMemo(
-    () => engraveSetting(notationDom, { abc, key, meter }, { staffWidth, transpositionSemitones }),
-    [notationDom, abc, key, meter, staffWidth, transpositionSemitones],
+    () =>
+      tryEngraving(
+        () =>
+          engraveSetting(notationDom, { abc, key, meter }, { staffWidth, transpositionSemitones }),
+        monitoring,
+      ),
+    [notationDom, monitoring, abc, key, meter, staffWidth, transpositionSemitones],
   );
 
-  const currentLineOffset = engraving && getLineOffset(engraving, currentBarIndex, width);
+  const currentLineOffset =
+    engraving && getLineOffset(engraving, currentBarIndex, { width, lineGap });
   useEffect(() => {
     if (currentLineOffset !== null) onCurrentLineChange?.(currentLineOffset);
   }, [currentLineOffset, onCurrentLineChange]);
@@ -67,7 +77,7 @@ export function Score({
       accessible
       role="img"
       aria-label={formatMessage('notation.scoreLabel', { key: keyName })}
-      style={{ width }}
+      style={{ width, gap: lineGap }}
     >
       {engraving.lines.map((line, lineIndex) => (
         <ScoreLine

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters-context.tsx';
 import { engraveIncipit } from './engraving/engraver.ts';
 import type { Engraving } from './engraving/engraving.ts';
+import { tryEngraving } from './engraving/try-engraving.ts';
 
 /** An incipit is about 12 kB of path data. */
 const MAX_CACHE_ENTRY_COUNT = 400;
@@ -24,7 +25,7 @@ function cacheEngraving(cacheKey: string, engraving: Engraving | null): void {
  * is undefined until then, and null when `source` cannot be drawn.
  */
 export function useIncipitEngraving({ abc, key, meter }: AbcSource): Engraving | null | undefined {
-  const { notationDom } = useAdapters();
+  const { notationDom, monitoring } = useAdapters();
   const cacheKey = [meter, key, abc].join('\n');
   const [latest, setLatest] = useState<{ cacheKey: string; engraving: Engraving | null }>();
   const engraving =
@@ -34,12 +35,15 @@ export function useIncipitEngraving({ abc, key, meter }: AbcSource): Engraving |
   useEffect(() => {
     if (!isPending) return;
     const timer = setTimeout(() => {
-      const newEngraving = engraveIncipit(notationDom, { abc, key, meter });
+      const newEngraving = tryEngraving(
+        () => engraveIncipit(notationDom, { abc, key, meter }),
+        monitoring,
+      );
       cacheEngraving(cacheKey, newEngraving);
       setLatest({ cacheKey, engraving: newEngraving });
     }, ENGRAVING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isPending, cacheKey, notationDom, abc, key, meter]);
+  }, [isPending, cacheKey, notationDom, monitoring, abc, key, meter]);
 
   return engraving;
 }

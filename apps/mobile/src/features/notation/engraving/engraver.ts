@@ -3,7 +3,11 @@ import { breakLinesAtPhrases } from '@tune-tracker/core/notation/line-breaks.ts'
 import { estimateLineWidth } from '@tune-tracker/core/notation/line-width.ts';
 import { buildStaffLines } from '@tune-tracker/core/notation/staff-lines.ts';
 import { readWrittenBars, type WrittenBar } from '@tune-tracker/core/notation/written-bars.ts';
-import { buildAbcDocument, type AbcSource } from '@tune-tracker/core/tunes/abc-source.ts';
+import {
+  buildAbcDocument,
+  InvalidAbcError,
+  type AbcSource,
+} from '@tune-tracker/core/tunes/abc-source.ts';
 import abcjs, { type AbcVisualParams, type TuneObject } from 'abcjs';
 import type { DrawnElement, NotationDom } from '../../../adapters/notation-dom/notation-dom.ts';
 import type { Engraving } from './engraving.ts';
@@ -14,6 +18,8 @@ import { listLineGroups, readShapes } from './svg-shapes.ts';
 const MAX_STAFF_WIDTH_RATIO = 1.25;
 /** abcjs multiplies `formatting.staffwidth` by this. */
 const UNITS_PER_FORMATTING_POINT = 1.33;
+/** A line may pass the others by this much, including the right padding, without looking uneven. */
+const MAX_LINE_OVERFLOW = 8;
 const INCIPIT_STAFF_WIDTH = 350;
 
 const DRAWING_OPTIONS: AbcVisualParams = {
@@ -33,43 +39,37 @@ const DRAWING_OPTIONS: AbcVisualParams = {
   },
 };
 
-function readEngraving(tune: TuneObject, container: DrawnElement): Engraving | null {
-  const [svg] = Array.from(container.children);
-  if (!svg) return null;
+function readEngraving(tune: TuneObject, svg: DrawnElement): Engraving {
   const width = Number(svg.getAttribute('width'));
   const lineGroups = listLineGroups(svg);
   const lines = measureLines(tune, width).flatMap((geometry, lineIndex) => {
     const lineGroup = lineGroups[lineIndex];
     return lineGroup ? { ...geometry, ...readShapes(lineGroup, width) } : [];
   });
-  return lines.length > 0 ? { width, lines } : null;
+  return { width, lines };
 }
 
 function drawTune(
   notationDom: NotationDom,
   source: AbcSource,
   options: AbcVisualParams,
-): Engraving | null {
+): Engraving {
   return notationDom.runWithContainer(({ id, element }) => {
-    try {
-      const [tune] = abcjs.renderAbc(id, buildAbcDocument(source), {
-        ...DRAWING_OPTIONS,
-        ...options,
-      });
-      return readEngraving(tune, element);
-    } catch {
-      // abcjs throws plain TypeErrors on some malformed ABC. The caller displays the text instead.
-      return null;
-    }
+    const [tune] = abcjs.renderAbc(id, buildAbcDocument(source), {
+      ...DRAWING_OPTIONS,
+      ...options,
+    });
+    const svg = element.children[0];
+    if (!svg || tune.lines.length === 0) throw new InvalidAbcError('ABC contains no bars');
+    return readEngraving(tune, svg);
   });
 }
 
 function replaceLines(
   tune: TuneObject,
   barsByLine: WrittenBar[][],
-  minStaffWidth: number,
+  staffWidth: number,
 ): TuneObject {
-  const staffWidth = Math.max(minStaffWidth, ...barsByLine.map(estimateLineWidth));
   tune.lines = buildStaffLines(barsByLine);
   tune.formatting.staffwidth = staffWidth / UNITS_PER_FORMATTING_POINT;
   return tune;
@@ -79,7 +79,7 @@ function hasSeveralVoices(tune: TuneObject): boolean {
   return tune.lines.some(({ staff = [] }) => staff.flatMap(({ voices = [] }) => voices).length > 1);
 }
 
-export interface SettingLayout {
+interface SettingLayout {
   /** In abcjs's units, in which a staff is 31 high. The result can be wider. */
   staffWidth: number;
   transpositionSemitones: number;
@@ -88,40 +88,47 @@ export interface SettingLayout {
 /**
  * Engraves a whole setting with its lines broken at phrases. A setting for several voices keeps
  * the lines that it was typed with.
- * Returns null when `source` cannot be drawn.
+ * @throws InvalidAbcError, or an error from abcjs, when `source` cannot be drawn.
  */
 export function engraveSetting(
   notationDom: NotationDom,
   source: AbcSource,
-  { staffWidth, transpositionSemitones }: SettingLayout,
-): Engraving | null {
-  return drawTune(notationDom, source, {
-    staffwidth: staffWidth,
-    visualTranspose: transpositionSemitones,
-    afterParsing(tune) {
-      if (hasSeveralVoices(tune)) return tune;
-      const bars = readWrittenBars(tune.lines);
-      return replaceLines(
-        tune,
-        breakLinesAtPhrases(bars, staffWidth * MAX_STAFF_WIDTH_RATIO),
-        staffWidth,
-      );
-    },
-  });
+  layout: SettingLayout,
+): Engraving {
+  const maxLineWidth = layout.staffWidth * MAX_STAFF_WIDTH_RATIO;
+  let staffWidth = layout.staffWidth;
+
+  function breakLines(tune: TuneObject): TuneObject {
+    if (hasSeveralVoices(tune)) return tune;
+    const barsByLine = breakLinesAtPhrases(readWrittenBars(tune.lines), maxLineWidth);
+    staffWidth = Math.max(staffWidth, ...barsByLine.map(estimateLineWidth));
+    return replaceLines(tune, barsByLine, staffWidth);
+  }
+
+  function drawSetting(): Engraving {
+    return drawTune(notationDom, source, {
+      staffwidth: staffWidth,
+      visualTranspose: layout.transpositionSemitones,
+      afterParsing: breakLines,
+    });
+  }
+
+  const engraving = drawSetting();
+  if (engraving.width <= staffWidth + MAX_LINE_OVERFLOW) return engraving;
+  // One line is wider than estimated, so the others are stretched to match it.
+  staffWidth = engraving.width;
+  return drawSetting();
 }
 
 /**
  * Engraves the opening bars of a setting on one line, at least INCIPIT_STAFF_WIDTH wide.
- * Returns null when `source` cannot be drawn.
+ * @throws InvalidAbcError, or an error from abcjs, when `source` cannot be drawn.
  */
-export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving | null {
+export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving {
   return drawTune(notationDom, extractIncipitSource(source), {
     afterParsing(tune) {
-      return replaceLines(
-        tune,
-        [selectIncipitBars(readWrittenBars(tune.lines))],
-        INCIPIT_STAFF_WIDTH,
-      );
+      const bars = selectIncipitBars(readWrittenBars(tune.lines));
+      return replaceLines(tune, [bars], Math.max(INCIPIT_STAFF_WIDTH, estimateLineWidth(bars)));
     },
   });
 }

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: 6,
-    paddingHorizontal: 2,
+    paddingRight: SPACING.xs,
   },
 });

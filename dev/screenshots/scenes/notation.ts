@@ -1,0 +1,86 @@
+import { getDemoTuneId } from '../../server/demo/seed-demo-catalog.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+
+async function openTune({ phone }: SceneContext, name: string): Promise<void> {
+  await phone.launchApp(`/tunes/${getDemoTuneId(name)}`);
+}
+
+async function openFullScreen(context: SceneContext, name: string): Promise<void> {
+  const { phone, formatMessage } = context;
+  await openTune(context, name);
+  await phone.press(formatMessage('notation.fullScreen'));
+  await phone.page.getByLabel(formatMessage('notation.larger')).waitFor();
+}
+
+async function pauseInSecondBar({ phone, formatMessage }: SceneContext): Promise<void> {
+  await phone.press(formatMessage('notation.play'));
+  await phone.page.getByLabel(formatMessage('notation.playFromHere')).nth(1).click();
+  await phone.press(formatMessage('notation.pause'));
+}
+
+async function rotateToLandscape({ phone }: SceneContext): Promise<void> {
+  const portrait = phone.page.viewportSize();
+  if (portrait === null) throw new Error('The page has no viewport');
+  await phone.page.setViewportSize({ width: portrait.height, height: portrait.width });
+}
+
+async function updateSettings(
+  { server }: SceneContext,
+  name: string,
+  changes: { abc?: string; submittedBy?: string },
+): Promise<void> {
+  await server.database
+    .updateTable('settings')
+    .set(changes)
+    .where('tuneId', '=', getDemoTuneId(name))
+    .execute();
+}
+
+export const scenes: Scenes = {
+  async paused(context) {
+    await openTune(context, 'The Silver Spear');
+    await pauseInSecondBar(context);
+  },
+  async transposed(context) {
+    const { phone, formatMessage } = context;
+    await updateSettings(context, 'The Kesh', { submittedBy: 'Sample Piper' });
+    await openTune(context, 'The Kesh');
+    await phone.press(formatMessage('notation.nextSetting'));
+    await phone.press(formatMessage('notation.loop'));
+    await phone.press(formatMessage('notation.key', { tonic: 'G' }));
+    await phone.press('B♭, +3', 'radio');
+    await phone.waitForText(formatMessage('notation.key', { tonic: 'B♭' }));
+  },
+  async 'speed-sheet'(context) {
+    const { phone, formatMessage } = context;
+    await openTune(context, 'Banish Misfortune');
+    await phone.press(formatMessage('notation.speed', { percent: 100 }));
+    await phone.waitForText('125%');
+  },
+  async 'key-sheet'(context) {
+    const { phone, formatMessage } = context;
+    await openTune(context, 'The Butterfly');
+    await phone.press(formatMessage('notation.key', { tonic: 'E' }));
+    await phone.waitForText(formatMessage('notation.writtenKey'));
+  },
+  async 'abc-text'(context) {
+    await updateSettings(context, 'The Banshee', {
+      abc: '|:G2GD EDEG|AGAB d222Bd|\neged BAGA|BAGE EDDE:|',
+    });
+    await openTune(context, 'The Banshee');
+    await context.phone.waitForText(context.formatMessage('notation.cannotDraw'));
+  },
+  async 'full-screen'(context) {
+    await openFullScreen(context, 'The Boys of Bluehill');
+    await pauseInSecondBar(context);
+  },
+  async 'full-screen-large'(context) {
+    await openFullScreen(context, 'Sí Bheag, Sí Mhór');
+    await context.phone.press(context.formatMessage('notation.larger'));
+  },
+  async 'full-screen-landscape'(context) {
+    await openFullScreen(context, 'The Kesh');
+    await rotateToLandscape(context);
+    await pauseInSecondBar(context);
+  },
+};
