@@ -8,7 +8,8 @@ import type { TuneIndex } from './tune-index.ts';
 
 const TRANSPOSITION_COST = 40;
 const BACKGROUND_RANK = 50;
-const CHANCE_SCORE_PER_QUAVER = 9;
+const CHANCE_SCORE_PER_QUAVER = 4;
+const CHANCE_SCORE_SPREAD = 45;
 
 export interface RankedTune {
   tuneId: string;
@@ -31,8 +32,11 @@ export function* rankTunes(index: TuneIndex, features: TuneFeatures): Steps<Rank
       yield;
     }
     aligned.sort((first, second) => second.score - first.score);
-    const background =
-      aligned[BACKGROUND_RANK]?.score ?? CHANCE_SCORE_PER_QUAVER * quaverScores.length;
+    const background = Math.max(
+      aligned[BACKGROUND_RANK]?.score ?? 0,
+      CHANCE_SCORE_PER_QUAVER * quaverScores.length +
+        CHANCE_SCORE_SPREAD * Math.sqrt(quaverScores.length),
+    );
     for (const tune of aligned) {
       const score = (tune.score - background) / SCORE_SCALE / Math.sqrt(quaverScores.length);
       if (score > (bestByTuneId.get(tune.tuneId)?.score ?? -Infinity))
