@@ -1,5 +1,5 @@
 import type { PublicUser } from '@tune-tracker/core/api/accounts.ts';
-import type { Night, NightSummary, TuneSet } from '@tune-tracker/core/api/nights.ts';
+import type { Entry, Night, NightSummary, TuneSet } from '@tune-tracker/core/api/nights.ts';
 import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { getClosingTime } from '@tune-tracker/core/live-log/night-rules.ts';
 import { listPlayedSets } from '@tune-tracker/core/live-log/ordering.ts';
@@ -12,6 +12,10 @@ export function formatTuneName(
   { tune, typedName }: Partial<TuneChoice>,
 ): string {
   return tune?.name ?? typedName ?? formatMessage('music.unknownTune');
+}
+
+export function formatTuneNames(localization: Localization, entries: Entry[]): string {
+  return entries.map((entry) => formatTuneName(localization, entry)).join(', ');
 }
 
 export function formatAuthor({ formatMessage }: Localization, author: PublicUser | null): string {

@@ -4,13 +4,14 @@ import { HEARTBEAT_INTERVAL_MS } from '@tune-tracker/core/api/night-channel.ts';
 
 export const MAX_MESSAGE_BYTES = 1024;
 export const SUBSCRIBE_TIMEOUT_MS = 10_000;
-export const MAX_SOCKETS_PER_ADDRESS = 200;
 const MAX_SOCKETS_PER_PROCESS = 10_000;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const PING_INTERVAL_MS = 3 * HEARTBEAT_INTERVAL_MS;
 
 /** Returns a function that counts a socket until it closes, and throws when a limit is reached. */
-export function createSocketCounter(): (socket: WebSocket, ipAddress: string) => void {
+export function createSocketCounter(
+  maxCountPerAddress: number,
+): (socket: WebSocket, ipAddress: string) => void {
   const countByAddress = new Map<string, number>();
   let totalCount = 0;
 
@@ -25,10 +26,10 @@ export function createSocketCounter(): (socket: WebSocket, ipAddress: string) =>
     if (totalCount >= MAX_SOCKETS_PER_PROCESS) {
       throw new ApiError('OVERLOADED', `Too many sockets: limit=${MAX_SOCKETS_PER_PROCESS}`);
     }
-    if ((countByAddress.get(ipAddress) ?? 0) >= MAX_SOCKETS_PER_ADDRESS) {
+    if ((countByAddress.get(ipAddress) ?? 0) >= maxCountPerAddress) {
       throw new ApiError(
         'RATE_LIMITED',
-        `Too many sockets from one address: limit=${MAX_SOCKETS_PER_ADDRESS}`,
+        `Too many sockets from one address: limit=${maxCountPerAddress}`,
       );
     }
     changeCount(ipAddress, 1);

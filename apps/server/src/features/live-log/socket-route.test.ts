@@ -8,9 +8,13 @@ import { createTestServer, setUpTestServer } from '../../../../../test/support/t
 import { waitUntil } from '../../../../../test/support/wait-until.ts';
 import { createAuthToken } from '../auth/auth-token-repository.ts';
 import { insertPresence, PRESENCE_LIFETIME_MS } from './presence-repository.ts';
-import { MAX_MESSAGE_BYTES, MAX_SOCKETS_PER_ADDRESS } from './socket-limits.ts';
+import { MAX_MESSAGE_BYTES } from './socket-limits.ts';
 
-const testServer = await setUpTestServer();
+const SOCKETS_PER_ADDRESS = 5;
+
+const testServer = await setUpTestServer({
+  environment: { SOCKETS_PER_ADDRESS: String(SOCKETS_PER_ADDRESS) },
+});
 const { server, database, databaseUrl, clock, sendRequest } = testServer;
 const { createOpenNightFixture } = createLiveLogClient(testServer);
 const LOOPBACK = { host: '127.0.0.1', port: 0 };
@@ -171,7 +175,7 @@ test('closes a socket that sends a second message', async () => {
 });
 
 test('refuses a socket past the limit for one address', async () => {
-  await Promise.all(Array.from({ length: MAX_SOCKETS_PER_ADDRESS }, () => openSocket()));
+  await Promise.all(Array.from({ length: SOCKETS_PER_ADDRESS }, () => openSocket()));
 
   expect(await (await openSocket()).closeCode).toBe(getCloseCode('RATE_LIMITED'));
 });

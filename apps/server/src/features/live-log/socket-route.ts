@@ -20,8 +20,8 @@ import {
 
 /** Returns a function that serves one socket, and settles when that socket is finished with. */
 function createSocketHandler(context: ServerContext, channels: NightChannels) {
-  const { database, clock } = context;
-  const countSocket = createSocketCounter();
+  const { config, database, clock } = context;
+  const countSocket = createSocketCounter(config.SOCKETS_PER_ADDRESS);
   const authenticateSocket = createSocketAuthenticator(context);
 
   return async function serveSocket(socket: WebSocket, ipAddress: string): Promise<void> {

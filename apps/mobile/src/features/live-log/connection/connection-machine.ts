@@ -25,8 +25,8 @@ interface ConnectionInput {
 interface ConnectionContext extends ConnectionInput {
   /** Of the last snapshot. */
   version: number;
-  /** Null unless connected. */
-  participantCount: number | null;
+  /** 0 unless connected. */
+  participantCount: number;
   /** Since the last message. */
   failureCount: number;
 }
@@ -69,7 +69,7 @@ export const connectionMachine = setup({
     retryDelay: ({ context }) => getRetryDelayMs(context.failureCount),
   },
 }).createMachine({
-  context: ({ input }) => ({ ...input, version: 0, participantCount: null, failureCount: 0 }),
+  context: ({ input }) => ({ ...input, version: 0, participantCount: 0, failureCount: 0 }),
   initial: 'open',
   states: {
     open: {
@@ -118,7 +118,7 @@ export const connectionMachine = setup({
     backoff: {
       id: 'backoff',
       entry: [
-        assign({ participantCount: null, failureCount: ({ context }) => context.failureCount + 1 }),
+        assign({ participantCount: 0, failureCount: ({ context }) => context.failureCount + 1 }),
         ({ context }) => context.onFailure(),
       ],
       after: { retryDelay: 'open' },

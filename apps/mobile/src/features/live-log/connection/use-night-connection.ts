@@ -12,8 +12,8 @@ import { connectionMachine } from './connection-machine.ts';
 const INVALIDATION_DELAY_MS = 1000;
 
 export interface NightConnection {
-  /** Null unless connected. */
-  participantCount: number | null;
+  /** 0 unless connected. */
+  participantCount: number;
   /** The socket failed or missed its heartbeats, and has not recovered. */
   isLost: boolean;
 }
@@ -25,7 +25,7 @@ export function useNightConnection(nightId: string | null): NightConnection {
   const storeSnapshot = useStoreSnapshot();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
-  const [participantCount, setParticipantCount] = useState<number | null>(null);
+  const [participantCount, setParticipantCount] = useState(0);
   const [isLost, setIsLost] = useState(false);
   const [version, setVersion] = useState(0);
 
@@ -54,7 +54,7 @@ export function useNightConnection(nightId: string | null): NightConnection {
     actor.start();
     return () => {
       actor.stop();
-      setParticipantCount(null);
+      setParticipantCount(0);
       setIsLost(false);
     };
   }, [nightId, apiClient, storeSnapshot, isOnline, isAppActive]);

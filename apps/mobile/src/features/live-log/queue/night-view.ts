@@ -9,6 +9,9 @@ import {
 import { applyMutation } from '@tune-tracker/core/live-log/apply-mutation.ts';
 import { resolveNightId, type LiveLogItem } from './live-log-queue.ts';
 
+/** The server's versions start at 1. */
+const PROVISIONAL_VERSION = 0;
+
 export interface NightView {
   night: Night;
   /** The latest pending or failed item of each entry that has one, by entry id. */
@@ -42,9 +45,13 @@ function createProvisionalNight(
     openedBy: user,
     openedAt: start.createdAt,
     closedAt: null,
-    version: 0,
+    version: PROVISIONAL_VERSION,
     sets: [],
   };
+}
+
+export function isProvisionalNight({ version }: Night): boolean {
+  return version === PROVISIONAL_VERSION;
 }
 
 export function isShownBySnapshot(item: LiveLogItem, snapshot: Night): boolean {

@@ -1,0 +1,45 @@
+import type { Night } from '@tune-tracker/core/api/nights.ts';
+import { getClosingTime, getEditDeadline } from '@tune-tracker/core/live-log/night-rules.ts';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../../components/notice.tsx';
+import { getLocalDate } from '../../../i18n/date-formatters.ts';
+import { useLocalization } from '../../../i18n/localization-context.tsx';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
+import { formatNightTime } from '../night-text.ts';
+import { SyncNotices } from '../sync/sync-notices.tsx';
+import type { NightPermissions } from '../use-night-permissions.ts';
+
+interface LogNoticesProps {
+  night: Night;
+  permissions: NightPermissions;
+  isOffline: boolean;
+}
+
+export function LogNotices({
+  night,
+  permissions: { isOpen, canEdit },
+  isOffline,
+}: LogNoticesProps): ReactElement {
+  const { formatMessage, formatDate } = useLocalization();
+  const closedMessage = canEdit
+    ? formatMessage('liveLog.editableUntil', {
+        date: formatDate(getLocalDate(getEditDeadline(night)), 'short'),
+      })
+    : formatMessage('liveLog.ended', { time: formatNightTime(night, getClosingTime(night)) });
+  return (
+    <View style={styles.notices}>
+      {!isOpen && <Notice tone="accent" icon={Moon} message={closedMessage} />}
+      {isOffline && !canEdit && (
+        <Notice icon={CloudOff} message={formatMessage('common.offlineCached')} />
+      )}
+      <SyncNotices isOffline={isOffline && canEdit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});
