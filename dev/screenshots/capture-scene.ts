@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Language } from '@tune-tracker/core/api/accounts.ts';
 import { createLocalization } from '@tune-tracker/mobile/i18n/localization.ts';
 import type { Page } from 'playwright-core';
-import { openBrowserPhone } from '../harness/browser-phone.ts';
+import { openBrowserPhone, type BrowserPhone } from '../harness/browser-phone.ts';
 import type { PhoneWidth } from '../harness/phone-page.ts';
 import type { Preview } from '../harness/start-preview.ts';
 import { startTemporaryServer } from '../harness/temporary-server.ts';
@@ -32,36 +32,42 @@ function logPageErrors(page: Page, variantName: string): void {
   });
 }
 
+async function captureThemes(
+  phone: BrowserPhone,
+  pathPrefix: string,
+  themes: CaptureOptions['themes'],
+): Promise<void> {
+  await phone.page.addStyleTag({ path: SYSTEM_BARS_PATH });
+  for (const theme of themes) {
+    await phone.page.emulateMedia({ colorScheme: theme });
+    await waitUntilStable(phone);
+    await phone.page.screenshot({ path: `${pathPrefix}.${theme}.png`, animations: 'disabled' });
+  }
+}
+
 /** Runs the scene once and captures each theme. On failure it saves NAME.failed.png and rejects. */
 export async function captureScene(
   preview: Preview,
   variant: SceneVariant,
   options: CaptureOptions,
 ): Promise<void> {
-  const { language, runScene } = variant;
   const pathPrefix = join(options.outputDirectory, getVariantName(variant));
   const failurePath = `${pathPrefix}.failed.png`;
   await rm(failurePath, { force: true });
 
+  await using cleanup = new AsyncDisposableStack();
   const server = await startTemporaryServer({ seed: 'demo', now: SCENE_TIME });
+  cleanup.defer(server.close);
   const phone = await openBrowserPhone(preview, server.url, variant);
-  const { page } = phone;
-  try {
-    logPageErrors(page, getVariantName(variant));
-    await page.clock.install({ time: server.clock.getNow() });
-    await runScene({ ...createLocalization(language), phone, server });
+  cleanup.defer(phone.close);
 
-    await page.addStyleTag({ path: SYSTEM_BARS_PATH });
-    for (const theme of options.themes) {
-      await page.emulateMedia({ colorScheme: theme });
-      await waitUntilStable(phone);
-      await page.screenshot({ path: `${pathPrefix}.${theme}.png`, animations: 'disabled' });
-    }
+  logPageErrors(phone.page, getVariantName(variant));
+  await phone.page.clock.install({ time: server.clock.getNow() });
+  try {
+    await variant.runScene({ ...createLocalization(variant.language), phone, server });
   } catch (error) {
-    await page.screenshot({ path: failurePath });
+    await phone.page.screenshot({ path: failurePath });
     throw error;
-  } finally {
-    await phone.close();
-    await server.close();
   }
+  await captureThemes(phone, pathPrefix, options.themes);
 }
