@@ -46,22 +46,26 @@ async function runOnMaintenanceDatabase(
 }
 
 /** Creates `databaseName` if it is missing, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
   await runOnMaintenanceDatabase(async (database) => {
     const { rows } = await sql`select from pg_database where datname = ${databaseName}`.execute(
       database,
     );
     if (rows.length > 0) return;
-    await sql`create database ${sql.id(databaseName)} template template0 encoding 'UTF8'`.execute(
+    await sql`create database ${sql.id(databaseName)} template ${sql.id(templateName)} encoding 'UTF8'`.execute(
       database.withoutPlugins(),
     );
   });
   return getDatabaseUrl(databaseName);
 }
 
-/** Returns the URL of a new, empty database. The caller passes it to dropDatabase. */
-export function createTemporaryDatabase(): Promise<string> {
-  return ensureDatabase(`tune_tracker_temporary_${randomUUID().replaceAll('-', '')}`);
+/** Returns the URL of a new database, empty or copied from `templateUrl`. The caller drops it. */
+export function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const name = `tune_tracker_temporary_${randomUUID().replaceAll('-', '')}`;
+  return ensureDatabase(name, templateUrl && getDatabaseName(new URL(templateUrl)));
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {

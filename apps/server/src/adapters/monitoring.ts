@@ -14,6 +14,7 @@ export function createSentryMonitoring(dsn: string | undefined): Monitoring {
   Sentry.initWithoutDefaultIntegrations({
     dsn,
     enabled: dsn !== undefined,
+    enableRuntimeChannelInjection: false,
     tracesSampleRate: 1,
     integrations: [
       Sentry.onUncaughtExceptionIntegration(),

@@ -1,0 +1,64 @@
+import { expect, test } from '@jest/globals';
+import { sql } from 'kysely';
+import { createNight } from '../../../../../test/support/factories/nights.ts';
+import { addRegular, createSession } from '../../../../../test/support/factories/sessions.ts';
+import { createTune } from '../../../../../test/support/factories/tunes.ts';
+import { addUserTune } from '../../../../../test/support/factories/user-tunes.ts';
+import { createUser } from '../../../../../test/support/factories/users.ts';
+import { setUpTestServer } from '../../../../../test/support/test-server.ts';
+
+const { database, sendRequest } = await setUpTestServer();
+const tune = await createTune(database);
+
+async function createActiveUser() {
+  const user = await createUser(database);
+  const session = await createSession(database, { createdBy: user.id });
+  await addRegular(database, { sessionId: session.id, userId: user.id });
+  await addUserTune(database, { userId: user.id, tuneId: tune.id });
+  const night = await createNight(database, {
+    sessionId: session.id,
+    openedBy: user.id,
+    sets: [[tune.id]],
+  });
+  return { user, night };
+}
+
+async function dumpAllRows() {
+  const { rows } = await sql`select schema_to_xml('public', false, false, '') as xml`.execute(
+    database,
+  );
+  return rows[0].xml;
+}
+
+test('a new display name is trimmed and saved', async () => {
+  const user = await createUser(database);
+
+  await sendRequest('PATCH', '/me', { user, body: { displayName: ' Órla ' } });
+
+  expect((await sendRequest('GET', '/me', { user })).body.displayName).toBe('Órla');
+});
+
+test.each(['A', 'A'.repeat(41)])('the display name %s is refused', async (displayName) => {
+  const user = await createUser(database);
+
+  expect((await sendRequest('PATCH', '/me', { user, body: { displayName } })).statusCode).toBe(400);
+});
+
+test("deleting an account leaves neither the user's id nor their email address in any table", async () => {
+  const { user } = await createActiveUser();
+  const identifierPattern = new RegExp(`${user.id}|${user.email}`);
+  expect(await dumpAllRows()).toMatch(identifierPattern);
+
+  await sendRequest('DELETE', '/me', { user });
+
+  expect(await dumpAllRows()).not.toMatch(identifierPattern);
+});
+
+test('deleting an account keeps its logged entries, without an author', async () => {
+  const { user, night } = await createActiveUser();
+
+  await sendRequest('DELETE', '/me', { user });
+
+  const { body } = await sendRequest('GET', `/nights/${night.id}`);
+  expect(body.sets[0].entries).toMatchObject([{ tune: { id: tune.id }, loggedBy: null }]);
+});

@@ -1,0 +1,73 @@
+import { afterAll, afterEach, describe, expect, test } from '@jest/globals';
+import { createSmtpMailer } from '@tune-tracker/server/adapters/mailer.ts';
+import { startNetworkProxy } from '../../dev/harness/network-proxy.ts';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases.ts';
+import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
+import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/fake-archive-server.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
+import { createTestServer } from '../support/test-server.ts';
+import { waitUntil } from '../support/wait-until.ts';
+
+const directUrl = new URL(await createTemporaryDatabase());
+directUrl.port ||= '5432';
+const databaseProxy = await startNetworkProxy(directUrl.href);
+const smtpServer = await startSmtpServer();
+const smtpProxy = await startNetworkProxy(smtpServer.url);
+
+const { server, archive, sendRequest } = await createTestServer({
+  databaseUrl: directUrl.href.replace(directUrl.host, new URL(databaseProxy.url).host),
+  seed: 'catalog',
+  mailer: createSmtpMailer(smtpProxy.url.replace('http', 'smtp'), 'tunes@example.com'),
+  environment: { LOG_LEVEL: 'silent' },
+});
+
+afterAll(async () => {
+  await server.close();
+  databaseProxy.close();
+  smtpProxy.close();
+  await smtpServer.close();
+  await dropDatabase(directUrl.href);
+});
+
+describe.each([
+  {
+    service: 'PostgreSQL',
+    expectedCode: 'DATABASE_UNAVAILABLE',
+    stopService: () => databaseProxy.setState('offline'),
+    startService: () => databaseProxy.setState('online'),
+    callService: () => sendRequest('GET', `/tunes/${getDemoTuneId('The Kesh')}`),
+  },
+  {
+    service: 'SMTP',
+    expectedCode: 'MAIL_UNAVAILABLE',
+    stopService: () => smtpProxy.setState('offline'),
+    startService: () => smtpProxy.setState('online'),
+    callService: () => sendRequest('POST', '/auth/code', { body: { email: 'aoife@example.com' } }),
+  },
+  {
+    service: 'the archive',
+    expectedCode: 'ARCHIVE_UNAVAILABLE',
+    stopService: () => archive.setFault('connectionReset'),
+    startService: () => archive.clearFault(),
+    callService: () => sendRequest('GET', `/tunebook-preview?memberId=${DEMO_MEMBER_ID}`),
+  },
+])('with $service down', ({ expectedCode, stopService, startService, callService }) => {
+  afterEach(startService);
+
+  test(`a request gets ${expectedCode}`, async () => {
+    stopService();
+
+    expect(await callService()).toMatchObject({ statusCode: 503, body: { code: expectedCode } });
+  });
+
+  test('the same server recovers when the service returns', async () => {
+    stopService();
+    await callService();
+
+    startService();
+
+    await expect(waitUntil(async () => (await callService()).statusCode === 200)).resolves.toBe(
+      true,
+    );
+  });
+});
