@@ -9,7 +9,7 @@ const tuneQuerySchema = z.object({ query: createTextSchema(TUNE_QUERY_MAX_LENGTH
 
 /** The id of a tune, setting or member in the archive, as a number or in digits. */
 export const archiveIdSchema = z
-  .union([z.number(), z.string().regex(/^\d+$/).transform(Number)])
+  .union([z.number(), z.string().regex(/^\d+$/).transform(Number)], 'Expected digits only')
   .pipe(z.int32().positive());
 
 /** What a list row shows. */

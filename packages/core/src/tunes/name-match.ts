@@ -1,15 +1,16 @@
-import { getDisplayName, getSortName, normalizeSearchText } from './tune-name.ts';
+import { getSortName } from './tune-name.ts';
 import { TUNE_TYPES, type TuneType } from './tune-types.ts';
 import { isMistypedWord } from './typing-errors.ts';
 
 const TYPE_WORDS = TUNE_TYPES.flatMap((type) => type.split(' '));
 const SUBSTRING_MIN_LENGTH = 4;
 const TYPING_ERROR_MIN_LENGTH = 4;
+/** Results for a query of shorter words, such as "s m", are never approximate. */
+const APPROXIMATE_QUERY_MIN_WORD_LENGTH = 3;
 const WORDS_PER_TYPING_ERROR = 2;
 const ARTICLES_AND_SPACES = /^(?:the|an|a) | the(?= |$)| /g;
 
 export const MATCH_QUALITY = {
-  none: 0,
   /** With a typing error, or starting inside a word. */
   approximate: 1,
   /** Each word of the query starts a word of the name. */
@@ -19,14 +20,20 @@ export const MATCH_QUALITY = {
 export type MatchQuality = (typeof MATCH_QUALITY)[keyof typeof MATCH_QUALITY];
 
 export interface ParsedName {
-  words: string[];
-  type: TuneType;
+  /** The words of the name and of the tune's type, each after a space. */
+  text: string;
   /** Without articles, spaces or a final type: "The Blue Hill Reel" gives "bluehill". */
   compactText: string;
 }
 
+export interface NameMatch {
+  quality: MatchQuality;
+  nameIndex: number;
+}
+
 export interface ParsedQuery {
-  words: string[];
+  /** Each word after a space, so that it matches only the start of a word. */
+  wordPrefixes: string[];
   compactText: string;
   /** The word by which candidate names are looked up. */
   lookupWord: string;
@@ -36,10 +43,13 @@ function getCompactText(normalizedText: string): string {
   return normalizedText.replace(ARTICLES_AND_SPACES, '');
 }
 
-export function parseName(name: string, type: TuneType): ParsedName {
-  const text = normalizeSearchText(getDisplayName(name));
-  const textWithoutType = text.endsWith(` ${type}`) ? text.slice(0, -type.length - 1) : text;
-  return { words: text.split(' '), type, compactText: getCompactText(textWithoutType) };
+/** `normalizedName` is the result of normalizeSearchText. */
+export function parseName(normalizedName: string, type: TuneType): ParsedName {
+  const typeSuffix = ` ${type}`;
+  const nameWithoutType = normalizedName.endsWith(typeSuffix)
+    ? normalizedName.slice(0, -typeSuffix.length)
+    : normalizedName;
+  return { text: ` ${nameWithoutType}${typeSuffix}`, compactText: getCompactText(nameWithoutType) };
 }
 
 /** The longest word is the most selective. A later word that may name a type need not be in the name. */
@@ -53,11 +63,16 @@ function selectLookupWord(words: string[]): string {
 export function parseQuery(query: string): ParsedQuery | null {
   const text = getSortName(query);
   if (text === '') return null;
-  const words = text.split(' ').filter((word, index) => index === 0 || word !== 'the');
-  return { words, compactText: getCompactText(text), lookupWord: selectLookupWord(words) };
+  const words = text.split(' ').filter((word) => word !== 'the');
+  if (words.length === 0) words.push('the');
+  return {
+    wordPrefixes: [...new Set(words)].map((word) => ` ${word}`),
+    compactText: getCompactText(text),
+    lookupWord: selectLookupWord(words),
+  };
 }
 
-/** Whether a name that contains `word` is worth passing to matchName. */
+/** Whether a name that contains `word` is worth passing to matchNames. */
 export function isCandidateWord({ lookupWord }: ParsedQuery, word: string): boolean {
   if (lookupWord.length < TYPING_ERROR_MIN_LENGTH) return word.startsWith(lookupWord);
   if (word.includes(lookupWord)) return true;
@@ -66,30 +81,58 @@ export function isCandidateWord({ lookupWord }: ParsedQuery, word: string): bool
   return isMistypedWord(lookupWord, word);
 }
 
-function isExactMatch(query: ParsedQuery, name: ParsedName): boolean {
+/** Returns the `compactText` of each name that could match `query` exactly. */
+export function listExactTexts({ compactText }: ParsedQuery): string[] {
+  const textsWithoutType = TUNE_TYPES.map(getCompactText)
+    .filter((type) => compactText.endsWith(type))
+    .map((type) => compactText.slice(0, -type.length));
+  return [compactText, ...textsWithoutType];
+}
+
+function isExactMatch(query: ParsedQuery, name: ParsedName, type: TuneType): boolean {
   if (!query.compactText.startsWith(name.compactText)) return false;
   const remainder = query.compactText.slice(name.compactText.length);
-  return remainder === '' || remainder === getCompactText(name.type);
+  return remainder === '' || remainder === getCompactText(type);
 }
 
-function hasWordWithPrefix(words: string[], prefix: string): boolean {
-  return words.some((word) => word.startsWith(prefix));
+function isPartialMatch(query: ParsedQuery, name: ParsedName): boolean {
+  return (
+    name.compactText.startsWith(query.compactText) ||
+    query.wordPrefixes.every((prefix) => name.text.includes(prefix))
+  );
 }
 
-/** The tune's type counts as part of its name, so "kesh jig" matches "The Kesh" exactly. */
-export function matchName(query: ParsedQuery, name: ParsedName): MatchQuality {
-  if (isExactMatch(query, name)) return MATCH_QUALITY.exact;
-  if (name.compactText.startsWith(query.compactText)) return MATCH_QUALITY.partial;
-  if (query.words.every((word) => hasWordWithPrefix(name.words, word)))
-    return MATCH_QUALITY.partial;
+function isApproximateMatch(query: ParsedQuery, name: ParsedName): boolean {
+  if (query.lookupWord.length < APPROXIMATE_QUERY_MIN_WORD_LENGTH) return false;
+  if (name.compactText.includes(query.compactText)) return true;
 
-  const words = [...name.words, ...name.type.split(' ')];
-  const unmatchedWords = query.words.filter((word) => !hasWordWithPrefix(words, word));
-  if (unmatchedWords.length === 0) return MATCH_QUALITY.partial;
+  const unmatchedPrefixes = query.wordPrefixes.filter((prefix) => !name.text.includes(prefix));
+  const maxErrorCount = Math.ceil(query.wordPrefixes.length / WORDS_PER_TYPING_ERROR);
+  if (unmatchedPrefixes.length > maxErrorCount) return false;
+  const words = name.text.trim().split(' ');
+  return unmatchedPrefixes.every((prefix) =>
+    words.some((word) => isMistypedWord(prefix.trim(), word)),
+  );
+}
 
-  const isMistyped =
-    unmatchedWords.length <= Math.ceil(query.words.length / WORDS_PER_TYPING_ERROR) &&
-    unmatchedWords.every((typedWord) => words.some((word) => isMistypedWord(typedWord, word)));
-  if (isMistyped || name.compactText.includes(query.compactText)) return MATCH_QUALITY.approximate;
-  return MATCH_QUALITY.none;
+const MATCH_RULES = [
+  { quality: MATCH_QUALITY.exact, isMatch: isExactMatch },
+  { quality: MATCH_QUALITY.partial, isMatch: isPartialMatch },
+  { quality: MATCH_QUALITY.approximate, isMatch: isApproximateMatch },
+];
+
+/**
+ * Returns the first of a tune's `names` that matches best. Its `type` counts as part of each, so
+ * "kesh jig" matches "The Kesh" exactly.
+ */
+export function matchNames(
+  query: ParsedQuery,
+  names: ParsedName[],
+  type: TuneType,
+): NameMatch | null {
+  for (const { quality, isMatch } of MATCH_RULES) {
+    const nameIndex = names.findIndex((name) => isMatch(query, name, type));
+    if (nameIndex !== -1) return { quality, nameIndex };
+  }
+  return null;
 }

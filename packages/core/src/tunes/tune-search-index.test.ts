@@ -110,17 +110,31 @@ describe('ranking', () => {
 
     expect(ids.at(-1)).toBe('The Park');
   });
+});
 
-  test('keeps the best results when there are too many', () => {
-    const manyTunes = Array.from({ length: 100 }, (_, index) =>
-      buildTune(`Lark ${index}`, { popularity: (index * 37) % 100 }),
-    );
+describe('with more matches than are returned', () => {
+  const manyTunes = Array.from({ length: 100 }, (_, index) =>
+    buildTune(`Lark ${index}`, { popularity: (index * 37) % 100 }),
+  );
+  const leastPopularId = 'Lark 0';
 
+  test('returns the most popular', () => {
     const matches = new TuneSearchIndex(manyTunes).searchTunes('l');
 
     expect(matches.map(({ tune }) => tune.popularity)).toEqual(
       Array.from({ length: MAX_SEARCH_RESULT_COUNT }, (_, index) => 99 - index),
     );
+  });
+
+  test.each(['lark', 'lark reel'])('puts an unpopular exact match for %j first', (query) => {
+    expect(searchIds([...manyTunes, buildTune('The Lark')], query)[0]).toBe('The Lark');
+  });
+
+  test.each([
+    ['own', { ownTuneIds: new Set([leastPopularId]) }],
+    ['played', { playCountByTuneId: new Map([[leastPopularId, 1]]) }],
+  ])('puts an unpopular %s tune first', (_description, ranking) => {
+    expect(searchIds(manyTunes, 'l', ranking)[0]).toBe(leastPopularId);
   });
 });
 

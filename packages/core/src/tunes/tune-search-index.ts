@@ -1,14 +1,17 @@
 import {
   isCandidateWord,
-  MATCH_QUALITY,
-  matchName,
+  listExactTexts,
+  matchNames,
   parseName,
   parseQuery,
-  type MatchQuality,
   type ParsedName,
   type ParsedQuery,
 } from './name-match.ts';
+import { getDisplayName, normalizeSearchText } from './tune-name.ts';
+import { compareMatches, compareTunes, isGoodMatch, type RankedMatch } from './tune-ranking.ts';
 import type { TuneType } from './tune-types.ts';
+
+export { isGoodMatch };
 
 export const MAX_SEARCH_RESULT_COUNT = 30;
 
@@ -22,48 +25,28 @@ export interface SearchableTune {
 
 /** What the ranking knows about the user. A guest has neither field. */
 export interface SearchRanking {
-  ownTuneIds?: Pick<ReadonlySet<string>, 'has'>;
+  ownTuneIds?: ReadonlySet<string> | ReadonlyMap<string, unknown>;
   /** Plays at the user's sessions. */
   playCountByTuneId?: ReadonlyMap<string, number>;
 }
 
-export interface TuneMatch<Tune> {
-  tune: Tune;
-  /** Set when an alias matched the query better than the name. */
-  matchedAlias: string | null;
-  quality: MatchQuality;
-}
+export type TuneMatch<Tune> = Pick<RankedMatch<Tune>, 'tune' | 'matchedAlias' | 'quality'>;
 
 interface IndexedTune<Tune> {
   tune: Tune;
+  /** A small integer that stands for the tune in postings and flag arrays. */
+  slot: number;
   /** The name, then each alias. */
   names: ParsedName[];
 }
 
-interface RankedMatch<Tune> extends TuneMatch<Tune> {
-  isOwnTune: boolean;
-  playCount: number;
-}
+/** The slots of the tunes that have, or once had, each key. matchNames rejects the stale ones. */
+type Postings = Map<string, number[]>;
 
-/** A match that needs no guess about what the user meant. */
-export function isGoodMatch({ quality }: { quality: MatchQuality }): boolean {
-  return quality > MATCH_QUALITY.approximate;
-}
-
-function compareMatches(
-  first: RankedMatch<SearchableTune>,
-  second: RankedMatch<SearchableTune>,
-): number {
-  return (
-    Number(isGoodMatch(second)) - Number(isGoodMatch(first)) ||
-    Number(second.isOwnTune) - Number(first.isOwnTune) ||
-    second.quality - first.quality ||
-    second.playCount - first.playCount ||
-    second.tune.popularity - first.tune.popularity ||
-    Number(first.matchedAlias !== null) - Number(second.matchedAlias !== null) ||
-    first.tune.name.length - second.tune.name.length ||
-    (first.tune.id < second.tune.id ? -1 : 1)
-  );
+function addPosting(postings: Postings, key: string, slot: number, isNewSlot: boolean): void {
+  const slots = postings.get(key);
+  if (!slots) postings.set(key, [slot]);
+  else if (isNewSlot || !slots.includes(slot)) slots.push(slot);
 }
 
 function matchTune<Tune extends SearchableTune>(
@@ -71,20 +54,18 @@ function matchTune<Tune extends SearchableTune>(
   { tune, names }: IndexedTune<Tune>,
   ranking: SearchRanking,
 ): RankedMatch<Tune> | null {
-  const qualities = names.map((name) => matchName(query, name));
-  const quality = qualities.reduce((best, next) => (next > best ? next : best));
-  if (quality === MATCH_QUALITY.none) return null;
-  const nameIndex = qualities.indexOf(quality);
+  const match = matchNames(query, names, tune.type);
+  if (!match) return null;
   return {
     tune,
-    quality,
-    matchedAlias: nameIndex === 0 ? null : (tune.aliases[nameIndex - 1] ?? null),
+    quality: match.quality,
+    matchedAlias: match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null),
     isOwnTune: ranking.ownTuneIds?.has(tune.id) ?? false,
     playCount: ranking.playCountByTuneId?.get(tune.id) ?? 0,
   };
 }
 
-/** Keeps `bestMatches` sorted and bounded; a one-letter query has too many matches to sort. */
+/** Keeps `bestMatches` sorted and bounded, which costs less than sorting every match. */
 function insertMatch<Tune extends SearchableTune>(
   bestMatches: RankedMatch<Tune>[],
   match: RankedMatch<Tune>,
@@ -97,8 +78,13 @@ function insertMatch<Tune extends SearchableTune>(
 
 /** An inverted index of names and aliases. The server and the phone both search with it. */
 export class TuneSearchIndex<Tune extends SearchableTune> {
-  private readonly tunesById = new Map<string, IndexedTune<Tune>>();
-  private readonly tunesByWord = new Map<string, Set<IndexedTune<Tune>>>();
+  private readonly slotById = new Map<string, number>();
+  private readonly tunesBySlot: (IndexedTune<Tune> | undefined)[] = [];
+  private readonly slotsByWord: Postings = new Map();
+  private readonly slotsByCompactText: Postings = new Map();
+  /** Sorted again after a change, which is quick because it is nearly in order. */
+  private sortedSlots: number[] = [];
+  private isSorted = true;
 
   constructor(tunes: Iterable<Tune> = []) {
     for (const tune of tunes) this.setTune(tune);
@@ -106,23 +92,27 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
 
   /** Adds `tune`, or replaces the one with its id. */
   setTune(tune: Tune): void {
-    this.deleteTune(tune.id);
-    const names = [tune.name, ...tune.aliases].map((name) => parseName(name, tune.type));
-    const indexedTune = { tune, names };
-    this.tunesById.set(tune.id, indexedTune);
-    for (const word of names.flatMap(({ words }) => words)) {
-      const tunes = this.tunesByWord.get(word) ?? new Set();
-      this.tunesByWord.set(word, tunes.add(indexedTune));
+    const slot = this.slotById.get(tune.id) ?? this.tunesBySlot.length;
+    const isNewSlot = slot === this.tunesBySlot.length;
+    const names: ParsedName[] = [];
+    for (const name of [tune.name, ...tune.aliases]) {
+      const normalizedName = normalizeSearchText(getDisplayName(name));
+      const parsedName = parseName(normalizedName, tune.type);
+      for (const word of normalizedName.split(' '))
+        addPosting(this.slotsByWord, word, slot, isNewSlot);
+      addPosting(this.slotsByCompactText, parsedName.compactText, slot, isNewSlot);
+      names.push(parsedName);
     }
+    this.slotById.set(tune.id, slot);
+    this.tunesBySlot[slot] = { tune, slot, names };
+    if (isNewSlot) this.sortedSlots.push(slot);
+    this.isSorted = false;
   }
 
   deleteTune(tuneId: string): void {
-    const indexedTune = this.tunesById.get(tuneId);
-    if (!indexedTune) return;
-    this.tunesById.delete(tuneId);
-    for (const word of indexedTune.names.flatMap(({ words }) => words)) {
-      this.tunesByWord.get(word)?.delete(indexedTune);
-    }
+    const slot = this.slotById.get(tuneId);
+    if (slot !== undefined) this.tunesBySlot[slot] = undefined;
+    this.slotById.delete(tuneId);
   }
 
   /**
@@ -132,20 +122,55 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
   searchTunes(queryText: string, ranking: SearchRanking = {}): TuneMatch<Tune>[] {
     const query = parseQuery(queryText);
     if (!query) return [];
+    const isCandidate = this.flagCandidates(query);
+    const isPromoted = this.flagPromotedTunes(query, ranking);
+
     const bestMatches: RankedMatch<Tune>[] = [];
-    for (const candidate of this.findCandidates(query)) {
-      const match = matchTune(query, candidate, ranking);
-      if (match) insertMatch(bestMatches, match);
+    let goodMatchCount = 0;
+    for (const slot of this.getSortedSlots()) {
+      if (!isCandidate[slot]) continue;
+      // A one-letter query matches most tunes, but the less popular cannot displace these results.
+      if (goodMatchCount >= MAX_SEARCH_RESULT_COUNT && !isPromoted[slot]) continue;
+      const indexedTune = this.tunesBySlot[slot];
+      const match = indexedTune && matchTune(query, indexedTune, ranking);
+      if (!match) continue;
+      insertMatch(bestMatches, match);
+      if (isGoodMatch(match)) goodMatchCount++;
     }
     return bestMatches.map(({ tune, matchedAlias, quality }) => ({ tune, matchedAlias, quality }));
   }
 
-  private findCandidates(query: ParsedQuery): Set<IndexedTune<Tune>> {
-    const candidates = new Set<IndexedTune<Tune>>();
-    this.tunesByWord.forEach((tunes, word) => {
+  private getSortedSlots(): number[] {
+    if (this.isSorted) return this.sortedSlots;
+    this.isSorted = true;
+    this.sortedSlots = this.sortedSlots
+      .flatMap((slot) => this.tunesBySlot[slot] ?? [])
+      .sort((first, second) => compareTunes(first.tune, second.tune))
+      .map(({ slot }) => slot);
+    return this.sortedSlots;
+  }
+
+  private flagCandidates(query: ParsedQuery): Uint8Array {
+    const flags = new Uint8Array(this.tunesBySlot.length);
+    this.slotsByWord.forEach((slots, word) => {
       if (!isCandidateWord(query, word)) return;
-      for (const tune of tunes) candidates.add(tune);
+      for (const slot of slots) flags[slot] = 1;
     });
-    return candidates;
+    return flags;
+  }
+
+  /** Flags the tunes that can rank above a more popular one: exact, own or played. */
+  private flagPromotedTunes(query: ParsedQuery, ranking: SearchRanking): Uint8Array {
+    const flags = new Uint8Array(this.tunesBySlot.length);
+    for (const text of listExactTexts(query)) {
+      for (const slot of this.slotsByCompactText.get(text) ?? []) flags[slot] = 1;
+    }
+    for (const tuneIds of [ranking.ownTuneIds, ranking.playCountByTuneId]) {
+      for (const tuneId of tuneIds?.keys() ?? []) {
+        const slot = this.slotById.get(tuneId);
+        if (slot !== undefined) flags[slot] = 1;
+      }
+    }
+    return flags;
   }
 }

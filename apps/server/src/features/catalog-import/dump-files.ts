@@ -3,6 +3,7 @@ import { parseKey } from '@tune-tracker/core/tunes/key.ts';
 import { z } from 'zod';
 import {
   getUsualMeter,
+  isKnownTuneType,
   normalizeAbc,
   parseMeter,
   parseTuneName,
@@ -34,7 +35,34 @@ const popularityRowSchema = z.object({
     .transform(Number),
 });
 
-/** Yields one tune with one setting per row. Skips and reports a row without a name or a valid key. */
+type SettingRow = z.infer<typeof settingRowSchema>;
+
+function convertRow(row: SettingRow, key: string): CatalogTune {
+  const meter = parseMeter(row.meter) ?? getUsualMeter(row.type);
+  const setting = {
+    id: deriveSettingId(row.setting_id),
+    archiveSettingId: row.setting_id,
+    key,
+    meter,
+    abc: row.abc,
+    submittedBy: row.username || null,
+  };
+  return {
+    id: deriveTuneId(row.tune_id),
+    archiveTuneId: row.tune_id,
+    name: row.name,
+    type: parseTuneType(row.type),
+    meter,
+    settings: [setting],
+  };
+}
+
+function describeRow(source: string, row: SettingRow, columns: (keyof SettingRow)[]): string {
+  const values = columns.map((column) => `${column}=${JSON.stringify(row[column])}`);
+  return `file=${source}, setting_id=${row.setting_id}, ${values.join(', ')}`;
+}
+
+/** Yields one tune with one setting per row. */
 export async function* readDumpTunes(
   source: string,
   reportWarning: (message: string) => void,
@@ -42,28 +70,15 @@ export async function* readDumpTunes(
   for await (const { values: row } of readCsvRows(source, settingRowSchema)) {
     const key = parseKey(row.mode);
     if (key === null || row.name === '') {
-      reportWarning(
-        `Skipped a setting without a name or a valid key: file=${source}, setting_id=${row.setting_id}, name=${JSON.stringify(row.name)}, mode=${JSON.stringify(row.mode)}`,
-      );
+      const details = describeRow(source, row, ['name', 'mode']);
+      reportWarning(`Skipped a setting without a name or a valid key: ${details}`);
       continue;
     }
-    const meter = parseMeter(row.meter) ?? getUsualMeter(row.type);
-    const setting = {
-      id: deriveSettingId(row.setting_id),
-      archiveSettingId: row.setting_id,
-      key,
-      meter,
-      abc: row.abc,
-      submittedBy: row.username || null,
-    };
-    yield {
-      id: deriveTuneId(row.tune_id),
-      archiveTuneId: row.tune_id,
-      name: row.name,
-      type: parseTuneType(row.type),
-      meter,
-      settings: [setting],
-    };
+    if (!isKnownTuneType(row.type) || parseMeter(row.meter) === null) {
+      const details = describeRow(source, row, ['type', 'meter']);
+      reportWarning(`Used the default for an unknown type or meter: ${details}`);
+    }
+    yield convertRow(row, key);
   }
 }
 

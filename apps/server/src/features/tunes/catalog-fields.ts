@@ -1,7 +1,8 @@
-import { getDisplayName } from '@tune-tracker/core/tunes/tune-name.ts';
+import { stripVTControlCharacters } from 'node:util';
+import { getDisplayName, normalizeSearchText } from '@tune-tracker/core/tunes/tune-name.ts';
 import { TUNE_TYPES, type TuneType } from '@tune-tracker/core/tunes/tune-types.ts';
 
-export const NAME_MAX_LENGTH = 200;
+const NAME_MAX_LENGTH = 200;
 
 const DEFAULT_METER = '4/4';
 /** The archive has no meter field. Its type "three-two" is "other" here. */
@@ -12,7 +13,7 @@ const METER_BY_TYPE_NAME = new Map([
   ['polka', '2/4'],
   ['waltz', '3/4'],
   ['mazurka', '3/4'],
-  ['three-two', '3/2'],
+  ['three two', '3/2'],
 ]);
 const METER_BY_SYMBOL = new Map([
   ['C', '4/4'],
@@ -27,7 +28,8 @@ export function sanitizeText(text: string): string {
 
 /** Returns a name or alias in its stored form. */
 export function parseTuneName(text: string): string {
-  return sanitizeText(getDisplayName(text.normalize().slice(0, NAME_MAX_LENGTH)));
+  const plainText = stripVTControlCharacters(text.slice(0, NAME_MAX_LENGTH)).normalize();
+  return getDisplayName(sanitizeText(plainText));
 }
 
 /** Sorted, so that the dump and the archive, which list aliases in different orders, agree. */
@@ -37,11 +39,16 @@ export function parseAliases(texts: string[], tuneName: string): string[] {
 }
 
 export function parseTuneType(typeName: string): TuneType {
-  return TUNE_TYPES.find((type) => type === typeName.toLowerCase()) ?? 'other';
+  return TUNE_TYPES.find((type) => type === normalizeSearchText(typeName)) ?? 'other';
+}
+
+export function isKnownTuneType(typeName: string): boolean {
+  const name = normalizeSearchText(typeName);
+  return METER_BY_TYPE_NAME.has(name) || TUNE_TYPES.some((type) => type === name);
 }
 
 export function getUsualMeter(typeName: string): string {
-  return METER_BY_TYPE_NAME.get(typeName.toLowerCase()) ?? DEFAULT_METER;
+  return METER_BY_TYPE_NAME.get(normalizeSearchText(typeName)) ?? DEFAULT_METER;
 }
 
 /** Returns a meter as a fraction, or null when `text` is not a meter. */
