@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { clearInterval, setInterval } from 'node:timers';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import { HEARTBEAT_INTERVAL_MS, SOCKET_PATH } from '@tune-tracker/core/api/night-channel.ts';
@@ -72,7 +71,7 @@ export async function registerSocketRoute(
   }
 
   const sendHeartbeats = () => trackTask(channels.sendHeartbeats());
-  const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS).unref();
+  const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS);
   notifications.onNotification('night_changed', (nightId) =>
     trackTask(channels.refreshNight(nightId)),
   );

@@ -1,0 +1,254 @@
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import * as fastCheck from 'fast-check';
+import { z } from 'zod';
+import { MemoryStorage } from '../../../../dev/harness/memory-storage.ts';
+import { UnreachableError } from '../api/api-client.ts';
+import { createQueueActor } from './queue-machine.ts';
+
+const STORAGE_KEY = 'test-queue:owner';
+const LONGER_THAN_ANY_BACKOFF_MS = 60_000;
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+const runQueue = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+/** `handleRequest` gets the clientIds of each request. `requests` records them. */
+function startQueue({
+  storage = new MemoryStorage(),
+  batchSize = 1,
+  handleRequest = () => undefined,
+  userId = 'owner',
+} = {}) {
+  const requests = [];
+  const definition = {
+    name: 'test-queue',
+    mutationSchema: z.object({ clientId: z.string() }),
+    resultSchema: z.literal('accepted'),
+    batchSize,
+    async sendMutations(_apiClient, mutations) {
+      requests.push(mutations.map(({ clientId }) => clientId));
+      await handleRequest(requests.at(-1));
+      return 'accepted';
+    },
+  };
+  const actor = createQueueActor({
+    definition,
+    userId: 'owner',
+    storage,
+    onStorageError: jest.fn(),
+  });
+  actor.start();
+  actor.send({ type: 'AUTHENTICATED', apiClient: { userId } });
+  return {
+    actor,
+    storage,
+    requests,
+    enqueueIds: (...clientIds) =>
+      actor.send({ type: 'ENQUEUE', mutations: clientIds.map((clientId) => ({ clientId })) }),
+    listStatuses: () => actor.getSnapshot().context.items.map(({ status }) => status),
+  };
+}
+
+/** Returns a storage that holds the pending mutation "stored". */
+async function createFilledStorage() {
+  const { actor, storage, enqueueIds } = startQueue({ userId: null });
+  enqueueIds('stored');
+  await runQueue();
+  actor.stop();
+  return storage;
+}
+
+describe('delivery', () => {
+  test('sends one request at a time', async () => {
+    const { enqueueIds, requests } = startQueue({
+      handleRequest: () => new Promise(() => undefined),
+    });
+
+    enqueueIds('first', 'second');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(requests).toEqual([['first']]);
+  });
+
+  test('sends the oldest mutations first, in batches', async () => {
+    const { enqueueIds, requests } = startQueue({ batchSize: 2 });
+
+    enqueueIds('first', 'second', 'third');
+    await runQueue();
+
+    expect(requests).toEqual([['first', 'second'], ['third']]);
+  });
+
+  test.each([
+    new UnreachableError('timeout'),
+    new ApiError('RATE_LIMITED', '429'),
+    new ApiError('INTERNAL_ERROR', '500'),
+  ])('still retries after an hour of %s', async (error) => {
+    const handleRequest = jest.fn().mockRejectedValue(error);
+    const { enqueueIds, listStatuses } = startQueue({ handleRequest });
+    enqueueIds('first');
+    await runQueue(3_600_000);
+
+    handleRequest.mockResolvedValue(undefined);
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(listStatuses()).toEqual(['acknowledged']);
+  });
+
+  test('ends a backoff on RECONNECTED', async () => {
+    const { actor, enqueueIds, listStatuses } = startQueue({
+      handleRequest: jest.fn().mockRejectedValueOnce(new UnreachableError()),
+    });
+    enqueueIds('first');
+    await runQueue();
+
+    actor.send({ type: 'RECONNECTED' });
+    await runQueue();
+
+    expect(listStatuses()).toEqual(['acknowledged']);
+  });
+
+  test('fails only the mutation at fault in a rejected batch', async () => {
+    const { enqueueIds, listStatuses } = startQueue({
+      batchSize: 4,
+      handleRequest(clientIds) {
+        if (clientIds.includes('invalid')) throw new ApiError('TUNE_NOT_FOUND', '404');
+      },
+    });
+
+    enqueueIds('first', 'invalid', 'third', 'fourth');
+    await runQueue();
+
+    expect(listStatuses()).toEqual(['acknowledged', 'failed', 'acknowledged', 'acknowledged']);
+  });
+
+  test('sends a failed mutation again on RETRY', async () => {
+    const { actor, enqueueIds, listStatuses } = startQueue({
+      handleRequest: jest.fn().mockRejectedValueOnce(new ApiError('NIGHT_FULL', '409')),
+    });
+    enqueueIds('first');
+    await runQueue();
+
+    actor.send({ type: 'RETRY', clientIds: ['first'] });
+    await runQueue();
+
+    expect(listStatuses()).toEqual(['acknowledged']);
+  });
+
+  test('continues when a stuck mutation is discarded', async () => {
+    const { actor, enqueueIds, requests } = startQueue({
+      handleRequest: jest.fn().mockRejectedValueOnce(new UnreachableError()),
+    });
+    enqueueIds('stuck', 'second');
+    await runQueue();
+
+    actor.send({ type: 'REMOVE', clientIds: ['stuck'] });
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(requests).toEqual([['stuck'], ['second']]);
+  });
+
+  test.each([
+    ['owner', 'acknowledged'],
+    ['anotherUser', 'pending'],
+  ])('after a 401 and a sign-in as %s, the mutation is %s', async (userId, expectedStatus) => {
+    const { actor, enqueueIds, listStatuses } = startQueue({
+      handleRequest: jest.fn().mockRejectedValueOnce(new ApiError('UNAUTHENTICATED', '401')),
+    });
+    enqueueIds('first');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    actor.send({ type: 'AUTHENTICATED', apiClient: { userId } });
+    await runQueue();
+
+    expect(listStatuses()).toEqual([expectedStatus]);
+  });
+});
+
+describe('storage', () => {
+  test('sends stored mutations before those enqueued during the load', async () => {
+    const { enqueueIds, requests } = startQueue({ storage: await createFilledStorage() });
+
+    enqueueIds('new');
+    await runQueue();
+
+    expect(requests).toEqual([['stored'], ['new']]);
+  });
+
+  test('does not overwrite a queue that it failed to read', async () => {
+    const storage = await createFilledStorage();
+    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+    const { enqueueIds, requests } = startQueue({ storage });
+
+    enqueueIds('new');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(requests).toEqual([['new'], ['stored']]);
+  });
+
+  test('keeps a copy of a queue that does not parse', async () => {
+    const { storage, enqueueIds } = startQueue({
+      storage: new MemoryStorage([[STORAGE_KEY, '{"vers']]),
+    });
+
+    enqueueIds('new');
+    await runQueue();
+
+    expect([...storage.items.values()]).toContain('{"vers');
+  });
+
+  test('repeats a failed write', async () => {
+    const { storage, enqueueIds } = startQueue({ userId: null });
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+
+    enqueueIds('first');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(storage.items.get(STORAGE_KEY)).toContain('first');
+  });
+});
+
+test('delivers every mutation in order through any series of outages and restarts', async () => {
+  const stepsArbitrary = fastCheck.array(
+    fastCheck.constantFrom('enqueue', 'toggleNetwork', 'restart'),
+    { minLength: 10 },
+  );
+
+  await fastCheck.assert(
+    fastCheck.property(
+      stepsArbitrary,
+      fastCheck.integer({ min: 1, max: 3 }),
+      async (steps, batchSize) => {
+        const enqueuedIds = [];
+        const deliveredIds = new Set();
+        let isOnline = true;
+        function handleRequest(clientIds) {
+          if (!isOnline) throw new UnreachableError();
+          for (const clientId of clientIds) deliveredIds.add(clientId);
+        }
+        const options = { storage: new MemoryStorage(), batchSize, handleRequest };
+        let queue = startQueue(options);
+
+        for (const [index, step] of steps.entries()) {
+          if (step === 'enqueue') {
+            enqueuedIds.push(`mutation${index}`);
+            queue.enqueueIds(`mutation${index}`);
+          } else if (step === 'restart') {
+            queue.actor.stop();
+            queue = startQueue(options);
+          } else {
+            isOnline = !isOnline;
+          }
+          await runQueue();
+        }
+        isOnline = true;
+        await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+        expect([...deliveredIds]).toEqual(enqueuedIds);
+      },
+    ),
+    { seed: 6 },
+  );
+});

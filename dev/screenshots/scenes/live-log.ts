@@ -1,0 +1,122 @@
+import { getNightEndpoint } from '@tune-tracker/core/api/nights.ts';
+import { postMutation } from '../../harness/night-client.ts';
+import { DEMO_PLAYERS } from '../../server/demo/demo-players.ts';
+import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
+import { SCENE_TIME, type SceneContext, type Scenes } from '../scene.ts';
+import { getLastNightPath, launchLiveLog, logTuneByName, openPicker } from './live-log-setup.ts';
+
+const LONG_TYPED_NAME = 'The one Paddy got from the fiddler in Kilfenora last summer';
+
+async function launchRejectedEntry(context: SceneContext): Promise<void> {
+  const { phone, server, formatMessage } = context;
+  const { nightId, opener } = await launchLiveLog(context, 'coLogger');
+  await openPicker(context);
+  await phone.setNetworkState('offline');
+  await postMutation(server, opener, { type: 'endNight', nightId, createdAt: SCENE_TIME });
+  await phone.press(formatMessage('music.unknownTune'));
+  await phone.setNetworkState('online');
+  await phone.waitForText(formatMessage('liveLog.sync.failedCount', { count: 1 }));
+  await phone.waitForText(formatMessage('liveLog.viewNight'));
+}
+
+async function pressStartAsNewPlayer({
+  phone,
+  server,
+  formatMessage,
+}: SceneContext): Promise<void> {
+  await phone.launchApp(`/sessions/${DEMO_SESSIONS.sundayTunes.id}`, await server.signInUser());
+  await phone.press(formatMessage('liveLog.startTonight'));
+  await phone.waitForText(formatMessage('liveLog.regularsStartTitle'));
+}
+
+async function launchEmptyNight(context: SceneContext): Promise<void> {
+  await pressStartAsNewPlayer(context);
+  await context.phone.press(context.formatMessage('liveLog.joinAndStart'));
+  await context.phone.waitForText(context.formatMessage('liveLog.participantCount', { count: 1 }));
+}
+
+export const scenes: Scenes = {
+  async open(context) {
+    await launchLiveLog(context);
+  },
+  async offline(context) {
+    await launchLiveLog(context);
+    await logTuneByName(context, 'The Banshee');
+    await context.phone.setNetworkState('offline');
+    await logTuneByName(context, 'Drowsy Maggie');
+    await context.phone.waitForText(context.formatMessage('liveLog.sync.offline'));
+  },
+  async guest(context) {
+    await launchLiveLog(context, 'guest');
+  },
+  'join-and-start': pressStartAsNewPlayer,
+  empty: launchEmptyNight,
+  async picker(context) {
+    await launchLiveLog(context);
+    await openPicker(context);
+  },
+  async 'picker-empty'(context) {
+    await launchEmptyNight(context);
+    await context.phone.press(context.formatMessage('liveLog.newSet'));
+    await context.phone.waitForText(context.formatMessage('liveLog.picker.emptyTitle'));
+  },
+  async 'picker-search'(context) {
+    await launchLiveLog(context);
+    await openPicker(context);
+    await context.phone.enterText(context.formatMessage('liveLog.picker.search'), 'Si');
+    await context.phone.waitForText(context.formatMessage('liveLog.picker.inThisSet'));
+  },
+  async duplicate(context) {
+    await launchLiveLog(context);
+    await logTuneByName(context, 'The Silver Spear');
+    await context.phone.waitForText(context.formatMessage('liveLog.duplicates.singleAction'));
+  },
+  async 'long-name'(context) {
+    const { phone, formatMessage } = context;
+    await launchLiveLog(context);
+    await openPicker(context);
+    await phone.enterText(formatMessage('liveLog.picker.search'), LONG_TYPED_NAME);
+    await phone.press(new RegExp(LONG_TYPED_NAME));
+    await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  },
+  async 'entry-actions'(context) {
+    await launchLiveLog(context, 'coLogger');
+    await context.phone.press(/^The Silver Spear/);
+    await context.phone.waitForText(context.formatMessage('liveLog.changeTune'));
+  },
+  async menu(context) {
+    await launchLiveLog(context);
+    await context.phone.press(context.formatMessage('common.moreActions'));
+    await context.phone.waitForText(context.formatMessage('liveLog.endNight'));
+  },
+  rejected: launchRejectedEntry,
+  async unsynced(context) {
+    await launchRejectedEntry(context);
+    await context.phone.press(context.formatMessage('liveLog.sync.review'));
+    await context.phone.waitForText(context.formatMessage('liveLog.sync.title'));
+  },
+  async bar(context) {
+    await launchLiveLog(context);
+    await context.phone.press(context.formatMessage('common.back'));
+    await context.phone.waitForText(context.formatMessage('liveLog.backToLog'));
+  },
+  async 'night-detail'(context) {
+    const { phone, server, formatMessage } = context;
+    await server.database.deleteFrom('users').where('id', '=', DEMO_PLAYERS.maire.id).execute();
+    await phone.launchApp(
+      await getLastNightPath(context),
+      await server.signInUser(DEMO_PLAYERS.aoife),
+    );
+    await phone.waitForText(formatMessage('common.formerMember'));
+  },
+  async 'night-loading'(context) {
+    await context.phone.hangEndpoint(getNightEndpoint);
+    await context.phone.launchApp(await getLastNightPath(context));
+    await context.phone.page.getByRole('progressbar').last().waitFor();
+  },
+  async 'night-error'(context) {
+    await context.phone.failEndpoint(getNightEndpoint);
+    await context.phone.launchApp(await getLastNightPath(context));
+    await context.phone.waitForText(context.formatMessage('common.loadFailed'));
+  },
+};
