@@ -14,7 +14,7 @@ test('acceptance 2: a guest who sets a status signs in, and the status is then s
 
   await phone.press('Learning', 'radio');
   expect(await phone.findByText('Sign in to save The Kesh as Learning.')).toBeOnTheScreen();
-  await completeSignIn(phone, server, user.email);
+  await completeSignIn(phone, server, { email: user.email });
 
   expect(await phone.findByRole('radio', { name: 'Learning', checked: true })).toBeOnTheScreen();
   await waitFor(async () => {

@@ -8,13 +8,13 @@ import { MATCHER_SETTING_COUNT } from '@tune-tracker/mobile/features/tune-librar
 import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
 import { TuneLibrary } from '@tune-tracker/mobile/features/tune-library/tune-library.ts';
 import { POPULAR_TUNE_COUNT } from '@tune-tracker/server/features/tune-library/manifests.ts';
+import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { FakeSqlite } from '../app/fakes/fake-sqlite.ts';
 import { createTune } from '../support/factories/tunes.ts';
 import { addGeneratedUserTunes, addUserTune } from '../support/factories/user-tunes.ts';
 import { createUser } from '../support/factories/users.ts';
 import { DEFAULT_SAMPLE_RATE_HZ, synthesizeTuneAudio } from '../support/synthesize-audio.ts';
 import { setUpTestServer } from '../support/test-server.ts';
-import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 
 const { server, database, sendRequest } = await setUpTestServer({ seed: 'catalog' });
 const apiUrl = await server.listen({ host: '127.0.0.1', port: 0 });

@@ -157,7 +157,8 @@ const detailScenes: Scenes = {
     await openList(context);
     await context.phone.setNetworkState('offline');
     await context.phone.page.getByRole('button', { name: / · / }).first().click();
-    await context.phone.waitForText(context.formatMessage('tunes.viewSource'));
+    await context.phone.press(context.formatMessage('music.status.learning'), 'radio');
+    await context.phone.waitForText(context.formatMessage('tunes.changesQueued'));
   },
   async 'detail-loading'({ phone }) {
     await phone.hangEndpoint(downloadLibraryTunesEndpoint);

@@ -1,5 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
 import { useAdapters } from '../../adapters/adapters-context.tsx';
 import { useApiClient, useServerClock } from '../../api/api-context.tsx';
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/queries.ts';
@@ -25,7 +25,6 @@ export interface LibraryRefresh {
  */
 export function useLibraryRefresh(library: TuneLibrary): LibraryRefresh {
   const { monitoring } = useAdapters();
-  const queryClient = useQueryClient();
   const apiClient = useApiClient();
   const serverClock = useServerClock();
   const { confirmedTunes } = useUserTunes();
@@ -45,14 +44,20 @@ export function useLibraryRefresh(library: TuneLibrary): LibraryRefresh {
     gcTime: 0,
   });
 
+  const hasUnrefreshedChange = useRef(false);
   useEffect(() => {
-    if (confirmedTunes === undefined) return;
+    hasUnrefreshedChange.current = confirmedTunes !== undefined;
+  }, [confirmedTunes, ownSessions]);
+
+  // A refresh in flight may have read its manifest before the change, so another follows it.
+  useEffect(() => {
+    if (isFetching || !hasUnrefreshedChange.current) return;
     const timer = setTimeout(() => {
-      // A refresh in flight may have read its manifest before the change. Its download is kept.
-      void queryClient.cancelQueries({ queryKey: [QUERY_NAME] }).then(() => refetch());
+      hasUnrefreshedChange.current = false;
+      void refetch();
     }, CHANGE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [confirmedTunes, ownSessions, queryClient, refetch]);
+  }, [confirmedTunes, ownSessions, isFetching, refetch]);
 
   return useMemo(
     () => ({ isRefreshing: isFetching, error, refresh: refetch }),

@@ -9,7 +9,7 @@ type ReadValue<Value> = (library: TuneLibrary) => Promise<Value | null>;
  * Returns the result of `readValue`, which must be memoized, and reads again when the library
  * changes. The result is undefined until the first read ends, and null if that read fails.
  *
- * This is not a query, because every list row calls it and each query would rewrite the persisted cache.
+ * It is not a query: every list row calls it, and each new query rewrites the persisted cache.
  */
 export function useLibraryValue<Value>(readValue: ReadValue<Value>): Value | null | undefined {
   const library = useTuneLibrary();

@@ -3,7 +3,10 @@ import { useCallback } from 'react';
 import type { TuneLibrary } from './tune-library.ts';
 import { useLibraryValue } from './use-library-value.ts';
 
-/** Returns `settingId`, or else the tune's first setting: null if none is saved, undefined while loading. */
+/**
+ * Returns the setting with `settingId`, or else the tune's first. The result is undefined while it
+ * loads, and null when the library has no setting of the tune.
+ */
 export function useSavedSetting(
   tuneId: string,
   settingId: string | null = null,

@@ -40,7 +40,12 @@ test("replaces a merged tune in the cached list with the server's outcome", asyn
 
 test('ignores a list response that was read before the change', async () => {
   const staleResponse = Promise.withResolvers();
-  const { apiClient, listQuery } = createClient([staleResponse.promise, { tunes: [TUNE] }]);
+  const { apiClient, listQuery } = createClient([
+    { tunes: [] },
+    staleResponse.promise,
+    { tunes: [TUNE] },
+  ]);
+  await queryClient.prefetchQuery(listQuery);
   const staleFetch = queryClient.prefetchQuery(listQuery);
 
   await sendMutations(apiClient, [CHANGE]);

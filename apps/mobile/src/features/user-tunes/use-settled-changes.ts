@@ -21,12 +21,12 @@ function reportFirstRejection(items: ChangeItem[], formatMessage: FormatMessage)
   if (!item || !code) return;
   const name = item.mutation.type === 'setStatus' ? item.mutation.addedTune?.name : undefined;
   const reason = formatMessage(`errors.${code}`);
-  showToast(
+  const message =
     name === undefined
       ? formatMessage('tunes.changeRejected', { reason })
-      : formatMessage('tunes.additionRejected', { name, reason }),
-    { label: formatMessage('common.close'), onPress: () => undefined },
-  );
+      : formatMessage('tunes.additionRejected', { name, reason });
+  // A toast with an action stays longer, and pressing any action closes it.
+  showToast(message, { label: formatMessage('common.close'), onPress: () => undefined });
 }
 
 /** Removes the changes that the server has answered from `queue`, and reports a rejection. */

@@ -50,12 +50,8 @@ function buildEntries(tunes: TuneRevision[], settingLimit: number): ManifestEntr
   }));
 }
 
-/** Sorts by id, so that a change in popularity or play order alone gives the same version. */
 function buildManifest(entries: ManifestEntry[]): Manifest {
-  const sortedEntries = entries.toSorted((first, second) =>
-    first.tuneId < second.tuneId ? -1 : 1,
-  );
-  return { version: hash('sha256', JSON.stringify(sortedEntries)), entries: sortedEntries };
+  return { version: hash('sha256', JSON.stringify(entries)), entries };
 }
 
 export async function getPopularManifest(transaction: DatabaseTransaction): Promise<Manifest> {

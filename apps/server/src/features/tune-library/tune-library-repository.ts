@@ -1,9 +1,16 @@
 import type { LibraryTune, TuneSelection } from '@tune-tracker/core/api/tune-library.ts';
 import { encodePitchSignature } from '@tune-tracker/core/tune-library/signature-encoding.ts';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connection.ts';
 
-const REVISION = sql<number>`(date_part('epoch', tunes.updated_at) * 1000)::bigint`.as('revision');
+/** The `updatedAt` of the tune `tune_id`, in ms. PostgreSQL would answer a join by reading every tune. */
+const REVISION = sql<number>`
+  (select (date_part('epoch', updated_at) * 1000)::bigint from tunes where id = tune_id)
+`.as('revision');
+
+const SETTING_COUNT = sql<number>`
+  (select count(*) from settings where settings.tune_id = user_tunes.tune_id)
+`.as('settingCount');
 
 export interface TuneRevision {
   tuneId: string;
@@ -15,17 +22,25 @@ export interface OwnTuneRevision extends TuneRevision {
   preferredSettingId: string | null;
 }
 
+/** Orders by id, so that a change of rank alone does not change a manifest's version. */
+async function listRevisions(
+  transaction: DatabaseTransaction,
+  tuneIdQuery: RawBuilder<unknown>,
+): Promise<TuneRevision[]> {
+  const { rows } = await sql<TuneRevision>`
+    select tune_id, ${REVISION} from (${tuneIdQuery}) as selected order by tune_id
+  `.execute(transaction);
+  return rows;
+}
+
 export function listPopularTunes(
   transaction: DatabaseTransaction,
   tuneCount: number,
 ): Promise<TuneRevision[]> {
-  return transaction
-    .selectFrom('tunes')
-    .select(['id as tuneId', REVISION])
-    .orderBy('popularity', 'desc')
-    .orderBy('id')
-    .limit(tuneCount)
-    .execute();
+  return listRevisions(
+    transaction,
+    sql`select id as tune_id from tunes order by popularity desc, id limit ${tuneCount}`,
+  );
 }
 
 export function listOwnTunes(
@@ -34,40 +49,35 @@ export function listOwnTunes(
 ): Promise<OwnTuneRevision[]> {
   return transaction
     .selectFrom('userTunes')
-    .innerJoin('tunes', 'tunes.id', 'userTunes.tuneId')
-    .select(['tuneId', REVISION, 'preferredSettingId'])
-    .select(
-      sql<number>`(select count(*) from settings where tune_id = tunes.id)`.as('settingCount'),
-    )
+    .select(['tuneId', REVISION, SETTING_COUNT, 'preferredSettingId'])
     .where('userId', '=', userId)
+    .orderBy('tuneId')
     .execute();
 }
 
-/** Returns the tunes most played at the user's sessions that are not in the user's list. */
+/**
+ * Returns the tunes most played at the user's sessions that are not in the user's list. It reads
+ * only each session's top `tuneCount`, so its cost does not grow with a session's history.
+ */
 export function listSessionTunes(
   transaction: DatabaseTransaction,
   userId: string,
   tuneCount: number,
 ): Promise<TuneRevision[]> {
-  const ownTuneIds = transaction
-    .selectFrom('userTunes')
-    .select('tuneId')
-    .where('userId', '=', userId);
-  const mostPlayed = transaction
-    .selectFrom('regulars')
-    .innerJoin('sessionTuneTotals', 'sessionTuneTotals.sessionId', 'regulars.sessionId')
-    .select('tuneId')
-    .where('userId', '=', userId)
-    .groupBy('tuneId')
-    .having('tuneId', 'not in', ownTuneIds)
-    .orderBy(({ fn }) => fn.sum('playCount'), 'desc')
-    .orderBy('tuneId')
-    .limit(tuneCount);
-  return transaction
-    .selectFrom(mostPlayed.as('mostPlayed'))
-    .innerJoin('tunes', 'tunes.id', 'mostPlayed.tuneId')
-    .select(['tuneId', REVISION])
-    .execute();
+  const mostPlayed = sql`
+    select tune_id
+    from regulars cross join lateral (
+      select tune_id, play_count from session_tune_totals
+      where session_id = regulars.session_id
+      order by play_count desc, last_played_date desc, tune_id limit ${tuneCount}
+    ) as totals
+    where user_id = ${userId}
+    group by tune_id
+    having tune_id not in (select tune_id from user_tunes where user_id = ${userId})
+    order by sum(play_count) desc, tune_id
+    limit ${tuneCount}
+  `;
+  return listRevisions(transaction, mostPlayed);
 }
 
 type SettingRow = Omit<LibraryTune['settings'][number], 'pitchSignature'> & {

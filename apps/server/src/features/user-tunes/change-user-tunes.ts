@@ -94,11 +94,10 @@ export async function changeUserTunes(
   await removeUserTunes(transaction, userId, removals);
   await upsertUserTunes(transaction, entries.filter(isListed));
 
-  const namedTuneIds = new Set(
-    changes.map(({ tuneId }) => tuneId).concat(...draft.entryByTuneId.keys()),
-  );
+  const currentTuneIds = [...draft.entryByTuneId.keys()];
+  const namedTuneIds = new Set([...currentTuneIds, ...changes.map(({ tuneId }) => tuneId)]);
   return {
-    tunes: await listUserTunes(transaction, userId, [...draft.entryByTuneId.keys()]),
+    tunes: await listUserTunes(transaction, userId, currentTuneIds),
     unlistedTuneIds: [...namedTuneIds].filter((id) => !isListed(draft.entryByTuneId.get(id))),
     rejections,
   };

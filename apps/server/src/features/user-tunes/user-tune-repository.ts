@@ -28,8 +28,17 @@ export async function countUserTunes(
   return tuneCount;
 }
 
+/** A subquery, because for a long list PostgreSQL answers a join by reading every setting. */
+const DISPLAYED_KEY = sql<string | null>`
+  coalesce((select key from settings where id = preferred_setting_id), tunes.key)
+`;
+/** Parsing and formatting thousands of Dates in Node.js takes longer than the query. */
+const ADDED_AT_TEXT = sql<string>`
+  to_char(added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+`;
+
 /** Returns the whole list, or only its tunes among `tuneIds`. */
-export async function listUserTunes(
+export function listUserTunes(
   transaction: DatabaseTransaction,
   userId: string,
   tuneIds?: string[],
@@ -37,15 +46,12 @@ export async function listUserTunes(
   let query = transaction
     .selectFrom('userTunes')
     .innerJoin('tunes', 'tunes.id', 'userTunes.tuneId')
-    .leftJoin('settings', 'settings.id', 'userTunes.preferredSettingId')
-    .select(['tunes.id', 'archiveTuneId', 'name', 'type'])
-    .select(({ fn }) => fn.coalesce('settings.key', 'tunes.key').as('key'))
-    .select(['status', 'source', 'preferredSettingId', 'addedAt'])
+    .select(['id', 'archiveTuneId', 'name', 'type', DISPLAYED_KEY.as('key')])
+    .select(['status', 'source', 'preferredSettingId', ADDED_AT_TEXT.as('addedAt')])
     .where('userId', '=', userId)
-    .orderBy('userTunes.tuneId');
-  if (tuneIds) query = query.where('userTunes.tuneId', '=', sql<string>`any(${tuneIds})`);
-  const rows = await query.execute();
-  return rows.map((row) => ({ ...row, addedAt: row.addedAt.toISOString() }));
+    .orderBy('tuneId');
+  if (tuneIds) query = query.where('tuneId', '=', sql<string>`any(${tuneIds})`);
+  return query.execute();
 }
 
 export function listUserTuneRows(

@@ -3,7 +3,6 @@ import type { Setting, Tune } from '@tune-tracker/core/api/tunes.ts';
 import { useState, type ReactElement } from 'react';
 import { StackHeader } from '../../../components/screen-headers.tsx';
 import { ScrollContent } from '../../../components/scroll-content.tsx';
-import { StaleDataNotice } from '../../../components/stale-data-notice.tsx';
 import { useRefreshControl } from '../../../components/use-refresh-control.tsx';
 import { TYPOGRAPHY } from '../../../theme/tokens.ts';
 import { invalidatePlayStatistics } from '../../insights/invalidate-play-statistics.ts';
@@ -13,6 +12,7 @@ import { StatusSheet } from '../../user-tunes/status-sheet.tsx';
 import { useSetTuneStatus } from '../../user-tunes/use-set-tune-status.ts';
 import { useTuneListActions } from '../../user-tunes/use-tune-list-actions.ts';
 import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
+import { OfflineNotice } from '../offline-notice.tsx';
 import { SettingActions } from './setting-actions.tsx';
 import { StatusPicker } from './status-picker.tsx';
 import { TuneHeading } from './tune-heading.tsx';
@@ -70,7 +70,7 @@ export function TuneDetail({
         }
       >
         <TuneHeading tune={tune} />
-        <StaleDataNotice isRefetchError={isRefetchError} />
+        <OfflineNotice isRefetchError={isRefetchError} />
         <StatusPicker
           status={userTune?.status ?? null}
           onChange={(status) => setTuneStatus(tune, status)}

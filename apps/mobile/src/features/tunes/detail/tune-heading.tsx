@@ -10,6 +10,8 @@ import { SPACING } from '../../../theme/tokens.ts';
 
 /** A well-known tune can have dozens of aliases. */
 const DISPLAYED_ALIAS_COUNT = 2;
+/** A longer name would take three lines at the display size. */
+const LONG_NAME_LENGTH = 36;
 /** Extends a one-line caption's touch target over the name. */
 const CAPTION_HIT_SLOP = { top: SPACING.xl, bottom: SPACING.xs };
 
@@ -51,7 +53,7 @@ function TuneCaption({ tune: { type, meter, aliases } }: { tune: Tune }): ReactE
 export function TuneHeading({ tune }: { tune: Tune }): ReactElement {
   return (
     <View>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={tune.name.length > LONG_NAME_LENGTH ? 'title' : 'display'}>
         {tune.name}
       </Text>
       <TuneCaption tune={tune} />

@@ -8,12 +8,12 @@ import { Divider } from '../../../components/divider.tsx';
 import { ErrorState } from '../../../components/error-state.tsx';
 import { ScrollContent } from '../../../components/scroll-content.tsx';
 import { Skeleton, SkeletonBlock } from '../../../components/skeleton.tsx';
-import { StaleDataNotice } from '../../../components/stale-data-notice.tsx';
 import { useRefreshControl } from '../../../components/use-refresh-control.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
 import { invalidatePlayStatistics } from '../../insights/invalidate-play-statistics.ts';
 import { LearnNextEntry } from '../../insights/learn-next-entry.tsx';
 import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
+import { OfflineNotice } from '../offline-notice.tsx';
 import { TuneRow } from '../tune-row.tsx';
 import { EmptyList, EmptyView } from './empty-states.tsx';
 import { SortAndFilterChips, StatusTabs } from './list-controls.tsx';
@@ -83,7 +83,7 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <View style={styles.header}>
-          <StaleDataNotice isRefetchError={error !== null} />
+          <OfflineNotice isRefetchError={error !== null} />
           <LearnNextEntry />
           <StatusTabs {...listView} />
           <SortAndFilterChips {...listView} />
