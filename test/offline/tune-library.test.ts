@@ -51,8 +51,9 @@ async function refreshAs(
   async function sendCountedRequest(endpoint, input) {
     if (++requestCount > maxRequestCount) throw new Error('Connection lost');
     const response = await client.sendRequest(endpoint, input);
-    if (endpoint === downloadLibraryTunesEndpoint)
+    if (endpoint === downloadLibraryTunesEndpoint) {
       downloadedIds.push(...response.tunes.map(({ id }) => id));
+    }
     return response;
   }
 

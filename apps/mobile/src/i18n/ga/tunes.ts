@@ -28,7 +28,7 @@ export const tunes: IrishStrings<typeof english> = {
 
   selectTunes: 'Roghnaigh foinn',
   selectedCount: '{{selectedCount}} roghnaithe',
-  selectAll: 'Roghnaigh uile',
+  selectAll: 'Gach ceann',
   selectNone: 'Glan an rogha',
   changeStatus: 'Athraigh an stádas',
   movedTunes: 'Bogadh {{tuneCount}}: {{status}}',
