@@ -17,8 +17,6 @@ export const MARCHES_AND_DANCES: DemoTune[] = [
           'c2A A2d|c2A A2B|cde d2e|c2A A:|',
           '|:AB|c2d e2d|e2d edc|B2c d2c|d2c dcB|',
           'c2d e2d|e2d e2d|c2A A2A|A3 A:|',
-          '|:AB|A2a a2g|a2e e2d|G2g g2e|g2d d2B|',
-          'A2a a2g|a2e e2d|c2A A2A|A3 A:|',
         ].join('\n'),
       },
     ],

@@ -306,16 +306,6 @@ export const REELS: DemoTune[] = [
           'cAeA fAeA|cAeA fedc|dcde fefa|cABc A2:|',
         ].join('\n'),
       },
-      {
-        archiveSettingId: 9900132,
-        key: 'Adorian',
-        abc: [
-          '|:EAAG A2Bd|eaaf gedg|eA~A2 eAcA|BG~G2 DEGD|',
-          'EAAG A2Bd|eaaf gedB|c3c d3d|eage dBA2:|',
-          '|:eaag a2ag|eaag egdg|eg~g2 eg~g2|egga gedg|',
-          'eaag a2ag|eaag egdB|c3c d3d|eage dBA2:|',
-        ].join('\n'),
-      },
     ],
   },
   {

@@ -115,24 +115,4 @@ export const WALTZES_AND_MAZURKAS: DemoTune[] = [
       },
     ],
   },
-  {
-    archiveTuneId: 990056,
-    name: "Sonny's",
-    aliases: ["Sonny Brogan's"],
-    type: 'mazurka',
-    meter: '3/4',
-    popularity: 1000,
-    settings: [
-      {
-        archiveSettingId: 9900561,
-        key: 'Dmajor',
-        abc: [
-          '|:DF|A2AB AF|A2AB AF|G2GA GF|E2EF GE|',
-          'A2AB AF|d2de fd|cA GE CE|D4:|',
-          '|:FA|d2de fd|c2cd ec|B2Bc dB|A2AB AF|',
-          'd2de fd|c2cd ec|BA GE CE|D4:|',
-        ].join('\n'),
-      },
-    ],
-  },
 ];
