@@ -22,7 +22,7 @@ export const notation: IrishStrings<typeof english> = {
   cannotPlay: 'Ní féidir an leagan seo a sheinm',
   speedTitle: 'Luas',
   speed: 'Luas {{percent}}%',
-  tempo: '{{beatsPerMinute}} sa nóiméad',
+  tempo: '{{beatsPerMinute}}/nóiméad',
   keyTitle: 'Athraigh an gléas',
   key: 'Gléas {{tonic}}',
   writtenKey: 'Bunghléas',

@@ -71,5 +71,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  selected: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  selected: {
+    borderWidth: 2,
+    padding: SPACING.xs - 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentMuted,
+  },
 }));
