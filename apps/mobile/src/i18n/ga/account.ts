@@ -45,7 +45,7 @@ export const account: IrishStrings<typeof english> = {
       loggedAt: 'Am',
     },
   },
-  about: 'Eolas agus príobháideachas',
+  about: 'Eolas agus príobháideacht',
   signOut: 'Logáil amach',
   signOutTitle: 'Logáil amach roimh shioncronú?',
   signOutPending_one:
@@ -65,7 +65,7 @@ export const account: IrishStrings<typeof english> = {
   deleteConfirm: 'Scrios mo chuntas',
   deleted: 'Scriosadh do chuntas',
   aboutPage: {
-    privacy: 'Príobháideachas',
+    privacy: 'Príobháideacht',
     audioTitle: 'Fanann an fhuaim ar d’fhón',
     audio:
       'Ní sheolann an aip ach na nótaí a chloiseann sí. Ní shábháiltear agus ní sheoltar taifeadadh riamh.',
