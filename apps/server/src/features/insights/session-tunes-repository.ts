@@ -57,7 +57,8 @@ export async function listRepertoire(
         order by play_count desc, next_tune_id limit ${MAX_SUCCESSOR_COUNT}
       ) transitions
     ) as successors
-    from repertoire join tunes on tunes.id = tune_id
+    -- LIMIT forces one index lookup per tune. For a plain join, the planner scans the catalogue.
+    from repertoire, lateral (select * from tunes where id = repertoire.tune_id limit 1) tunes
     order by last_played_date desc, play_count desc, tune_id
   `.execute(transaction);
 

@@ -67,17 +67,22 @@ export async function listAdjacentTunes(
 export async function getPlayCountByTuneId(
   transaction: DatabaseTransaction,
 ): Promise<Record<string, number>> {
-  const { rows } = await sql<{ tuneId: string; playCount: number }>`
+  // One JSON object costs the driver less than thousands of rows.
+  const { rows } = await sql<{ playCounts: Record<string, number> | null }>`
     with totals as (
-      select tune_id, sum(play_count) as play_count, tune_id in (select tune_id from user_tunes) as is_listed
+      select tune_id, sum(play_count) as play_count,
+        tune_id in (select tune_id from user_tunes) as is_listed
       from session_tune_totals where session_id in (${OWN_SESSION_IDS})
       group by tune_id
     )
-    select tune_id, play_count from totals where is_listed
-    union all (
-      select tune_id, play_count from totals where not is_listed
-      order by play_count desc, tune_id limit ${MAX_UNLISTED_TUNE_COUNT}
-    )
+    select json_object_agg(tune_id, play_count) as play_counts
+    from (
+      select * from totals where is_listed
+      union all (
+        select * from totals where not is_listed
+        order by play_count desc, tune_id limit ${MAX_UNLISTED_TUNE_COUNT}
+      )
+    ) selected
   `.execute(transaction);
-  return Object.fromEntries(rows.map(({ tuneId, playCount }) => [tuneId, playCount]));
+  return rows[0]?.playCounts ?? {};
 }
