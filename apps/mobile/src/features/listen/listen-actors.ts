@@ -22,9 +22,11 @@ export const getPermissionStatus = fromPromise(({ input }: { input: Microphone }
   input.getPermissionStatus(),
 );
 
-export const requestPermission = fromPromise(({ input }: { input: Microphone }) =>
-  input.requestPermission(),
-);
+/** Checks first, because on Android even a request that shows no prompt can pause the app. */
+export const requestPermission = fromPromise(async ({ input }: { input: Microphone }) => {
+  const status = await input.getPermissionStatus();
+  return status === 'granted' ? status : input.requestPermission();
+});
 
 /** Holds the microphone for as long as it runs, and feeds the audio to one extractor. */
 export const recordAudio = fromCallback<EventObject, Microphone>(({ input, sendBack }) => {

@@ -6,7 +6,6 @@ import { isListenProblem, ProblemView } from './problem-view.tsx';
 import { hasMatchableAudio } from './recording-progress.ts';
 import { ListenStage } from './recording/listen-stage.tsx';
 import { ResultView } from './results/result-view.tsx';
-import { useCandidateRanking } from './results/use-candidate-ranking.ts';
 import type { LogDestination } from './results/use-result-logging.ts';
 import type { Listen } from './use-listen.ts';
 
@@ -24,27 +23,26 @@ function KeepAwake(): null {
 
 function CurrentView({ listen, destination, idleFooter }: ListenContentProps): ReactElement {
   const { actor, status, result, startListening } = listen;
-  const progress = useSelector(actor, ({ context }) => context.progress);
-  // The history loads before there is a result, so that candidates do not change order on screen.
-  const rankCandidates = useCandidateRanking(destination?.night.sessionId);
+  const { progress, isPermissionBlocked } = useSelector(actor, ({ context }) => context);
   const identifyAudio = () => actor.send({ type: 'IDENTIFY' });
 
   if (result) {
     return (
       <ResultView
         key={result.id}
-        result={{ ...result, candidates: rankCandidates(result.candidates) }}
+        result={result}
         destination={destination}
         onListenAgain={startListening}
       />
     );
   }
   if (isListenProblem(status)) {
+    const canRetry = status !== 'permissionDenied' || !isPermissionBlocked;
     const canIdentify = status === 'interrupted' && hasMatchableAudio(progress);
     return (
       <ProblemView
         problem={status}
-        onRetry={startListening}
+        onRetry={canRetry ? startListening : undefined}
         onIdentify={canIdentify ? identifyAudio : undefined}
       />
     );

@@ -7,7 +7,7 @@ import type { ApiClient } from '../../api/api-client.ts';
 import type { TuneLibrary } from '../tune-library/tune-library.ts';
 import type { ListenResult } from './results/listen-result.ts';
 
-export const SLOW_SERVER_TIMEOUT_MS = 2500;
+const SLOW_SERVER_TIMEOUT_MS = 2500;
 
 export type Match = Pick<ListenResult, 'candidates' | 'searchScope'>;
 

@@ -28,7 +28,8 @@ export function isListenProblem(status: string): status is ListenProblem {
 
 interface ProblemViewProps {
   problem: ListenProblem;
-  onRetry: () => void;
+  /** Absent when only the system settings can help. */
+  onRetry?: () => void;
   /** Matches the audio recorded before an interruption. Absent when there is too little. */
   onIdentify?: () => void;
 }
@@ -51,13 +52,15 @@ export function ProblemView({ problem, onRetry, onIdentify }: ProblemViewProps):
           onPress={onIdentify}
         />
       )}
-      <Button
-        size="large"
-        tone={isDenied ? 'accent' : 'filled'}
-        icon={AudioLines}
-        label={formatMessage('common.retry')}
-        onPress={onRetry}
-      />
+      {onRetry && (
+        <Button
+          size="large"
+          tone={isDenied ? 'accent' : 'filled'}
+          icon={AudioLines}
+          label={formatMessage('common.retry')}
+          onPress={onRetry}
+        />
+      )}
       {isDenied && (
         <Button
           size="large"

@@ -7,7 +7,7 @@ export const insights = {
   totalLabel: 'Plays at your sessions: {{playCount}}',
   last90DaysLabel: 'Plays in the last 90 days: {{playCount}}',
   chartLabel: 'Plays per month: {{months}}',
-  lastPlayed: 'Last played {{timeSince}}',
+  lastPlayed: 'Most recently {{timeSince}}',
   signInForCounts: 'See how often this is played at your sessions.',
   signIn: 'Sign in',
   countsUnavailable: 'Play counts aren’t available just now.',

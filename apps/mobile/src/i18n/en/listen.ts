@@ -6,7 +6,7 @@ export const listen = {
   ofDuration: 'of {{duration}}',
   idle: {
     title: 'What’s that tune?',
-    message: 'A few bars are enough. No audio leaves your phone.',
+    message: 'A few bars are enough.\nNo audio leaves your phone.',
   },
   idleOffline: 'You’re offline, so Listen will search the tunes saved on this phone.',
   requestingPermission: {

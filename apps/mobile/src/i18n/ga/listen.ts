@@ -7,7 +7,7 @@ export const listen: IrishStrings<typeof english> = {
   again: 'Éist arís',
   tapToListen: 'Brúigh chun éisteacht',
   ofDuration: 'as {{duration}}',
-  idle: { title: 'Cén fonn é sin?', message: 'Is leor cúpla barra. Ní fhágann an fhuaim an fón.' },
+  idle: { title: 'Cén fonn é sin?', message: 'Is leor cúpla barra.\nNí fhágann an fhuaim an fón.' },
   idleOffline: 'Tá tú as líne, mar sin cuardófar na foinn atá sábháilte ar an bhfón seo.',
   requestingPermission: {
     title: 'Á ullmhú…',

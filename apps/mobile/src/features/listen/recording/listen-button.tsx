@@ -13,7 +13,7 @@ import { useSmoothedValue } from './use-smoothed-value.ts';
 const BUTTON_DIAMETER = 0.58;
 const RING_DIAMETER = 0.67;
 const HALOS = [
-  { silentDiameter: 0.8, loudDiameter: 1, opacity: 0.45 },
+  { silentDiameter: 0.8, loudDiameter: 1, opacity: 0.55 },
   { silentDiameter: 0.73, loudDiameter: 0.85, opacity: 1 },
 ];
 const RING_WIDTH = 5;

@@ -1,8 +1,7 @@
 import type { DetectedNote } from '@tune-tracker/core/recognition/live-feedback.ts';
 import { MAX_LISTEN_SECONDS } from '@tune-tracker/core/recognition/stop-rule.ts';
-import { memo, useId, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../../theme/theme-context.tsx';
 import { RADIUS } from '../../../theme/tokens.ts';
 import { getStaffPosition } from './staff-position.ts';
@@ -10,6 +9,7 @@ import { useSmoothedValue } from './use-smoothed-value.ts';
 
 const POINTS_PER_SECOND = 92;
 const NOTE_GAP = 2;
+const OPACITY_STEP_COUNT = 10;
 const STAFF_LINE_POSITIONS = [-4, -2, 0, 2, 4];
 /** One step beyond the extractor's range at each end. */
 const TOP_POSITION = 11;
@@ -18,6 +18,7 @@ const BOTTOM_POSITION = -10;
 interface NoteMarkProps extends DetectedNote {
   stepHeight: number;
   color: string;
+  opacity: number;
 }
 
 const NoteMark = memo(function NoteMark({
@@ -26,6 +27,7 @@ const NoteMark = memo(function NoteMark({
   durationSeconds,
   stepHeight,
   color,
+  opacity,
 }: NoteMarkProps) {
   const layout = {
     left: startSeconds * POINTS_PER_SECOND,
@@ -33,31 +35,28 @@ const NoteMark = memo(function NoteMark({
     width: Math.max(durationSeconds * POINTS_PER_SECOND - NOTE_GAP, stepHeight),
     height: stepHeight,
   };
-  return <View style={[styles.note, layout, { backgroundColor: color }]} />;
+  return <View style={[styles.note, layout, { backgroundColor: color, opacity }]} />;
 });
 
-/** Fades the older notes into the background. */
-const TrailFade = memo(function TrailFade({ color }: { color: string }) {
-  const gradientId = useId();
-  return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-          <Stop offset="0" stopColor={color} stopOpacity={0.95} />
-          <Stop offset="0.85" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+/** Fades a note as it ages. The opacity changes in steps, so that most notes skip most renders. */
+function getNoteOpacity(
+  note: DetectedNote,
+  elapsedSeconds: number,
+  visibleSeconds: number,
+): number {
+  const ageSeconds = elapsedSeconds - note.startSeconds - note.durationSeconds;
+  return Math.min(
+    1,
+    Math.ceil(OPACITY_STEP_COUNT * (1 - ageSeconds / visibleSeconds)) / OPACITY_STEP_COUNT,
   );
-});
+}
 
 interface NoteTraceProps {
   notes: readonly DetectedNote[];
   /** The time at the right edge. */
   elapsedSeconds: number;
   height: number;
-  /** Draws the notes in the staff's colour, as a decoration. */
+  /** Dims the notes, for when they are only a decoration. */
   isMuted?: boolean;
 }
 
@@ -72,32 +71,33 @@ export function NoteTrace({
   const visibleSeconds = useWindowDimensions().width / POINTS_PER_SECOND;
   const translateX = useSmoothedValue(-elapsedSeconds * POINTS_PER_SECOND);
   const stepHeight = height / (TOP_POSITION - BOTTOM_POSITION);
-  const visibleNotes = notes.filter(
-    (note) => note.startSeconds + note.durationSeconds > elapsedSeconds - visibleSeconds,
-  );
+  const visibleNotes = notes
+    .map((note) => ({ ...note, opacity: getNoteOpacity(note, elapsedSeconds, visibleSeconds) }))
+    .filter(({ opacity }) => opacity > 0);
 
   return (
     <View aria-hidden style={[styles.trace, { height }]}>
-      <Animated.View style={[styles.timeline, { transform: [{ translateX }] }]}>
-        {visibleNotes.map((note) => (
-          <NoteMark
-            key={note.startSeconds}
-            {...note}
-            stepHeight={stepHeight}
-            color={isMuted ? colors.border : colors.accent}
-          />
-        ))}
-      </Animated.View>
-      <TrailFade color={colors.background} />
       {STAFF_LINE_POSITIONS.map((position) => (
         <View
           key={position}
           style={[
             styles.staffLine,
-            { top: (TOP_POSITION - position) * stepHeight, backgroundColor: colors.textSecondary },
+            { top: (TOP_POSITION - position) * stepHeight, backgroundColor: colors.border },
           ]}
         />
       ))}
+      <Animated.View
+        style={[styles.timeline, isMuted && styles.muted, { transform: [{ translateX }] }]}
+      >
+        {visibleNotes.map((note) => (
+          <NoteMark
+            key={note.startSeconds}
+            {...note}
+            stepHeight={stepHeight}
+            color={colors.accent}
+          />
+        ))}
+      </Animated.View>
     </View>
   );
 }
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     left: '100%',
     width: MAX_LISTEN_SECONDS * POINTS_PER_SECOND,
   },
+  muted: { opacity: 0.35 },
   note: { position: 'absolute', borderRadius: RADIUS.pill },
-  staffLine: { position: 'absolute', left: 0, right: 0, height: 1, marginTop: -0.5, opacity: 0.24 },
+  staffLine: { position: 'absolute', left: 0, right: 0, height: 1, marginTop: -0.5 },
 });

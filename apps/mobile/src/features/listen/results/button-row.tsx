@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, type Action } from '../../../components/button.tsx';
-import { SPACING } from '../../../theme/tokens.ts';
+import { SPACING, TOUCH_TARGET } from '../../../theme/tokens.ts';
 
-interface ButtonRowProps {
-  actions: Action[];
-  size: 'minimum' | 'large';
-}
+/** At the default text size, two fit side by side on the narrowest phone. */
+const MIN_BUTTON_WIDTH = 120;
 
-/** Secondary buttons side by side, on further rows when their labels do not fit. */
-export function ButtonRow({ actions, size }: ButtonRowProps): ReactElement {
+/** Secondary buttons of equal width, on further rows when there is no room. */
+export function ButtonRow({ actions }: { actions: Action[] }): ReactElement {
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {actions.map((action) => (
-        <Button key={action.label} {...action} tone="accent" size={size} style={styles.button} />
+        <Button
+          key={action.label}
+          {...action}
+          tone="accent"
+          size="minimum"
+          style={[styles.button, { flexBasis }]}
+        />
       ))}
     </View>
   );
@@ -21,5 +26,10 @@ export function ButtonRow({ actions, size }: ButtonRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET.regular,
+    paddingHorizontal: SPACING.sm,
+  },
 });

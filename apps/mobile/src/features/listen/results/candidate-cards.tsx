@@ -87,7 +87,7 @@ export function OtherCandidateCard({
 }
 
 const styles = StyleSheet.create({
-  bestCard: { gap: SPACING.md },
+  bestCard: { gap: SPACING.md, marginTop: SPACING.xs },
   bestHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bestLabel: { flex: 1 },
   otherCard: { paddingTop: SPACING.xs },

@@ -14,7 +14,7 @@ export function LoggedNotice({ logging }: { logging: ResultLogging | null }): Re
 
   return (
     <Notice
-      tone="highlight"
+      tone="accent"
       icon={Check}
       message={formatMessage('listen.logged', {
         name: entry.tune?.name ?? formatMessage('music.unknownTune'),

@@ -2,7 +2,8 @@ import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
 import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
-import { Button, type Action } from '../../../components/button.tsx';
+import { useWindowDimensions } from 'react-native';
+import type { Action } from '../../../components/button.tsx';
 import { Notice } from '../../../components/notice.tsx';
 import { ScrollContent } from '../../../components/scroll-content.tsx';
 import { Text } from '../../../components/text.tsx';
@@ -11,13 +12,16 @@ import { joinCaption } from '../../../i18n/music-formatters.ts';
 import { StatusSheet } from '../../user-tunes/status-sheet.tsx';
 import { useSetTuneStatus } from '../../user-tunes/use-set-tune-status.ts';
 import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
-import { ActionBar } from '../action-bar.tsx';
+import { BestCandidateActions } from './best-candidate-actions.tsx';
 import { ButtonRow } from './button-row.tsx';
 import { BestCandidateCard, OtherCandidateCard } from './candidate-cards.tsx';
 import { ListenAgainButton } from './listen-again-button.tsx';
 import { listLogActions } from './log-actions.ts';
 import { LoggedNotice } from './logged-notice.tsx';
 import type { ResultLogging } from './use-result-logging.ts';
+
+/** From this height, the large Listen again button fits between one candidate and its actions. */
+const TALL_WINDOW_HEIGHT = 800;
 
 interface MatchViewProps {
   bestCandidate: TuneCandidate;
@@ -38,6 +42,9 @@ export function MatchView({
   const { userTuneById } = useUserTunes();
   const setTuneStatus = useSetTuneStatus('listen');
   const [sheetTune, setSheetTune] = useState<TuneSummary | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const hasOthers = otherCandidates.length > 0;
+  const hasSpareRoom = !hasOthers && !isFromLibrary && height / fontScale >= TALL_WINDOW_HEIGHT;
 
   function buildListAction(tune: TuneSummary): Action {
     const status = userTuneById.get(tune.id)?.status;
@@ -47,15 +54,9 @@ export function MatchView({
     return { label, onPress: () => setSheetTune(tune) };
   }
 
-  const listActions = ({ tune }: TuneCandidate) => [
-    ...listLogActions(formatMessage, logging, tune),
-    buildListAction(tune),
-  ];
-  const [mainLogAction, ...otherLogActions] = listLogActions(
-    formatMessage,
-    logging,
-    bestCandidate.tune,
-  );
+  function listActions({ tune }: TuneCandidate): Action[] {
+    return [...listLogActions(formatMessage, logging, tune), buildListAction(tune)];
+  }
 
   return (
     <>
@@ -64,31 +65,28 @@ export function MatchView({
           <Notice icon={CloudOff} message={formatMessage('listen.savedTunesOnly')} />
         )}
         <BestCandidateCard candidate={bestCandidate} />
-        {otherCandidates.length > 0 && (
+        {hasOthers && (
           <Text role="heading" variant="captionStrong" color="textSecondary">
             {formatMessage('listen.otherCandidates')}
           </Text>
         )}
         {otherCandidates.map((candidate) => (
           <OtherCandidateCard key={candidate.tuneId} candidate={candidate}>
-            <ButtonRow size="minimum" actions={listActions(candidate)} />
+            <ButtonRow actions={listActions(candidate)} />
           </OtherCandidateCard>
         ))}
-        <ListenAgainButton onPress={onListenAgain} />
+        {hasSpareRoom && <ListenAgainButton onPress={onListenAgain} />}
       </ScrollContent>
-      <ActionBar>
-        {otherCandidates.length > 0 && (
-          <Text variant="captionStrong" color="textSecondary" numberOfLines={1}>
-            {joinCaption([formatMessage('listen.bestMatch'), bestCandidate.tune.name])}
-          </Text>
-        )}
-        <ButtonRow
-          size="large"
-          actions={[...otherLogActions, buildListAction(bestCandidate.tune)]}
-        />
-        {mainLogAction && <Button size="large" {...mainLogAction} />}
-        <LoggedNotice logging={logging} />
-      </ActionBar>
+      <BestCandidateActions
+        caption={
+          hasOthers
+            ? joinCaption([formatMessage('listen.bestMatch'), bestCandidate.tune.name])
+            : undefined
+        }
+        actions={listActions(bestCandidate)}
+        logging={logging}
+        onListenAgain={hasSpareRoom ? undefined : onListenAgain}
+      />
       {sheetTune && (
         <StatusSheet
           tune={sheetTune}

@@ -81,7 +81,9 @@ export function NameOfferSheet({
   const offers = results.flatMap((result) => {
     const entry = findOwnEntry(night, result, userId);
     const [candidate] = rankCandidates(result.candidates);
-    return entry?.tune === null && candidate ? [{ result, candidate, entryId: entry.id }] : [];
+    return entry?.tune === null && entry.typedName === null && candidate
+      ? [{ result, candidate, entryId: entry.id }]
+      : [];
   });
   if (offers.length === 0) return null;
 
