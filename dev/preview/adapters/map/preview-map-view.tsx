@@ -1,7 +1,13 @@
 import type { Coordinates } from '@tune-tracker/mobile/adapters/location/device-location.ts';
 import type { MapViewProps } from '@tune-tracker/mobile/adapters/map/map-adapter.ts';
-import { LabelPin, UserDot, VenuePin } from '@tune-tracker/mobile/adapters/map/map-markers.tsx';
+import {
+  DotPin,
+  LabelPin,
+  UserDot,
+  VenuePin,
+} from '@tune-tracker/mobile/adapters/map/map-markers.tsx';
 import { getMapRegion } from '@tune-tracker/mobile/adapters/map/map-region.ts';
+import { layOutPins } from '@tune-tracker/mobile/adapters/map/pin-layout.ts';
 import { useState, type CSSProperties, type MouseEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DrawnTerrain } from './drawn-terrain.tsx';
@@ -49,18 +55,21 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
             <UserDot />
           </div>
         )}
-        {pins.map((pin) => (
+        {layOutPins(pins, regionSize / longitudeDelta).map(({ pin, hasLabel }) => (
           <div
             key={pin.id}
             role="button"
             aria-label={pin.accessibilityLabel}
-            style={{ ...getMarkerStyle(pin.coordinates), zIndex: pin.isSelected ? 2 : 1 }}
+            style={{
+              ...getMarkerStyle(pin.coordinates, hasLabel ? '100%' : '50%'),
+              zIndex: hasLabel ? 2 : 1,
+            }}
             onClick={(event) => {
               event.stopPropagation();
               props.onPinPress?.(pin.id);
             }}
           >
-            <LabelPin pin={pin} />
+            {hasLabel ? <LabelPin pin={pin} /> : <DotPin pin={pin} />}
           </div>
         ))}
         {draggablePin && (

@@ -26,6 +26,7 @@ export interface MapViewProps {
   center: Coordinates;
   radiusKm: number;
   accessibilityLabel: string;
+  /** Most important first: where labels would overlap, a later pin is a dot until zoomed in. */
   pins?: readonly MapPin[];
   draggablePin?: DraggableMapPin;
   /** Draws the "you are here" dot. */

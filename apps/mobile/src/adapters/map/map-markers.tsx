@@ -14,6 +14,7 @@ export const VENUE_PIN_HEIGHT = TOUCH_TARGET.large;
 const STEM_HEIGHT = 7;
 const TIP_SIZE = 7;
 const COUNT_SIZE = 18;
+const DOT_SIZE = 16;
 const USER_DOT_SIZE = 18;
 /** The blue that both platforms use for the user's position. */
 const USER_DOT_COLOR = '#1A73E8';
@@ -60,6 +61,16 @@ export function LabelPin({ pin }: { pin: MapPin }): ReactElement {
   );
 }
 
+export function DotPin({ pin }: { pin: MapPin }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View collapsable={false} style={styles.dotPin}>
+      <View style={[styles.dot, { backgroundColor: colors[getPinColors(pin).outline] }]} />
+    </View>
+  );
+}
+
 export function VenuePin(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -95,6 +106,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  dotPin: { padding: SPACING.sm },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 2,
+    borderColor: colors.surface,
     borderRadius: RADIUS.pill,
   },
   stem: { width: 2, height: STEM_HEIGHT },

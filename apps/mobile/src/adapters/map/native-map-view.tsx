@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import MapView, {
   Marker,
   type LatLng,
@@ -8,10 +9,18 @@ import MapView, {
 import { useTheme } from '../../theme/theme-context.tsx';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens.ts';
 import type { Coordinates } from '../location/device-location.ts';
-import type { DraggableMapPin, MapPin, MapViewProps } from './map-adapter.ts';
+import type { DraggableMapPin, MapViewProps } from './map-adapter.ts';
 import { useMapColors, type MapColors } from './map-colors.ts';
-import { LabelPin, PIN_HEIGHT, UserDot, VENUE_PIN_HEIGHT, VenuePin } from './map-markers.tsx';
+import {
+  DotPin,
+  LabelPin,
+  PIN_HEIGHT,
+  UserDot,
+  VENUE_PIN_HEIGHT,
+  VenuePin,
+} from './map-markers.tsx';
 import { getMapRegion } from './map-region.ts';
+import { layOutPins, type PinLayout } from './pin-layout.ts';
 
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -35,19 +44,17 @@ function buildGoogleMapStyle(mapColors: MapColors, labelColor: string): MapStyle
 }
 
 /** Android draws a marker to a bitmap and redraws it only after a layout change. */
-function getMarkerKey(
-  { id, label, count, isSelected, isHighlighted }: MapPin,
-  isDark: boolean,
-): string {
-  return JSON.stringify([id, label, count, isSelected, isHighlighted, isDark]);
+function getMarkerKey({ pin, hasLabel }: PinLayout, isDark: boolean): string {
+  return JSON.stringify([pin, hasLabel, isDark]);
 }
 
-function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): ReactElement {
+function PinMarker({ pin, hasLabel, onPress }: PinLayout & { onPress: () => void }): ReactElement {
   return (
     <Marker
       coordinate={convertToLatLng(pin.coordinates)}
-      centerOffset={{ x: 0, y: -PIN_HEIGHT / 2 }}
-      zIndex={pin.isSelected ? 2 : 1}
+      anchor={{ x: 0.5, y: hasLabel ? 1 : 0.5 }}
+      centerOffset={{ x: 0, y: hasLabel ? -PIN_HEIGHT / 2 : 0 }}
+      zIndex={hasLabel ? 2 : 1}
       accessible
       accessibilityRole="button"
       accessibilityLabel={pin.accessibilityLabel}
@@ -55,7 +62,7 @@ function PinMarker({ pin, onPress }: { pin: MapPin; onPress: () => void }): Reac
       stopPropagation
       onPress={onPress}
     >
-      <LabelPin pin={pin} />
+      {hasLabel ? <LabelPin pin={pin} /> : <DotPin pin={pin} />}
     </Marker>
   );
 }
@@ -90,6 +97,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const region = useMemo(() => getMapRegion({ lat, lng }, radiusKm), [lat, lng, radiusKm]);
+  const [visibleRegion, setVisibleRegion] = useState(region);
+  const pinLayouts = layOutPins(pins, useWindowDimensions().width / visibleRegion.longitudeDelta);
 
   useEffect(() => {
     // Android drops a camera move that comes before onMapReady.
@@ -118,6 +127,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       pitchEnabled={false}
       rotateEnabled={false}
       onMapReady={() => setIsMapReady(true)}
+      onRegionChangeComplete={(newRegion) => setVisibleRegion(newRegion)}
       onPress={handlePress}
     >
       {userCoordinates && (
@@ -125,11 +135,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
           <UserDot />
         </Marker>
       )}
-      {pins.map((pin) => (
+      {pinLayouts.map((layout) => (
         <PinMarker
-          key={getMarkerKey(pin, isDark)}
-          pin={pin}
-          onPress={() => props.onPinPress?.(pin.id)}
+          key={getMarkerKey(layout, isDark)}
+          {...layout}
+          onPress={() => props.onPinPress?.(layout.pin.id)}
         />
       ))}
       {draggablePin && <DraggableMarker pin={draggablePin} />}
