@@ -40,6 +40,8 @@ function createAppProject(displayName, preset) {
     testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}', '<rootDir>/test/**/*.test.tsx'],
     moduleNameMapper: { ...preset.moduleNameMapper, ...PACKAGE_MOCKS },
     resolver: '<rootDir>/test/app/jest/resolver.cjs',
+    // Jest's sandbox makes each global lookup slow, and Listen's loops call Math constantly.
+    sandboxInjectedGlobals: ['Math'],
     setupFilesAfterEnv: ['<rootDir>/test/app/jest/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   };
