@@ -14,6 +14,9 @@ export async function exportBundle(
   await promisify(execFile)(
     process.execPath,
     [EXPO_CLI_PATH, 'export', '--output-dir', outputDirectory, ...exportArguments],
-    { cwd: projectUrl, env: { ...process.env, ...environment, NODE_ENV: 'production' } },
+    {
+      cwd: projectUrl,
+      env: { ...process.env, ...environment, NODE_ENV: 'production', FORCE_COLOR: '0' },
+    },
   );
 }

@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { createDatabase } from '@tune-tracker/server/database/connection.ts';
-import { sql } from 'kysely';
 import {
   createDevServer,
   type DevServer,
@@ -26,8 +23,7 @@ export interface TemporaryServer extends ServerClient, Omit<DevServer, 'server'>
 }
 
 /** Copying a seeded database is several times faster than migrating and seeding a new one. */
-const templateUrls = new Map<string, string>();
-let lastCopy: Promise<unknown> = Promise.resolve();
+const templateUrls = new Map<string, Promise<string>>();
 
 function createClock(now: string | undefined): SettableClock {
   const clock = createSettableClock();
@@ -35,11 +31,7 @@ function createClock(now: string | undefined): SettableClock {
   return clock;
 }
 
-async function ensureTemplate({ seed, now }: TemporaryServerOptions): Promise<string> {
-  const key = JSON.stringify({ seed, now });
-  const existingUrl = templateUrls.get(key);
-  if (existingUrl !== undefined) return existingUrl;
-
+async function createTemplate({ seed, now }: TemporaryServerOptions): Promise<string> {
   const databaseUrl = await createTemporaryDatabase();
   const { server } = await createServerOrDropDatabase({
     databaseUrl,
@@ -47,31 +39,14 @@ async function ensureTemplate({ seed, now }: TemporaryServerOptions): Promise<st
     clock: createClock(now),
   });
   await server.close();
-  templateUrls.set(key, databaseUrl);
   return databaseUrl;
 }
 
-async function copyTemplate(options: TemporaryServerOptions): Promise<string> {
-  const url = new URL(await ensureTemplate(options));
-  const templateName = url.pathname.slice(1);
-  const copyName = `tune_tracker_temporary_${randomUUID().replaceAll('-', '')}`;
-  const template = createDatabase(url.href);
-  try {
-    await sql`create database ${sql.id(copyName)} template ${sql.id(templateName)}`.execute(
-      template.withoutPlugins(),
-    );
-  } finally {
-    await template.destroy();
-  }
-  url.pathname = `/${copyName}`;
-  return url.href;
-}
-
-/** PostgreSQL copies a database only while no other connection to it is open. */
-function enqueueTemplateCopy(options: TemporaryServerOptions): Promise<string> {
-  const copy = lastCopy.catch(() => undefined).then(() => copyTemplate(options));
-  lastCopy = copy;
-  return copy;
+function ensureTemplate({ seed, now }: TemporaryServerOptions): Promise<string> {
+  const key = JSON.stringify({ seed, now });
+  const templateUrl = templateUrls.get(key) ?? createTemplate({ seed, now });
+  templateUrls.set(key, templateUrl);
+  return templateUrl;
 }
 
 async function createServerOrDropDatabase(options: DevServerOptions): Promise<DevServer> {
@@ -87,7 +62,7 @@ async function createServerOrDropDatabase(options: DevServerOptions): Promise<De
 export async function startTemporaryServer(
   options: TemporaryServerOptions,
 ): Promise<TemporaryServer> {
-  const databaseUrl = await enqueueTemplateCopy(options);
+  const databaseUrl = await createTemporaryDatabase(await ensureTemplate(options));
   const clock = createClock(options.now);
   const mailer = createMemoryMailer();
   const { server, ...devServer } = await createServerOrDropDatabase({
@@ -115,6 +90,8 @@ export async function startTemporaryServer(
 }
 
 export async function dropTemplates(): Promise<void> {
-  await Promise.all([...templateUrls.values()].map(dropDatabase));
+  for (const template of await Promise.allSettled(templateUrls.values())) {
+    if (template.status === 'fulfilled') await dropDatabase(template.value);
+  }
   templateUrls.clear();
 }
