@@ -1,11 +1,14 @@
 import { downloadLibraryTunesEndpoint } from '@tune-tracker/core/api/tune-library.ts';
 import { getTuneEndpoint, searchArchiveEndpoint } from '@tune-tracker/core/api/tunes.ts';
 import { listUserTunesEndpoint } from '@tune-tracker/core/api/user-tunes.ts';
+import type { Database } from '@tune-tracker/server/database/connection.ts';
+import { sql } from 'kysely';
 import { DEMO_PLAYER } from '../../server/demo/demo-players.ts';
 import { getDemoTuneId } from '../../server/demo/seed-demo-catalog.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
 
 const KESH_ID = getDemoTuneId('The Kesh');
+const LONG_SCROLL_OFFSET = 100_000;
 
 async function launchAsDemoPlayer({ phone, server }: SceneContext, path: string): Promise<void> {
   await phone.launchApp(path, await server.signInUser({ email: DEMO_PLAYER.email }));
@@ -19,6 +22,26 @@ async function waitForLibrary({ phone }: SceneContext): Promise<void> {
 async function openList(context: SceneContext): Promise<void> {
   await launchAsDemoPlayer(context, '/tunes');
   await waitForLibrary(context);
+}
+
+/** Multiplies the user's list to about 2,000 tunes, with long names. */
+async function copyUserTunes(database: Database, userId: string): Promise<void> {
+  await sql`
+    with copies as materialized (
+      select gen_random_uuid() as copy_id, copy_number, tunes.*, status
+      from user_tunes join tunes on id = tune_id, generate_series(1, 43) as copy_number
+      where user_id = ${userId}
+    ), new_tunes as (
+      insert into tunes (id, name, type, meter, key)
+      select copy_id, name || ', as played by the old pipers, No. ' || copy_number, type, meter, key from copies
+    ), new_settings as (
+      insert into settings (tune_id, position, key, meter, abc, pitch_signature)
+      select copy_id, position, settings.key, settings.meter, abc, '{}'
+      from copies join settings on tune_id = copies.id
+    )
+    insert into user_tunes (user_id, tune_id, status, source)
+    select ${userId}, copy_id, status, 'sync' from copies
+  `.execute(database);
 }
 
 async function openSearch(context: SceneContext, query: string): Promise<void> {
@@ -45,6 +68,16 @@ const listScenes: Scenes = {
   async 'list-learning'(context) {
     await openList(context);
     await context.phone.press(new RegExp(context.formatMessage('music.status.learning')), 'tab');
+  },
+  async 'list-long'(context) {
+    const { phone, server } = context;
+    const user = await server.signInUser({ email: DEMO_PLAYER.email });
+    await copyUserTunes(server.database, user.id);
+    await phone.launchApp('/tunes', user);
+    await waitForLibrary(context);
+    await phone.page.getByRole('button', { name: / · / }).first().hover();
+    await phone.page.mouse.wheel(0, LONG_SCROLL_OFFSET);
+    await phone.waitForText('as played by');
   },
   async 'list-guest'({ phone, formatMessage }) {
     await phone.launchApp('/tunes');

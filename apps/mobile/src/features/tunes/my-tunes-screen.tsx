@@ -1,5 +1,4 @@
 import { TUNE_QUERY_MAX_LENGTH } from '@tune-tracker/core/api/tunes.ts';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
@@ -38,11 +37,6 @@ function ListHeader({ hasTunes, selection, selectedCount }: ListHeaderProps): Re
   }
   return (
     <TabHeader title={formatMessage('tunes.title')}>
-      <IconButton
-        icon={ListChecks}
-        label={formatMessage('tunes.selectTunes')}
-        onPress={() => selection.selectTunes([])}
-      />
       <IconButton
         icon={RefreshCw}
         label={formatMessage('tunes.syncTunebook')}

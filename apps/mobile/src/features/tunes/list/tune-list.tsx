@@ -16,7 +16,8 @@ import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
 import { OfflineNotice } from '../offline-notice.tsx';
 import { TuneRow } from '../tune-row.tsx';
 import { EmptyList, EmptyView } from './empty-states.tsx';
-import { SortAndFilterChips, StatusTabs } from './list-controls.tsx';
+import { ListToolbar } from './list-toolbar.tsx';
+import { StatusTabs } from './status-tabs.tsx';
 import type { ListViewState } from './use-list-view.ts';
 import type { TuneSelection } from './use-tune-selection.ts';
 
@@ -84,9 +85,9 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
       ListHeaderComponent={
         <View style={styles.header}>
           <OfflineNotice isRefetchError={error !== null} />
-          <LearnNextEntry />
           <StatusTabs {...listView} />
-          <SortAndFilterChips {...listView} />
+          {listView.view.status !== 'known' && <LearnNextEntry />}
+          <ListToolbar {...listView} selection={selection} />
         </View>
       }
       ListEmptyComponent={<EmptyView {...listView} onSearch={onSearch} />}
