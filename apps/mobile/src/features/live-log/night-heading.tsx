@@ -1,5 +1,6 @@
 import type { PublicUser } from '@tune-tracker/core/api/accounts.ts';
 import type { Night } from '@tune-tracker/core/api/nights.ts';
+import { getWeekday, parseEpochDay } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { listEntries, listPlayedSets } from '@tune-tracker/core/live-log/ordering.ts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -23,11 +24,12 @@ export function NightHeading({ night }: { night: Night }): ReactElement {
   const navigation = useAppNavigation();
   const localization = useLocalization();
   const { data: session } = useSessionQuery(night.sessionId);
+  const weekday = localization.formatWeekday(getWeekday(parseEpochDay(night.date)));
   const size = { setCount: listPlayedSets(night).length, tuneCount: listEntries(night).length };
   return (
     <View>
       <Text role="heading" variant="headline">
-        {localization.formatDate(night.date)}
+        {`${weekday} ${localization.formatDate(night.date, 'medium')}`}
       </Text>
       <Text color="textSecondary">{formatNightSize(localization, size)}</Text>
       <View style={styles.sessionLink}>

@@ -22,7 +22,11 @@ export function useNight(requestedId: string): NightResult {
   const isProvisional = listUnsyncedItems(items).some(
     ({ mutation }) => mutation.type === 'startNight' && mutation.nightId === nightId,
   );
-  const { data: snapshot, error, refetch } = useSnapshotQuery(nightId, { enabled: !isProvisional });
+  const {
+    data: snapshot,
+    error,
+    refetch,
+  } = useSnapshotQuery(nightId, { enabled: !isProvisional, staleTime: 0 });
   const view = useMemo(
     () => buildNightView({ nightId, snapshot, items, user }),
     [nightId, snapshot, items, user],

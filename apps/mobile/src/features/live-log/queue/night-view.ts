@@ -7,14 +7,14 @@ import {
   HOUR_MS,
 } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { applyMutation } from '@tune-tracker/core/live-log/apply-mutation.ts';
-import { resolveNightId, type LiveLogItem } from './live-log-queue.ts';
+import { listUnsyncedItems, resolveNightId, type LiveLogItem } from './live-log-queue.ts';
 
 /** The server's versions start at 1. */
 const PROVISIONAL_VERSION = 0;
 
 export interface NightView {
   night: Night;
-  /** The latest pending or failed item of each entry that has one, by entry id. */
+  /** The oldest pending or failed item of each entry that has one, by entry id. */
   unsyncedItemByEntryId: ReadonlyMap<string, LiveLogItem>;
 }
 
@@ -65,6 +65,17 @@ function isApplied(item: LiveLogItem, snapshot: Night): boolean {
   return !isShownBySnapshot(item, snapshot);
 }
 
+function indexUnsyncedItems(items: LiveLogItem[]): Map<string, LiveLogItem> {
+  const itemByEntryId = new Map<string, LiveLogItem>();
+  for (const item of listUnsyncedItems(items)) {
+    const { mutation } = item;
+    if ('entryId' in mutation && !itemByEntryId.has(mutation.entryId)) {
+      itemByEntryId.set(mutation.entryId, item);
+    }
+  }
+  return itemByEntryId;
+}
+
 interface NightViewSource {
   nightId: string;
   snapshot: Night | undefined;
@@ -86,13 +97,8 @@ export function buildNightView({
   const baseNight = snapshot ?? createProvisionalNight(canonicalId, nightItems, user);
   if (baseNight === undefined) return undefined;
 
-  let night = baseNight;
-  const unsyncedItemByEntryId = new Map<string, LiveLogItem>();
-  for (const item of nightItems) {
-    const { mutation, status } = item;
-    if (isApplied(item, baseNight)) night = applyMutation(night, mutation, user);
-    if (status !== 'acknowledged' && 'entryId' in mutation)
-      unsyncedItemByEntryId.set(mutation.entryId, item);
-  }
-  return { night, unsyncedItemByEntryId };
+  const night = nightItems
+    .filter((item) => isApplied(item, baseNight))
+    .reduce((current, { mutation }) => applyMutation(current, mutation, user), baseNight);
+  return { night, unsyncedItemByEntryId: indexUnsyncedItems(nightItems) };
 }

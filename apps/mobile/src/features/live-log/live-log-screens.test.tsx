@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from '@jest/globals';
+import { logDemoTune, postMutation } from '../../../../../dev/harness/night-client.ts';
+import { getDemoTuneId } from '../../../../../dev/server/demo/seed-demo-catalog.ts';
+import {
+  listEntryNames,
+  logTunes,
+  pickTune,
+  startNightServer,
+} from '../../../../../test/app/live-log-phone.ts';
+import { renderApp } from '../../../../../test/app/render-app.tsx';
+import { createNight } from '../../../../../test/support/factories/nights.ts';
+
+/** An open night with one set. Each of `entries` is [author's role, tune name]. */
+async function startNightWithEntries(entries) {
+  const fixture = await startNightServer();
+  const target = { nightId: fixture.nightId, setId: randomUUID() };
+  for (const [role, name] of entries)
+    await logDemoTune(fixture.server, fixture[role], { ...target, name });
+  const endNight = () =>
+    postMutation(fixture.server, fixture.opener, { type: 'endNight', nightId: fixture.nightId });
+  return { ...fixture, endNight };
+}
+
+describe('Live log', () => {
+  test('logs the tune that is usually next in two taps', async () => {
+    const { server, sessionId, opener, openLiveLog } = await startNightWithEntries([
+      ['opener', 'The Kesh'],
+    ]);
+    await createNight(server.database, {
+      sessionId,
+      sets: Array(2).fill(['The Kesh', 'The Banshee'].map(getDemoTuneId)),
+    });
+    const phone = await openLiveLog(opener);
+
+    await phone.press('Add tune');
+    await phone.press(/^The Banshee.*2 times/);
+
+    expect(await phone.findByLabelText(/^The Banshee, .*Logged by Aoife/)).toBeOnTheScreen();
+  });
+
+  test('Undo puts a removed entry back at its index', async () => {
+    const { opener, openLiveLog } = await startNightWithEntries([
+      ['opener', 'The Kesh'],
+      ['coLogger', 'The Banshee'],
+    ]);
+    const phone = await openLiveLog(opener);
+    await phone.press(/^The Kesh/);
+    await phone.press('Remove');
+    expect(listEntryNames(phone)).toEqual(['The Banshee']);
+
+    await phone.press('Undo');
+
+    await phone.findByLabelText(/^The Kesh, .*Logged by Aoife/);
+    expect(listEntryNames(phone)).toEqual(['The Kesh', 'The Banshee']);
+  });
+
+  test('offers no edit for another player’s entry', async () => {
+    const { opener, openLiveLog } = await startNightWithEntries([['coLogger', 'The Kesh']]);
+    const phone = await openLiveLog(opener);
+
+    await phone.press(/^The Kesh/);
+
+    await phone.findByText('View tune');
+    expect(phone.queryByText(/^(Remove|Change tune)$/)).toBeNull();
+  });
+
+  test('removes the later author’s duplicates from one prompt', async () => {
+    const { coLogger, openLiveLog } = await startNightWithEntries([
+      ['opener', 'The Kesh'],
+      ['opener', 'The Banshee'],
+      ['coLogger', 'The Kesh'],
+      ['coLogger', 'The Banshee'],
+    ]);
+    const phone = await openLiveLog(coLogger);
+
+    await phone.press('Remove my duplicates');
+
+    expect(listEntryNames(phone)).toEqual(['The Kesh', 'The Banshee']);
+  });
+
+  test('tells a watching guest that the night has ended', async () => {
+    const { openLiveLog, endNight } = await startNightWithEntries([['opener', 'The Kesh']]);
+    const phone = await openLiveLog();
+
+    await endNight();
+
+    expect(await phone.findByText(/^This night ended at/)).toBeOnTheScreen();
+  });
+});
+
+describe('Night detail', () => {
+  async function openClosedNight(role) {
+    const fixture = await startNightWithEntries([
+      ['opener', 'The Kesh'],
+      ['coLogger', null],
+    ]);
+    await fixture.endNight();
+    return renderApp(fixture.server, { user: fixture[role], path: `/nights/${fixture.nightId}` });
+  }
+
+  test('shares the night as plain text', async () => {
+    const phone = await openClosedNight('coLogger');
+    await phone.findByRole('button', { name: 'Test Session' });
+
+    await phone.press('Share');
+
+    expect(phone.adapters.fileSharing.sharedTexts).toEqual([
+      expect.stringMatching(/^Test Session · .+\n\nSet 1 · Jigs\nThe Kesh \(G\)\nUnknown tune$/),
+    ]);
+  });
+
+  test('lets an author name their unknown tune after the close', async () => {
+    const phone = await openClosedNight('coLogger');
+
+    await phone.press(/^Unknown tune.*Name it/);
+    await pickTune(phone, 'The Banshee');
+
+    expect(await phone.findByLabelText(/^The Banshee, .*Logged by Seán/)).toBeOnTheScreen();
+  });
+
+  test('lets the opener add a tune after the close', async () => {
+    const phone = await openClosedNight('opener');
+
+    await phone.press('Edit this night');
+    await logTunes(phone, ['The Banshee']);
+
+    expect(await phone.findByLabelText(/^The Banshee, .*Logged by Aoife/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,95 @@
+import { describe, expect, test } from '@jest/globals';
+import { listEntries } from '@tune-tracker/core/live-log/ordering.ts';
+import {
+  AOIFE,
+  buildEntry,
+  buildNight,
+  buildSet,
+  getTimeAtMinute,
+} from '../../../../../../test/support/night-builders.ts';
+import { getNextCreatedAt, LIVE_LOG_QUEUE } from './live-log-queue.ts';
+import { buildNightView } from './night-view.ts';
+import { listObsoleteItems } from './obsolete-items.ts';
+
+const createdAt = getTimeAtMinute(5);
+const addTune = { type: 'addTune', createdAt, nightId: 'night', setId: 'set', entryId: 'entry' };
+const startNight = { type: 'startNight', createdAt, nightId: 'provisional', sessionId: 'session' };
+
+function acknowledgeMutation(mutation, version) {
+  return { mutation, status: 'acknowledged', result: { night: { id: 'night', version } } };
+}
+
+function listDisplayedIds(snapshot, items, nightId = 'night') {
+  return listEntries(buildNightView({ nightId, snapshot, items, user: AOIFE }).night).map(
+    ({ id }) => id,
+  );
+}
+
+describe('the displayed night', () => {
+  test.each([
+    [4, ['entry']],
+    [5, []],
+  ])(
+    'over snapshot version %i, applies a mutation acknowledged at version 5 as %j',
+    (version, expectedIds) => {
+      expect(
+        listDisplayedIds(buildNight([], { version }), [acknowledgeMutation(addTune, 5)]),
+      ).toEqual(expectedIds);
+    },
+  );
+
+  test('keeps a rejected entry', () => {
+    expect(listDisplayedIds(buildNight(), [{ mutation: addTune, status: 'failed' }])).toEqual([
+      'entry',
+    ]);
+  });
+
+  test('undoes a rejected removal', () => {
+    const items = [{ mutation: { ...addTune, type: 'removeTune' }, status: 'failed' }];
+
+    expect(listDisplayedIds(buildNight([buildSet('set', [buildEntry('entry')])]), items)).toEqual([
+      'entry',
+    ]);
+  });
+
+  test('ignores the mutations of another night', () => {
+    expect(
+      listDisplayedIds(buildNight(), [
+        { mutation: { ...addTune, nightId: 'other' }, status: 'pending' },
+      ]),
+    ).toEqual([]);
+  });
+});
+
+describe('a start that joined another night', () => {
+  const items = LIVE_LOG_QUEUE.rewriteItems([
+    acknowledgeMutation(startNight, 1),
+    { mutation: { ...addTune, nightId: 'provisional' }, status: 'pending' },
+  ]);
+
+  test('redirects the pending mutations', () => {
+    expect(items[1].mutation.nightId).toBe('night');
+  });
+
+  test('keeps its entries on screen until the first snapshot', () => {
+    expect(listDisplayedIds(undefined, items, 'provisional')).toEqual(['entry']);
+  });
+
+  test.each([
+    [7, 0],
+    [8, 1],
+  ])('after %i days leaves %i obsolete items', (dayCount, expectedCount) => {
+    const now = new Date(getTimeAtMinute(dayCount * 24 * 60));
+
+    expect(listObsoleteItems(items, buildNight(), now)).toHaveLength(expectedCount);
+  });
+});
+
+test('createdAt follows the pending mutations when the clock is set back', () => {
+  const nextCreatedAt = getNextCreatedAt(
+    [{ mutation: addTune, status: 'pending' }],
+    new Date(getTimeAtMinute(0)),
+  );
+
+  expect(Date.parse(nextCreatedAt)).toBe(Date.parse(createdAt) + 1);
+});
