@@ -30,30 +30,3 @@ export function computeDistanceKm(from: Position, to: Position): number {
 export function roundPosition({ lat, lng }: Position): Position {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
 }
-
-export interface BoundingBox {
-  south: number;
-  north: number;
-  west: number;
-  east: number;
-}
-
-/** Returns boxes that together contain the circle: two if it crosses the antimeridian, else one. */
-export function computeBoundingBoxes(center: Position, radiusKm: number): BoundingBox[] {
-  const radiusRadians = radiusKm / EARTH_RADIUS_KM;
-  const south = center.lat - radiusRadians / RADIANS_PER_DEGREE;
-  const north = center.lat + radiusRadians / RADIANS_PER_DEGREE;
-  const buildBox = (west: number, east: number) => ({ south, north, west, east });
-
-  const containsPole = south <= -90 || north >= 90;
-  if (containsPole) return [buildBox(-180, 180)];
-
-  const halfWidthDegrees =
-    Math.asin(Math.sin(radiusRadians) / Math.cos(center.lat * RADIANS_PER_DEGREE)) /
-    RADIANS_PER_DEGREE;
-  const west = center.lng - halfWidthDegrees;
-  const east = center.lng + halfWidthDegrees;
-  if (west < -180) return [buildBox(west + 360, 180), buildBox(-180, east)];
-  if (east > 180) return [buildBox(west, 180), buildBox(-180, east - 360)];
-  return [buildBox(west, east)];
-}

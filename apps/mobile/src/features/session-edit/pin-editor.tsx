@@ -1,6 +1,6 @@
 import { ADDRESS_MAX_LENGTH, PLACE_NAME_MAX_LENGTH } from '@tune-tracker/core/api/places.ts';
 import { venueSchema, type Venue } from '@tune-tracker/core/api/sessions.ts';
-import type { Position } from '@tune-tracker/core/geography/position.ts';
+import { CENTER_OF_IRELAND, type Position } from '@tune-tracker/core/geography/position.ts';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ import { RADIUS } from '../../theme/tokens.ts';
 
 const STREET_RADIUS_KM = 0.5;
 const DISTRICT_RADIUS_KM = 3;
-const IRELAND_CAMERA = { center: { lat: 53.4, lng: -8 }, radiusKm: 230 };
+const IRELAND_CAMERA = { center: CENTER_OF_IRELAND, radiusKm: 230 };
 
 export interface PinDraft {
   venueName: string;

@@ -25,7 +25,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       archived boolean not null default false
     );
     create index on sessions (created_by);
-    create index on sessions using gist (point(lng, lat)) where not archived;
+
+    -- Straight-line distance between unit vectors has the same order as distance over the globe,
+    -- with no special case at the antimeridian or the poles. Adding 360 rounds away a tiny angle,
+    -- whose product would raise an underflow error.
+    create extension if not exists cube;
+    create function get_unit_vector(lat double precision, lng double precision) returns cube
+      language sql immutable
+      return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng + 360), sind(lat)]);
+    create index on sessions using gist (get_unit_vector(lat, lng)) where not archived;
 
     alter table sessions enable row level security;
     grant select, insert, update on sessions to tune_tracker_restricted;

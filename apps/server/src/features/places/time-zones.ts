@@ -1,7 +1,7 @@
 import type { Position } from '@tune-tracker/core/geography/position.ts';
 import geoTz from 'geo-tz/all';
 
-// The default cache keeps every boundary that it decodes, which grows to about 1 GB.
+// The default cache keeps every boundary that it decodes, without a size limit.
 geoTz.setCache({ store: { get: () => undefined, set: () => undefined } });
 
 /** Returns an IANA name. At sea it is a fixed offset, such as "Etc/GMT+2". */

@@ -12,7 +12,7 @@ import { listUpcomingOccurrences } from '@tune-tracker/core/schedule/occurrences
 import { IANAZone } from 'luxon';
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import { updateSessionVenue } from '../places/session-venues.ts';
-import { findNearestSessionRow, listSessionRowsWithin } from './radius-search.ts';
+import { listNearestSessionRows } from './radius-search.ts';
 import { insertRegular } from './regular-repository.ts';
 import {
   insertSession,
@@ -31,9 +31,14 @@ export async function searchSessions(
   { radiusKm, ...center }: Position & { radiusKm: number },
   now: Date,
 ): Promise<EndpointResponse<typeof searchSessionsEndpoint>> {
-  const rows = await listSessionRowsWithin(transaction, center, radiusKm, NEARBY_SESSION_LIMIT + 1);
+  const rows = await listNearestSessionRows(transaction, center, {
+    radiusKm,
+    limit: NEARBY_SESSION_LIMIT + 1,
+  });
   const isWidestRadiusEmpty = rows.length === 0 && radiusKm === MAX_RADIUS_KM;
-  const nearestRow = isWidestRadiusEmpty ? await findNearestSessionRow(transaction, center) : null;
+  const [nearestRow] = isWidestRadiusEmpty
+    ? await listNearestSessionRows(transaction, center, { radiusKm: Infinity, limit: 1 })
+    : [];
   return {
     sessions: rows.slice(0, NEARBY_SESSION_LIMIT).map((row) => addOccurrences(row, now)),
     isTruncated: rows.length > NEARBY_SESSION_LIMIT,

@@ -13,18 +13,23 @@ const MIN_TEXT_WIDTH = 120;
 interface FactRowProps {
   icon: LucideIcon;
   text: string;
+  /** Displayed beside `text`. */
+  badge?: ReactNode;
   action?: Action & { role?: 'link' };
   /** Further lines under `text`. */
   children?: ReactNode;
 }
 
-export function FactRow({ icon, text, action, children }: FactRowProps): ReactElement {
+export function FactRow({ icon, text, badge, action, children }: FactRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Icon icon={icon} />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text>{text}</Text>
+        <View style={styles.firstLine}>
+          <Text style={styles.label}>{text}</Text>
+          {badge}
+        </View>
         {children}
       </View>
       {action && <TextButton {...action} style={styles.action} />}
@@ -42,5 +47,13 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET.minimum,
   },
   text: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
+  label: { flexShrink: 1 },
   action: { marginLeft: 'auto', justifyContent: 'flex-end' },
 });

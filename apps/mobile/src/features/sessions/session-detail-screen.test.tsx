@@ -1,0 +1,88 @@
+import { expect, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../../../../test/app/render-app.tsx';
+import { startServer } from '../../../../../test/app/start-server.ts';
+import { addRegular, createSession } from '../../../../../test/support/factories/sessions.ts';
+
+async function openSession(role: 'player' | 'regular' | 'creator', overrides = {}) {
+  const server = await startServer({ seed: 'none', now: '2027-01-08T12:00:00Z' });
+  const user = await server.signInUser({ displayName: 'Orla Keane' });
+  const creatorOverride = role === 'creator' ? { createdBy: user.id } : {};
+  const session = await createSession(server.database, { ...creatorOverride, ...overrides });
+  if (role === 'regular')
+    await addRegular(server.database, { sessionId: session.id, userId: user.id });
+  const phone = await renderApp(server, { user, path: `/sessions/${session.id}` });
+  return { phone, session };
+}
+
+test('Join adds the player to the regulars', async () => {
+  const { phone } = await openSession('player');
+  await phone.press('Regulars', 'tab');
+
+  await phone.press('Join');
+
+  expect(await phone.findByText('Orla Keane')).toBeOnTheScreen();
+});
+
+test('Leave removes the player from the regulars', async () => {
+  const { phone } = await openSession('regular');
+  await phone.press('Regulars', 'tab');
+
+  await phone.press('Leave');
+  await phone.press('Leave session');
+
+  expect(await phone.findByText('No regulars yet')).toBeOnTheScreen();
+});
+
+test('a new session has "No nights logged yet"', async () => {
+  const { phone } = await openSession('player');
+
+  await phone.press('Nights', 'tab');
+
+  expect(await phone.findByText('No nights logged yet')).toBeOnTheScreen();
+});
+
+test("Directions opens a maps URL for the venue's position", async () => {
+  const { phone } = await openSession('player');
+
+  await phone.press('Directions', 'link');
+
+  expect(phone.system.openedUrls).toEqual([expect.stringMatching(/maps.*=53\.016000,-9\.378000$/)]);
+});
+
+test("Share sends the session's details and deep link", async () => {
+  const { phone, session } = await openSession('player');
+
+  await phone.press('Share');
+
+  expect(phone.adapters.fileSharing.sharedTexts).toEqual([
+    `Test Session\nThe Test Bar\nEvery Thursday, 21:30\ntunetracker://sessions/${session.id}`,
+  ]);
+});
+
+test('a regular who is not the creator has no Edit button', async () => {
+  const { phone } = await openSession('regular');
+
+  await phone.findByRole('button', { name: 'Share' });
+
+  expect(phone.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+test('cancelling the next date shows the date after it', async () => {
+  const { phone } = await openSession('creator');
+  await phone.press('Dates');
+
+  await phone.press('Cancel: Thursday 14 January 2027');
+  await phone.press('Close');
+
+  expect(await phone.findByText(/^Next: Thu 21 Jan at 21:30/)).toBeOnTheScreen();
+  expect(phone.getByText('Cancelled: Thu 14 Jan')).toBeOnTheScreen();
+});
+
+test('the creator can restore an archived session', async () => {
+  const { phone } = await openSession('creator', { archived: true });
+
+  await phone.press('Restore');
+
+  await waitFor(() => expect(phone.queryByText(/is archived/)).toBeNull());
+});
