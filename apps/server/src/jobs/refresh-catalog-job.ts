@@ -8,6 +8,8 @@ import { scheduleRecurringJob } from './job-queue.ts';
 export const REFRESH_CATALOG_JOB_NAME = 'refresh-catalog';
 /** The archive publishes its dump on Sundays. */
 const MONDAY_MORNING_CRON = '0 6 * * 1';
+/** As in the import:catalog script. It lowers the import's peak memory by about a third. */
+const HEAP_OPTION = '--max-semi-space-size=16';
 const IMPORT_COMMAND_PATH = path.join(import.meta.dirname, '../cli/import-catalog.ts');
 
 /** Runs import:catalog in a child process, where its CPU time and memory do not slow requests. */
@@ -20,6 +22,7 @@ async function runImportCommand(
   const { stdout, stderr } = await promisify(execFile)(
     process.execPath,
     [
+      HEAP_OPTION,
       IMPORT_COMMAND_PATH,
       `${directoryUrl}/tunes.csv`,
       `--aliases=${directoryUrl}/aliases.csv`,

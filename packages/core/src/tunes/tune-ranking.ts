@@ -6,13 +6,36 @@ interface RankedTune {
   popularity: number;
 }
 
-export interface RankedMatch<Tune> {
+export interface TuneMatch<Tune> {
   tune: Tune;
   /** Set when an alias matched the query better than the name. */
   matchedAlias: string | null;
   quality: MatchQuality;
+}
+
+/** What the ranking knows about the user. A guest has neither field. */
+export interface SearchRanking {
+  ownTuneIds?: ReadonlySet<string> | ReadonlyMap<string, unknown>;
+  /** Plays at the user's sessions. */
+  playCountByTuneId?: ReadonlyMap<string, number>;
+}
+
+export interface RankedMatch<Tune> extends TuneMatch<Tune> {
   isOwnTune: boolean;
   playCount: number;
+}
+
+export function rankMatch<Tune extends RankedTune>(
+  { tune, matchedAlias, quality }: TuneMatch<Tune>,
+  { ownTuneIds, playCountByTuneId }: SearchRanking,
+): RankedMatch<Tune> {
+  return {
+    tune,
+    matchedAlias,
+    quality,
+    isOwnTune: ownTuneIds?.has(tune.id) ?? false,
+    playCount: playCountByTuneId?.get(tune.id) ?? 0,
+  };
 }
 
 /** The order when nothing is known about the query or the user. */

@@ -8,7 +8,15 @@ import {
   type ParsedQuery,
 } from './name-match.ts';
 import { getDisplayName, normalizeSearchText } from './tune-name.ts';
-import { compareMatches, compareTunes, isGoodMatch, type RankedMatch } from './tune-ranking.ts';
+import {
+  compareMatches,
+  compareTunes,
+  isGoodMatch,
+  rankMatch,
+  type RankedMatch,
+  type SearchRanking,
+  type TuneMatch,
+} from './tune-ranking.ts';
 import type { TuneType } from './tune-types.ts';
 
 export { isGoodMatch };
@@ -22,15 +30,6 @@ export interface SearchableTune {
   type: TuneType;
   popularity: number;
 }
-
-/** What the ranking knows about the user. A guest has neither field. */
-export interface SearchRanking {
-  ownTuneIds?: ReadonlySet<string> | ReadonlyMap<string, unknown>;
-  /** Plays at the user's sessions. */
-  playCountByTuneId?: ReadonlyMap<string, number>;
-}
-
-export type TuneMatch<Tune> = Pick<RankedMatch<Tune>, 'tune' | 'matchedAlias' | 'quality'>;
 
 interface IndexedTune<Tune> {
   tune: Tune;
@@ -52,17 +51,11 @@ function addPosting(postings: Postings, key: string, slot: number, isNewSlot: bo
 function matchTune<Tune extends SearchableTune>(
   query: ParsedQuery,
   { tune, names }: IndexedTune<Tune>,
-  ranking: SearchRanking,
-): RankedMatch<Tune> | null {
+): TuneMatch<Tune> | null {
   const match = matchNames(query, names, tune.type);
   if (!match) return null;
-  return {
-    tune,
-    quality: match.quality,
-    matchedAlias: match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null),
-    isOwnTune: ranking.ownTuneIds?.has(tune.id) ?? false,
-    playCount: ranking.playCountByTuneId?.get(tune.id) ?? 0,
-  };
+  const matchedAlias = match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null);
+  return { tune, matchedAlias, quality: match.quality };
 }
 
 /** Keeps `bestMatches` sorted and bounded, which costs less than sorting every match. */
@@ -134,10 +127,10 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
       const indexedTune = this.tunesBySlot[slot];
       const match = indexedTune && matchTune(query, indexedTune, ranking);
       if (!match) continue;
-      insertMatch(bestMatches, match);
+      insertMatch(bestMatches, rankMatch(match, ranking));
       if (isGoodMatch(match)) goodMatchCount++;
     }
-    return bestMatches.map(({ tune, matchedAlias, quality }) => ({ tune, matchedAlias, quality }));
+    return bestMatches;
   }
 
   private getSortedSlots(): number[] {

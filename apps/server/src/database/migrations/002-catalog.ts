@@ -2,8 +2,6 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create extension if not exists pg_trgm;
-
     create table tunes (
       id uuid primary key default gen_random_uuid(),
       archive_tune_id integer unique,

@@ -38,7 +38,7 @@ test.each([
   ['a title above the header', `My "tunes", 2027\n\n${CSV}`],
   ['an upper-case header', CSV.replace(DUMP_HEADER, DUMP_HEADER.toUpperCase())],
   ['empty rows', `${CSV}\n,,,,,,,,\n`],
-  ['a NUL character', CSV.replace('Nóra', 'Nó\0ra')],
+  ['a NUL character', CSV.replace(', The', ', The\0')],
 ])('reads the same tunes from a file with %s', async (_description, content) => {
   expect(await readDump(content)).toEqual(await readDump(CSV));
 });
@@ -68,6 +68,15 @@ test('skips and reports a setting with an unknown key', async () => {
 
   expect(tunes).toHaveLength(1);
   expect(reportWarning).toHaveBeenCalledWith(expect.stringMatching(/setting_id=5.*Hmajor/));
+});
+
+test('reports an unknown type, and reads it as other', async () => {
+  const reportWarning = jest.fn();
+
+  const tunes = await readDump(buildDumpCsv([{ type: 'tango' }]), { reportWarning });
+
+  expect(tunes).toMatchObject([{ type: 'other' }]);
+  expect(reportWarning).toHaveBeenCalledWith(expect.stringContaining('type="tango"'));
 });
 
 test("adds aliases, except the tune's own name and those of unknown tunes", async () => {

@@ -1,4 +1,13 @@
-import { TuneSearchIndex, type TuneMatch } from '@tune-tracker/core/tunes/tune-search-index.ts';
+import {
+  compareMatches,
+  rankMatch,
+  type SearchRanking,
+  type TuneMatch,
+} from '@tune-tracker/core/tunes/tune-ranking.ts';
+import {
+  MAX_SEARCH_RESULT_COUNT,
+  TuneSearchIndex,
+} from '@tune-tracker/core/tunes/tune-search-index.ts';
 import type { Database } from '../../database/connection.ts';
 import { runTransactionAsUser } from '../../database/transactions.ts';
 import { getSearchRanking, listChangedTunes, type SearchedTune } from './search-repository.ts';
@@ -20,11 +29,15 @@ export class CatalogSearch {
 
   async searchTunes(query: string, userId: string | null): Promise<TuneMatch<SearchedTune>[]> {
     await this.refreshIndex();
-    if (userId === null) return this.index.searchTunes(query);
-    const ranking = await runTransactionAsUser(this.database, userId, (transaction) =>
-      getSearchRanking(transaction, userId),
-    );
-    return this.index.searchTunes(query, ranking);
+    const guestMatches = this.index.searchTunes(query);
+    if (userId === null || guestMatches.length <= 1) return guestMatches;
+    if (guestMatches.length === MAX_SEARCH_RESULT_COUNT) {
+      return this.index.searchTunes(query, await this.loadRanking(userId));
+    }
+    // These are all the matches, so the rest of the user's tunes and plays need not be read.
+    const tuneIds = guestMatches.map(({ tune }) => tune.id);
+    const ranking = await this.loadRanking(userId, tuneIds);
+    return guestMatches.map((match) => rankMatch(match, ranking)).sort(compareMatches);
   }
 
   /**
@@ -38,6 +51,12 @@ export class CatalogSearch {
       return this.lastRefresh;
     });
     return this.queuedRefresh;
+  }
+
+  private loadRanking(userId: string, tuneIds?: string[]): Promise<SearchRanking> {
+    return runTransactionAsUser(this.database, userId, (transaction) =>
+      getSearchRanking(transaction, userId, tuneIds),
+    );
   }
 
   private async indexChangedTunes(): Promise<void> {

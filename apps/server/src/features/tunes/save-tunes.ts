@@ -52,17 +52,17 @@ export async function saveTunes(
   tunes: CatalogTune[],
   reportInvalidAbc?: ReportInvalidAbc,
 ): Promise<number> {
-  const tuneIds = tunes.map(({ id }) => id);
-  const mergedTuneIds = await listMergedTuneIds(database, tuneIds);
-  const currentTunes = tunes.filter(({ id }) => !mergedTuneIds.includes(id));
-
   // Signatures are most of an import's time, so they are computed before the lock is taken.
-  const changedSettings = await selectChangedSettings(database, currentTunes);
+  const changedSettings = await selectChangedSettings(database, tunes);
   const settingRows = changedSettings.map((setting) => buildSettingRow(setting, reportInvalidAbc));
+  const tuneIds = tunes.map(({ id }) => id);
 
-  await runCatalogTransaction(database, async (transaction) => {
+  return runCatalogTransaction(database, async (transaction) => {
+    const mergedTuneIds = await listMergedTuneIds(transaction, tuneIds);
+    const currentTunes = tunes.filter(({ id }) => !mergedTuneIds.includes(id));
+    const currentRows = settingRows.filter(({ tuneId }) => !mergedTuneIds.includes(tuneId));
     await upsertTunes(transaction, currentTunes);
-    await upsertSettings(transaction, settingRows);
+    await upsertSettings(transaction, currentRows);
+    return currentRows.length;
   });
-  return settingRows.length;
 }

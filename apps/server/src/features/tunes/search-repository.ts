@@ -1,5 +1,6 @@
 import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
-import type { SearchableTune, SearchRanking } from '@tune-tracker/core/tunes/tune-search-index.ts';
+import type { SearchRanking } from '@tune-tracker/core/tunes/tune-ranking.ts';
+import type { SearchableTune } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 
@@ -30,22 +31,25 @@ export function listChangedTunes(
     .execute();
 }
 
+/** Covers `tuneIds`, or else every tune that the user lists or their sessions play. */
 export async function getSearchRanking(
   transaction: DatabaseTransaction,
   userId: string,
+  tuneIds?: string[],
 ): Promise<SearchRanking> {
+  const tuneFilter = tuneIds ? sql`tune_id = any(${tuneIds})` : sql`true`;
   // One row of JSON is several times faster to read than a row per tune.
   const { rows } = await sql<{
     ownTuneIds: string[] | null;
     playCounts: [string, number][] | null;
   }>`
     select
-      (select json_agg(tune_id) from user_tunes where user_id = ${userId}) as "ownTuneIds",
+      (select json_agg(tune_id) from user_tunes where user_id = ${userId} and ${tuneFilter}) as "ownTuneIds",
       (
         select json_agg(json_build_array(tune_id, play_count)) from (
           select tune_id, sum(play_count) as play_count
           from regulars join session_tune_totals using (session_id)
-          where user_id = ${userId}
+          where user_id = ${userId} and ${tuneFilter}
           group by tune_id
         ) as totals
       ) as "playCounts"

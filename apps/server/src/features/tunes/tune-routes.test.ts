@@ -70,6 +70,16 @@ describe('GET /tunes', () => {
     expect(tunes).toMatchObject([{ id: ownTune.id }, { id: exactTune.id }]);
   });
 
+  test("finds the user's own tune among more matches than are returned", async () => {
+    const user = await createUser(database);
+    const ownTune = await createTune(database, { name: 'The Least Popular Tune of All' });
+    await addUserTune(database, { userId: user.id, tuneId: ownTune.id });
+
+    const { tunes } = await searchTunes('t', user);
+
+    expect(tunes[0].id).toBe(ownTune.id);
+  });
+
   test("ranks a tune played at the user's session above a more popular one", async () => {
     const user = await createUser(database);
     const popularTune = await createTune(database, { name: 'Curlew Hill', popularity: 500 });
