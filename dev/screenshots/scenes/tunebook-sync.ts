@@ -117,6 +117,11 @@ export const scenes: Scenes = {
     await launchAndFind(context, DEMO_MEMBER_ID);
     await phone.press(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.syncAgain'));
+    await phone.page
+      .getByRole('button', { name: /major|mór/ })
+      .locator('svg')
+      .first()
+      .waitFor();
   },
   async 'over-limit'(context) {
     await launchWithSync(context, { phase: 'done', addedCount: 2000, remainingCount: 116 });

@@ -63,16 +63,16 @@ export function useStartSyncMutation(): UseMutationResult<SyncState, Error, Sync
       queryClient.setQueryData(queryKey, syncState);
       invalidateSyncedData(queryClient);
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 
-export function useStopSyncMutation(): UseMutationResult<unknown, Error, void> {
+export function useStopSyncMutation(): UseMutationResult<object, Error, void> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => apiClient.sendRequest(stopSyncEndpoint, {}),
     onSuccess: () => invalidateEndpoints(queryClient, [getSyncStateEndpoint]),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }

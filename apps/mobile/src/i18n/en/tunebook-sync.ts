@@ -3,8 +3,7 @@ export const tunebookSync = {
   introTitle: 'Bring in your tunebook',
   introMessage: 'Add the tunes you keep on The Session to your list here, with their notation.',
   memberIdLabel: 'Member ID',
-  memberIdHint:
-    'The number in your profile link, as in thesession.org/members/12345. You can paste the whole link.',
+  memberIdHint: 'Paste your profile link, or type its number: thesession.org/members/12345',
   memberIdInvalid: 'Enter your member number, or paste your profile link.',
   findTunebook: 'Find tunebook',
   offline: 'Offline — syncing needs a connection',
@@ -47,5 +46,6 @@ export const tunebookSync = {
     safety: 'Nothing in your list is changed or removed.',
     privacy: 'No password is needed. We only read your public tunebook.',
   },
+  recentlyAdded: 'Latest from your tunebook',
   syncAgain: 'Sync again',
 } as const;

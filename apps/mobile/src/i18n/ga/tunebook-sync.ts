@@ -8,7 +8,7 @@ export const tunebookSync: IrishStrings<typeof english> = {
     'Cuir na foinn atá agat ar The Session le do liosta anseo, agus an nodaireacht leo.',
   memberIdLabel: 'Uimhir bhallraíochta',
   memberIdHint:
-    'An uimhir i nasc do phróifíle, mar shampla thesession.org/members/12345. Is féidir an nasc iomlán a ghreamú.',
+    'Greamaigh nasc do phróifíle, nó scríobh an uimhir atá ann: thesession.org/members/12345',
   memberIdInvalid: 'Cuir isteach d’uimhir bhallraíochta, nó greamaigh nasc do phróifíle.',
   findTunebook: 'Aimsigh an leabhar fonn',
   offline: 'As líne — tá ceangal de dhíth don sioncronú',
@@ -62,5 +62,6 @@ export const tunebookSync: IrishStrings<typeof english> = {
     safety: 'Ní athraítear agus ní bhaintear aon rud atá ar do liosta.',
     privacy: 'Níl gá le focal faire. Ní léimid ach do leabhar fonn poiblí.',
   },
+  recentlyAdded: 'Na cinn is nuaí ó do leabhar fonn',
   syncAgain: 'Sioncronaigh arís',
 };
