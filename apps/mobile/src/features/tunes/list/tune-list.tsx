@@ -16,7 +16,7 @@ import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
 import { OfflineNotice } from '../offline-notice.tsx';
 import { TuneRow } from '../tune-row.tsx';
 import { EmptyList, EmptyView } from './empty-states.tsx';
-import { ListToolbar } from './list-toolbar.tsx';
+import { SortAndFilterChips } from './sort-and-filter-chips.tsx';
 import { StatusTabs } from './status-tabs.tsx';
 import type { ListViewState } from './use-list-view.ts';
 import type { TuneSelection } from './use-tune-selection.ts';
@@ -87,7 +87,7 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
           <OfflineNotice isRefetchError={error !== null} />
           <StatusTabs {...listView} />
           {listView.view.status !== 'known' && <LearnNextEntry />}
-          <ListToolbar {...listView} selection={selection} />
+          <SortAndFilterChips {...listView} />
         </View>
       }
       ListEmptyComponent={<EmptyView {...listView} onSearch={onSearch} />}
