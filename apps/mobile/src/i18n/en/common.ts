@@ -11,6 +11,8 @@ export const common = {
   loadFailed: 'This didn’t load',
   loading: 'Loading',
   moreActions: 'More actions',
+  notFound: 'Not found',
+  notFoundHint: 'The link may be incomplete or out of date.',
   offline: 'You’re offline',
   offlineCached: 'Offline — showing what’s saved',
   openSettings: 'Open Settings',

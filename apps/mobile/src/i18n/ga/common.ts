@@ -14,6 +14,8 @@ export const common: IrishStrings<typeof english> = {
   loadFailed: 'Níor lódáladh é seo',
   loading: 'Á lódáil',
   moreActions: 'Tuilleadh roghanna',
+  notFound: 'Gan aimsiú',
+  notFoundHint: 'Seans go bhfuil an nasc neamhiomlán nó as dáta.',
   offline: 'Tá tú as líne',
   offlineCached: 'As líne — seo an méid atá sábháilte',
   openSettings: 'Oscail na Socruithe',
