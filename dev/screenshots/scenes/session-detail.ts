@@ -22,12 +22,13 @@ async function openSession(
   { phone, server }: SceneContext,
   changes?: Partial<SessionRow>,
 ): Promise<void> {
-  if (changes)
+  if (changes) {
     await server.database
       .updateTable('sessions')
       .set(changes)
       .where('id', '=', anchor.id)
       .execute();
+  }
   await phone.launchApp(
     `/sessions/${anchor.id}`,
     await server.signInUser({ email: DEMO_PLAYER.email }),

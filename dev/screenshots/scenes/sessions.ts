@@ -41,6 +41,7 @@ export const scenes: Scenes = {
   },
   async offline(context) {
     await openSessions(context);
+    await context.phone.waitForText(context.formatMessage('insights.noNights'));
     await context.phone.setNetworkState('offline');
     await context.phone.waitForText(context.formatMessage('common.offlineCached'));
   },

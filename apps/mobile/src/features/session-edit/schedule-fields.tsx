@@ -120,8 +120,9 @@ function SchedulePreview({ form: { control } }: FieldProps): ReactElement | null
     control,
     name: ['frequency', 'weekdays', 'startTime', 'weeksOfMonth'],
   });
-  if (weekdays.length === 0 || (frequency === 'monthly_weeks' && weeksOfMonth.length === 0))
+  if (weekdays.length === 0 || (frequency === 'monthly_weeks' && weeksOfMonth.length === 0)) {
     return null;
+  }
   const schedule = { frequency, weekdays, startTime, weeksOfMonth, note: null };
   return <Notice icon={Calendar} tone="accent" message={formatSchedule(formatMessage, schedule)} />;
 }

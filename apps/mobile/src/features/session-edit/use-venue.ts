@@ -32,8 +32,9 @@ export function useSetVenue(form: SessionFormState): (venue: Venue) => void {
   /** After a failed request the field stays empty, and its error asks the user to choose. */
   function applyProposal(proposal: { timezone: string } | undefined): void {
     const hasUserChosen = form.getValues('timezone') !== '';
-    if (!hasUserChosen)
+    if (!hasUserChosen) {
       form.setValue('timezone', proposal?.timezone ?? '', { shouldValidate: true });
+    }
   }
 
   return (venue) => {

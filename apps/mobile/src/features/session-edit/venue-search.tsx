@@ -24,9 +24,11 @@ export function VenueSearch({ origin, onSelect, onDropPin }: VenueSearchProps): 
 
   function selectPlace(place: Place): void {
     const position = getPlacePosition(place);
-    if (place.kind === 'town') onDropPin({ venueName: '', address: place.name, position });
-    else
+    if (place.kind === 'town') {
+      onDropPin({ venueName: '', address: place.name, position });
+    } else {
       onSelect({ venueName: place.name, address: place.address, placeId: place.id, ...position });
+    }
   }
 
   const enterByHandButton = (

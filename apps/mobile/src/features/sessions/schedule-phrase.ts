@@ -64,8 +64,9 @@ function formatRecurrence(formatMessage: FormatMessage, recurrence: Recurrence):
     const days = formatWeekdays(formatMessage, weekdays, 'afterOrdinal');
     return formatMessage('sessions.schedule.fortnightly', { days });
   }
-  if (weekdays.length === WEEKDAYS_FROM_MONDAY.length)
+  if (weekdays.length === WEEKDAYS_FROM_MONDAY.length) {
     return formatMessage('sessions.schedule.daily');
+  }
   const days = formatWeekdays(formatMessage, weekdays, 'plain');
   return formatMessage('sessions.schedule.weekly', { days });
 }

@@ -9,8 +9,9 @@ async function openSession(role: 'player' | 'regular' | 'creator', overrides = {
   const user = await server.signInUser({ displayName: 'Orla Keane' });
   const creatorOverride = role === 'creator' ? { createdBy: user.id } : {};
   const session = await createSession(server.database, { ...creatorOverride, ...overrides });
-  if (role === 'regular')
+  if (role === 'regular') {
     await addRegular(server.database, { sessionId: session.id, userId: user.id });
+  }
   const phone = await renderApp(server, { user, path: `/sessions/${session.id}` });
   return { phone, session };
 }

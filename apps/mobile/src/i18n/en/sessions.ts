@@ -29,7 +29,7 @@ export const sessions = {
   truncated: 'Showing the nearest {{limit}}. Search for a town to see others.',
   empty: {
     title: 'No sessions within {{distance}}',
-    message: 'Look further afield, or add one that you know of.',
+    message: 'Look further afield, or add one yourself.',
     nearest: 'The nearest is {{name}}, {{distance}} away.',
     noneAnywhere: 'Know of one? Add it so that other players can find it.',
     widenRadius: 'Widen radius',

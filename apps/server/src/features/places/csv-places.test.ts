@@ -61,6 +61,15 @@ test('reads decimal commas in a semicolon-separated file', async () => {
   expect(places).toMatchObject([{ latitude: 53.1, longitude: -9.2 }]);
 });
 
+test('reads numbers that were exported as floating point', async () => {
+  const places = await readLines(
+    'id,name,latitude,longitude,population',
+    't1,Meridian,51.5,-5e-05,450.0',
+  );
+
+  expect(places).toMatchObject([{ longitude: -0.00005, population: 450 }]);
+});
+
 test.each([
   ['v1,The Bow,,,IE,,-9.2', 'latitude=""'],
   ['v1,The Bow,,,IE,53.1,-190', 'longitude="-190"'],

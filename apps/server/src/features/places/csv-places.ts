@@ -16,7 +16,7 @@ const addressPartSchema = createTextSchema(ADDRESS_MAX_LENGTH).normalize().optio
 /** Degrees have no thousands separator, so a comma is a decimal comma. */
 const degreesSchema = z
   .string()
-  .regex(/^[+-]?\d+([.,]\d+)?$/, 'Expected decimal degrees, such as -9.378')
+  .regex(/^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i, 'Expected decimal degrees, such as -9.378')
   .transform((text) => Number(text.replace(',', '.')));
 
 const rowSchema = z.object({
@@ -35,7 +35,7 @@ const rowSchema = z.object({
     .default(''),
   population: z
     .string()
-    .regex(/^\d{0,9}$/, 'Expected digits only')
+    .regex(/^(\d{1,9}(\.0)?)?$/, 'Expected a whole number without separators')
     .default(''),
 });
 

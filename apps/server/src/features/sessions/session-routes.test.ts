@@ -214,8 +214,9 @@ describe('regulars', () => {
       Array.from({ length: REGULARS_PAGE_SIZE + 1 }, () => createUser(database)),
     );
     const joinedAt = clock.getNow();
-    for (const user of users)
+    for (const user of users) {
       await addRegular(database, { sessionId: session.id, userId: user.id, joinedAt });
+    }
 
     const path = `/sessions/${session.id}/regulars`;
     const { body: firstPage } = await sendRequest('GET', path);

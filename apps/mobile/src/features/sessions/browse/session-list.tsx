@@ -10,10 +10,10 @@ import { useRefreshControl } from '../../../components/use-refresh-control.tsx';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
 import { invalidatePlayStatistics } from '../../insights/invalidate-play-statistics.ts';
-import { useCoverageBySession } from '../../insights/use-coverage-by-session.ts';
 import { SESSION_LIST_ENDPOINTS } from '../session-queries.ts';
 import { SessionCard } from './session-card.tsx';
 import type { SessionGroup } from './session-groups.ts';
+import { useListingCoverage } from './use-listing-coverage.ts';
 
 interface SessionListProps {
   groups: SessionGroup[];
@@ -35,7 +35,7 @@ export function SessionList({
   const rows = groups.flatMap(({ name, listings }) =>
     listings.map((listing, index) => ({ listing, heading: index === 0 ? name : null })),
   );
-  const coverageBySession = useCoverageBySession(rows.map(({ listing }) => listing.session.id));
+  const coverageBySession = useListingCoverage(rows.map(({ listing }) => listing));
   const refreshControl = useRefreshControl(() => {
     onRefresh();
     return Promise.all([
@@ -44,8 +44,9 @@ export function SessionList({
     ]);
   });
 
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return <ScrollContent refreshControl={refreshControl}>{children}</ScrollContent>;
+  }
   return (
     <FlashList
       data={rows}

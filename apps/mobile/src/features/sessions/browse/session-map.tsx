@@ -1,17 +1,17 @@
 import type { Position } from '@tune-tracker/core/geography/position.ts';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../adapters/adapters-context.tsx';
 import type { MapPin } from '../../../adapters/map/map-adapter.ts';
 import { StaleDataNotice } from '../../../components/stale-data-notice.tsx';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import type { Localization } from '../../../i18n/localization.ts';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
-import { useCoverageBySession } from '../../insights/use-coverage-by-session.ts';
 import { formatSchedule } from '../schedule-phrase.ts';
 import { formatShortTiming } from '../session-labels.ts';
-import { SessionCard } from './session-card.tsx';
 import { groupByVenue, type SessionListing, type VenueListings } from './session-groups.ts';
+import { useListingCoverage } from './use-listing-coverage.ts';
+import { VenueCards } from './venue-cards.tsx';
 
 const PIN_LABEL_MAX_LENGTH = 16;
 
@@ -56,7 +56,7 @@ export function SessionMap(props: SessionMapProps): ReactElement {
   const localization = useLocalization();
   const [selectedSessionId, setSelectedSessionId] = useState<string | null>(null);
   const [cardsHeight, setCardsHeight] = useState(0);
-  const coverageBySession = useCoverageBySession(listings.map(({ session }) => session.id));
+  const coverageBySession = useListingCoverage(listings);
 
   const venues = groupByVenue(listings);
   const selectedVenue = venues.find((venue) =>
@@ -78,20 +78,12 @@ export function SessionMap(props: SessionMapProps): ReactElement {
       />
       <StaleDataNotice isRefetchError={isRefetchError} style={styles.notice} />
       {selectedVenue && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
-          style={styles.cards}
-          contentContainerStyle={styles.cardsContent}
-        >
-          {selectedVenue.map((listing) => (
-            <SessionCard
-              key={listing.session.id}
-              listing={listing}
-              coverage={coverageBySession.get(listing.session.id)}
-            />
-          ))}
-        </ScrollView>
+        <VenueCards
+          key={selectedSessionId}
+          venue={selectedVenue}
+          coverageBySession={coverageBySession}
+          onHeightChange={setCardsHeight}
+        />
       )}
     </View>
   );
@@ -100,6 +92,4 @@ export function SessionMap(props: SessionMapProps): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1, marginTop: SPACING.sm },
   notice: { margin: SCREEN_MARGIN },
-  cards: { position: 'absolute', right: 0, bottom: 0, left: 0, maxHeight: '50%' },
-  cardsContent: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
 });

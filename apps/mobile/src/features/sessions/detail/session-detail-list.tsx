@@ -43,8 +43,9 @@ type TabItem = RankedTune | Regular | NightSummary;
 
 function TabRow({ item, session }: { item: TabItem; session: Session }): ReactElement {
   if ('rank' in item) return <SessionTuneRow tune={item} />;
-  if ('joinedAt' in item)
+  if ('joinedAt' in item) {
     return <RegularRow regular={item} isCreator={item.id === session.createdBy} />;
+  }
   return <NightRow night={item} />;
 }
 
@@ -75,8 +76,9 @@ export function SessionDetailList({
   );
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       void query.fetchNextPage();
+    }
   }
 
   return (
