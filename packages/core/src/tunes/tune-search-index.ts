@@ -91,8 +91,9 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
     for (const name of [tune.name, ...tune.aliases]) {
       const normalizedName = normalizeSearchText(getDisplayName(name));
       const parsedName = parseName(normalizedName, tune.type);
-      for (const word of normalizedName.split(' '))
+      for (const word of normalizedName.split(' ')) {
         addPosting(this.slotsByWord, word, slot, isNewSlot);
+      }
       addPosting(this.slotsByCompactText, parsedName.compactText, slot, isNewSlot);
       names.push(parsedName);
     }
@@ -125,7 +126,7 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
       // A one-letter query matches most tunes, but the less popular cannot displace these results.
       if (goodMatchCount >= MAX_SEARCH_RESULT_COUNT && !isPromoted[slot]) continue;
       const indexedTune = this.tunesBySlot[slot];
-      const match = indexedTune && matchTune(query, indexedTune, ranking);
+      const match = indexedTune && matchTune(query, indexedTune);
       if (!match) continue;
       insertMatch(bestMatches, rankMatch(match, ranking));
       if (isGoodMatch(match)) goodMatchCount++;

@@ -22,15 +22,16 @@ async function openSource(source: string): Promise<Readable> {
   return Readable.from(response.body);
 }
 
+async function openDecompressedSource(source: string): Promise<AsyncIterable<Uint8Array>> {
+  const stream = await openSource(source);
+  return getSourcePath(source).endsWith('.gz') ? stream.compose<Readable>(createGunzip()) : stream;
+}
+
 /** Streams a path or http(s) URL as UTF-8 text, decompressing it if its name ends in ".gz". */
 export async function* readTextChunks(source: string): AsyncGenerator<string, void> {
-  const stream = await openSource(source);
-  const chunks: AsyncIterable<Uint8Array> = getSourcePath(source).endsWith('.gz')
-    ? stream.compose(createGunzip())
-    : stream;
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let byteCount = 0;
-  for await (const chunk of chunks) {
+  for await (const chunk of await openDecompressedSource(source)) {
     byteCount += chunk.length;
     if (byteCount > MAX_SOURCE_BYTES) {
       throw new Error(`File is too large: limitBytes=${MAX_SOURCE_BYTES}`);
