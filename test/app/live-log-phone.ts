@@ -17,8 +17,9 @@ export async function startSessionServer() {
   const { id: sessionId } = await createSession(database);
   const opener = await createUser(database, { displayName: 'Aoife' });
   const coLogger = await createUser(database, { displayName: 'Seán' });
-  for (const { id: userId } of [opener, coLogger])
+  for (const { id: userId } of [opener, coLogger]) {
     await addRegular(database, { sessionId, userId });
+  }
   return { server, sessionId, opener, coLogger };
 }
 

@@ -1,6 +1,6 @@
 import { and, assign, createActor, fromPromise, not, setup, stateIn } from 'xstate';
 import type { ApiClient } from '../api/api-client.ts';
-import type { QueuedMutation, QueueItem } from './queue-definition.ts';
+import type { QueuedMutation } from './queue-definition.ts';
 import {
   acknowledgeBatch,
   appendMutations,

@@ -15,8 +15,9 @@ import { createNight } from '../../../../../test/support/factories/nights.ts';
 async function startNightWithEntries(entries) {
   const fixture = await startNightServer();
   const target = { nightId: fixture.nightId, setId: randomUUID() };
-  for (const [role, name] of entries)
+  for (const [role, name] of entries) {
     await logDemoTune(fixture.server, fixture[role], { ...target, name });
+  }
   const endNight = () =>
     postMutation(fixture.server, fixture.opener, { type: 'endNight', nightId: fixture.nightId });
   return { ...fixture, endNight };

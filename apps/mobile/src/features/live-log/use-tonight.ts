@@ -36,8 +36,9 @@ export function useTonight(sessionId: string): Tonight {
     if (night !== null) storeSnapshot(night);
   }, [night, storeSnapshot]);
 
-  if (openNight?.sessionId === sessionId)
+  if (openNight?.sessionId === sessionId) {
     return { nightId: openNight.id, isJoined: true, participantCount };
+  }
   const view =
     night &&
     buildNightView({

@@ -52,8 +52,9 @@ async function getOwnEntry(
   entryId: string,
 ): Promise<EntryRow> {
   const entry = await findEntry(transaction, night.id, entryId);
-  if (entry === undefined)
+  if (entry === undefined) {
     throw new ApiError('ENTRY_NOT_FOUND', `No such entry: entryId=${entryId}`);
+  }
   if (entry.loggedBy !== userId) {
     throw new ApiError('FORBIDDEN', `Entry belongs to another user: entryId=${entryId}`);
   }

@@ -36,8 +36,9 @@ function createSocketHandler(context: ServerContext, channels: NightChannels) {
     const socketId = randomUUID();
     const sendMessage = (json: string) => sendUnlessCongested(socket, json);
     const subscriber = { socketId, nightId, sendMessage };
-    if (userId !== null)
+    if (userId !== null) {
       await insertPresence(database, { socketId, nightId, userId }, clock.getNow());
+    }
     try {
       channels.addSubscriber(subscriber);
       await channels.refreshNight(nightId);

@@ -3,7 +3,7 @@ import { getClosingTime, getEditDeadline } from '@tune-tracker/core/live-log/nig
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Notice } from '../../../components/notice.tsx';
 import { getLocalDate } from '../../../i18n/date-formatters.ts';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
@@ -30,16 +30,22 @@ export function LogNotices({
       })
     : formatMessage('liveLog.ended', { time: formatNightTime(night, getClosingTime(night)) });
   return (
-    <View style={styles.notices}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.container}
+      contentContainerStyle={styles.notices}
+    >
       {!isOpen && <Notice tone="accent" icon={Moon} message={closedMessage} />}
       {isOffline && !canEdit && (
         <Notice icon={CloudOff} message={formatMessage('common.offlineCached')} />
       )}
       <SyncNotices isOffline={isOffline && canEdit} />
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // At large text sizes, several notices would otherwise leave no room for the log.
+  container: { flexGrow: 0, maxHeight: '30%' },
   notices: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

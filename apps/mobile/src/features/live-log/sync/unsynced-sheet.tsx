@@ -99,6 +99,6 @@ export function UnsyncedSheet({ onClose }: { onClose: () => void }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
   text: { flex: 1 },
 });
