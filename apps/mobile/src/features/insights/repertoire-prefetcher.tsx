@@ -1,10 +1,10 @@
-import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
+import { noop, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { getRepertoireEndpoint } from '@tune-tracker/core/api/insights.ts';
 import type { OwnSession } from '@tune-tracker/core/api/sessions.ts';
 import { DAYS_PER_WEEK, HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { useEffect } from 'react';
 import { useApiClient, useIsOnline, useServerClock } from '../../api/api-context.tsx';
-import { buildQueryOptions, ESSENTIAL_QUERY_OPTIONS } from '../../api/queries.ts';
+import { buildQueryOptions } from '../../api/queries.ts';
 import { useIsAppActive } from '../../hooks/use-is-app-active.ts';
 import { getSessionTiming } from '../sessions/session-timing.ts';
 import { useActiveSessions } from './use-active-sessions.ts';
@@ -35,11 +35,11 @@ export function RepertoirePrefetcher(): null {
   useEffect(() => {
     if (sessions === undefined || isRestoring || !isOnline || !isAppActive) return;
     for (const { id } of selectSoonestSessions(sessions, serverClock.getNow())) {
-      void queryClient.prefetchQuery({
-        ...buildQueryOptions(apiClient, getRepertoireEndpoint, { params: { sessionId: id } }),
-        ...ESSENTIAL_QUERY_OPTIONS,
-        staleTime: STALE_TIME_MS,
+      const options = buildQueryOptions(apiClient, getRepertoireEndpoint, {
+        params: { sessionId: id },
       });
+      // After a failure, the next reconnection or return to the foreground tries again.
+      queryClient.query({ ...options, staleTime: STALE_TIME_MS }).catch(noop);
     }
   }, [queryClient, apiClient, serverClock, sessions, isRestoring, isOnline, isAppActive]);
   return null;

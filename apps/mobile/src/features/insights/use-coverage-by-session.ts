@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import {
   listCoverageEndpoint,
@@ -33,5 +34,6 @@ export function useCoverageBySession(
       }),
     ),
     combine: combineBatches,
+    subscribed: useIsFocused(),
   });
 }

@@ -3,8 +3,10 @@ import {
   type CountedTune,
   type RepertoireTune,
 } from '@tune-tracker/core/api/insights.ts';
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { useApiQuery } from '../../api/queries.ts';
 
+const STALE_TIME_MS = 10 * MINUTE_MS;
 const EMPTY_REPERTOIRE: RepertoireTune[] = [];
 
 /** The session's recent and most played tunes, most recent first. Empty until they have loaded. */
@@ -12,7 +14,7 @@ export function useSessionRepertoire(sessionId: string | undefined): RepertoireT
   const { data } = useApiQuery(
     getRepertoireEndpoint,
     { params: { sessionId: sessionId ?? '' } },
-    { enabled: sessionId !== undefined },
+    { enabled: sessionId !== undefined, staleTime: STALE_TIME_MS },
   );
   return data?.tunes ?? EMPTY_REPERTOIRE;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -35,5 +36,6 @@ export function useSessionTunes(sessionId: string): UseInfiniteQueryResult<Ranke
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,
     select: rankTunes,
+    enabled: useIsFocused(),
   });
 }
