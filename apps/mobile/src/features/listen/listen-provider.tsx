@@ -16,8 +16,9 @@ function LateMatches(): ReactNode {
   const results = useListenResults();
 
   const pendingResult = results.find(isPendingResult);
-  if (pendingResult && isOnline)
+  if (pendingResult && isOnline) {
     return <PendingResultRetry key={pendingResult.id} result={pendingResult} />;
+  }
   if (user === null) return null;
 
   const matchedResults = results.filter(

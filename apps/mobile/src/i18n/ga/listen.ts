@@ -26,7 +26,7 @@ export const listen: IrishStrings<typeof english> = {
     message: 'Seans go bhfuil glao nó aip eile á úsáid.',
   },
   tooQuiet: {
-    title: 'Róchiúin le fonn a chloisteáil',
+    title: 'Níl an ceol sách ard',
     message: 'Bog níos gaire don cheol, agus cinntigh nach bhfuil an micreafón clúdaithe.',
   },
   interrupted: {

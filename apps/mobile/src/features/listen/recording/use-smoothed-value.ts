@@ -14,7 +14,7 @@ export function useSmoothedValue(value: number): Animated.Value {
     Animated.timing(animatedValue, {
       toValue: value,
       duration: isMotionReduced ? 0 : SMOOTHING_DURATION_MS,
-      easing: Easing.linear,
+      easing: (progress) => Easing.linear(progress),
       useNativeDriver: true,
     }).start();
   }, [animatedValue, value, isMotionReduced]);

@@ -17,7 +17,6 @@ import { ButtonRow } from './button-row.tsx';
 import { BestCandidateCard, OtherCandidateCard } from './candidate-cards.tsx';
 import { ListenAgainButton } from './listen-again-button.tsx';
 import { listLogActions } from './log-actions.ts';
-import { LoggedNotice } from './logged-notice.tsx';
 import type { ResultLogging } from './use-result-logging.ts';
 
 /** From this height, the large Listen again button fits between one candidate and its actions. */

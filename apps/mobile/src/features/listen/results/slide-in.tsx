@@ -12,7 +12,7 @@ export function SlideIn({ children }: PropsWithChildren): ReactElement {
     Animated.timing(translateY, {
       toValue: 0,
       duration: ANIMATION_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.out(Easing.poly(3)),
       useNativeDriver: true,
     }).start();
   }, [translateY]);
