@@ -114,18 +114,18 @@ describe('invalid ABC', () => {
     }
   }
 
-  test('throws nothing but InvalidAbcError', () => {
-    const errors = fastCheck.sample(malformedAbc, PROPERTY_OPTIONS).map(getParseError);
+  test('throws nothing but InvalidAbcError', async () => {
+    const errors = (await fastCheck.sample(malformedAbc, PROPERTY_OPTIONS)).map(getParseError);
 
     expect(errors.filter((error) => error && !(error instanceof InvalidAbcError))).toEqual([]);
   });
 
-  test('does not affect the setting that is parsed next', () => {
+  test('does not affect the setting that is parsed next', async () => {
     const property = fastCheck.property(malformedAbc, (abc) => {
       getParseError(abc);
 
       expect(listDurations('ABc')).toEqual([1, 1, 1]);
     });
-    fastCheck.assert(property, PROPERTY_OPTIONS);
+    await fastCheck.assert(property, PROPERTY_OPTIONS);
   });
 });

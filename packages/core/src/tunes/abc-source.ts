@@ -37,8 +37,9 @@ function cleanLine(line: string): string {
 }
 
 function assertWithinLimit(name: string, value: number, limit: number): void {
-  if (value > limit)
+  if (value > limit) {
     throw new InvalidAbcError(`ABC is too large: ${name}=${value}, limit=${limit}`);
+  }
 }
 
 /**

@@ -38,8 +38,7 @@ export const StaffLine = memo(function StaffLine({
       {line.labels.map((label, labelIndex) => (
         <SvgText
           key={labelIndex}
-          x={label.x}
-          y={label.y}
+          transform={`translate(${label.x} ${label.y})`}
           textAnchor={label.anchor}
           fontSize={label.fontSize}
           fontFamily={TYPOGRAPHY.label.fontFamily}

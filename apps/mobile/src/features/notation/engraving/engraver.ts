@@ -16,6 +16,8 @@ import { listLineGroups, readShapes } from './svg-shapes.ts';
 
 /** Notation is drawn up to a fifth smaller than requested if that keeps a phrase on one line. */
 const MAX_STAFF_WIDTH_RATIO = 1.25;
+/** Covers the usual error of `estimateLineWidth`, so that few settings are drawn twice. */
+const ESTIMATE_MARGIN_RATIO = 1.03;
 /** abcjs multiplies `formatting.staffwidth` by this. */
 const UNITS_PER_FORMATTING_POINT = 1.33;
 /** A line may pass the others by this much, including the right padding, without looking uneven. */
@@ -101,7 +103,8 @@ export function engraveSetting(
   function breakLines(tune: TuneObject): TuneObject {
     if (hasSeveralVoices(tune)) return tune;
     const barsByLine = breakLinesAtPhrases(readWrittenBars(tune.lines), maxLineWidth);
-    staffWidth = Math.max(staffWidth, ...barsByLine.map(estimateLineWidth));
+    const estimatedWidth = Math.max(...barsByLine.map(estimateLineWidth));
+    staffWidth = Math.max(staffWidth, estimatedWidth * ESTIMATE_MARGIN_RATIO);
     return replaceLines(tune, barsByLine, staffWidth);
   }
 
