@@ -18,13 +18,13 @@ async function createThursdaySession() {
   return { server, phone };
 }
 
-test('acceptance 7: on Thursday at 20:00, a Thursday 21:30 session is next on today', async () => {
+test('acceptance 7: on Thursday at 20:00, a Thursday 21:30 session is today', async () => {
   const { phone } = await createThursdaySession();
 
   expect(await phone.findByText(/^Next: today at 21:30/)).toBeOnTheScreen();
 });
 
-test('acceptance 7: on Friday at 02:00, it is next on the following Thursday', async () => {
+test('acceptance 7: on Friday at 02:00, it is the following Thursday', async () => {
   const { server, phone } = await createThursdaySession();
 
   await phone.setAppState('background');

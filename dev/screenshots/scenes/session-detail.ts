@@ -82,6 +82,6 @@ export const scenes: Scenes = {
   },
   async 'not-found'({ phone, formatMessage }) {
     await phone.launchApp('/sessions/malformed');
-    await phone.waitForText(formatMessage('sessions.detail.notFoundTitle'));
+    await phone.waitForText(formatMessage('common.notFound'));
   },
 };

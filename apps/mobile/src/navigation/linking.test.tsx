@@ -41,8 +41,6 @@ describe.each([
 
     const phone = await renderApp(server, { path: `/${collection}/not-a-uuid` });
 
-    expect(
-      await phone.findByText(/not found|couldn’t be found|isn’t in the catalogue/),
-    ).toBeOnTheScreen();
+    expect(await phone.findByText('Not found')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { FREQUENCIES, WEEKS_OF_MONTH } from '@tune-tracker/core/api/schedules.ts';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useAdapters } from '../../adapters/adapters-context.tsx';
 import { FormField } from '../../components/form-field.tsx';
@@ -127,7 +127,12 @@ function SchedulePreview({ form: { control } }: FieldProps): ReactElement | null
   return <Notice icon={Calendar} tone="accent" message={formatSchedule(formatMessage, schedule)} />;
 }
 
-export function ScheduleFields({ form }: FieldProps): ReactElement {
+interface ScheduleFieldsProps extends FieldProps {
+  /** Displayed directly under the fields that choose the days. */
+  dayWarning: ReactNode;
+}
+
+export function ScheduleFields({ form, dayWarning }: ScheduleFieldsProps): ReactElement {
   const frequency = useWatch({ control: form.control, name: 'frequency' });
   return (
     <>
@@ -139,6 +144,7 @@ export function ScheduleFields({ form }: FieldProps): ReactElement {
           <WeekdaysField form={form} />
           {frequency === 'monthly_weeks' && <WeeksOfMonthField form={form} />}
           {frequency === 'fortnightly' && <AnchorDateField form={form} />}
+          {dayWarning}
           <StartTimeField form={form} />
           <SchedulePreview form={form} />
         </>

@@ -73,8 +73,12 @@ export function SessionForm({ session }: { session?: Session }): ReactElement {
       >
         <SessionTextField form={form} name="name" />
         <VenueField form={form} />
-        <ScheduleFields form={form} />
-        {venue && <VenueConflictNotice form={form} sessionId={sessionId} venue={venue} />}
+        <ScheduleFields
+          form={form}
+          dayWarning={
+            venue && <VenueConflictNotice form={form} sessionId={sessionId} venue={venue} />
+          }
+        />
         <TimeZoneField form={form} />
         <SessionTextField form={form} name="description" />
         {session && <SessionActions session={session} />}

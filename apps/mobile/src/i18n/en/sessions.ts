@@ -67,7 +67,7 @@ export const sessions = {
   places: {
     noResults: 'Nothing found for “{{query}}”',
     noResultsHint: 'Check the spelling, or try the nearest town.',
-    credits: '© OpenStreetMap contributors (ODbL) · Town data adapted from GeoNames (CC BY 4.0)',
+    credits: '© OpenStreetMap contributors (ODbL)\nTown data adapted from GeoNames (CC BY 4.0)',
   },
   onNow: 'On now',
   archived: 'Archived',
@@ -95,8 +95,6 @@ export const sessions = {
     },
   },
   detail: {
-    notFoundTitle: 'Session not found',
-    notFoundMessage: 'The link may be incomplete or out of date.',
     directions: 'Directions',
     dates: 'Dates',
     isRegular: 'You’re a regular here',

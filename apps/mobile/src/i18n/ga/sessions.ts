@@ -63,7 +63,7 @@ export const sessions: IrishStrings<typeof english> = {
     noResults: 'Gan toradh: “{{query}}”',
     noResultsHint: 'Seiceáil an litriú, nó cuardaigh an baile is gaire.',
     credits:
-      '© rannpháirtithe OpenStreetMap (ODbL) · Sonraí bailte bunaithe ar GeoNames (CC BY 4.0)',
+      '© rannpháirtithe OpenStreetMap (ODbL)\nSonraí bailte bunaithe ar GeoNames (CC BY 4.0)',
   },
   onNow: 'Ar siúl anois',
   archived: 'Sa chartlann',
@@ -128,8 +128,6 @@ export const sessions: IrishStrings<typeof english> = {
     },
   },
   detail: {
-    notFoundTitle: 'Níor aimsíodh an seisiún',
-    notFoundMessage: 'Seans go bhfuil an nasc briste nó as dáta.',
     directions: 'Treoracha',
     dates: 'Dátaí',
     isRegular: 'Is gnáthóir anseo thú',
