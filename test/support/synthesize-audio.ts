@@ -1,3 +1,6 @@
+import { FeatureExtractor } from '@tune-tracker/core/recognition/feature-extractor.ts';
+import { runSteps } from '@tune-tracker/core/recognition/steps.ts';
+import type { TuneFeatures } from '@tune-tracker/core/recognition/tune-features.ts';
 import { parseAbcMelody } from '@tune-tracker/core/tunes/abc-notes.ts';
 import type { AbcSource } from '@tune-tracker/core/tunes/abc-source.ts';
 
@@ -83,4 +86,14 @@ export function synthesizeTuneAudio(
     }
   }
   return samples;
+}
+
+/** Passes `samples` through the real extractor. */
+export function extractFeatures(
+  samples: Float32Array,
+  sampleRateHz = DEFAULT_SAMPLE_RATE_HZ,
+): TuneFeatures {
+  const extractor = new FeatureExtractor(sampleRateHz);
+  extractor.addSamples(samples);
+  return runSteps(extractor.extractFeatures());
 }

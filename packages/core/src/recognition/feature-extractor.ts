@@ -1,7 +1,7 @@
-import { computeChromagram } from './chromagram.ts';
 import { LiveFeedbackTracker, type LiveFeedback } from './live-feedback.ts';
+import { computeMelodyStrengths } from './melody-strengths.ts';
 import { computeQuaverScores, convertScoresToIntervals } from './quaver-scores.ts';
-import { trackQuavers } from './quaver-tracker.ts';
+import { listQuaverGrids } from './quaver-tracker.ts';
 import { concatenateSamples, Resampler } from './resampler.ts';
 import {
   ANALYSIS_RATE_HZ,
@@ -13,7 +13,7 @@ import {
 import { findMaximumIndex } from './statistics.ts';
 import type { Steps } from './steps.ts';
 import { MAX_LISTEN_SECONDS } from './stop-rule.ts';
-import { computeOnsetCurve, estimateTempos } from './tempo.ts';
+import { computeOnsetCurve } from './tempo.ts';
 import type { QuaverScores, TuneFeatures } from './tune-features.ts';
 
 /** Turns one mono recording, buffer by buffer, into live feedback and features for the matcher. */
@@ -59,12 +59,14 @@ export class FeatureExtractor {
 
   /** Describes the audio received before the first step. `addSamples` may run between steps. */
   *extractFeatures(): Steps<TuneFeatures> {
-    const chromagram = yield* computeChromagram([...this.salienceFrames], this.getTuningIndex());
-    const onsetCurve = computeOnsetCurve(chromagram);
+    const strengths = yield* computeMelodyStrengths(
+      [...this.salienceFrames],
+      this.getTuningIndex(),
+    );
+    const onsetCurve = yield* computeOnsetCurve(strengths);
     const hypotheses: QuaverScores[] = [];
-    for (const quaversPerSecond of estimateTempos(onsetCurve)) {
-      yield;
-      hypotheses.push(computeQuaverScores(chromagram, trackQuavers(onsetCurve, quaversPerSecond)));
+    for (const startFrames of yield* listQuaverGrids(onsetCurve)) {
+      hypotheses.push(yield* computeQuaverScores(strengths, startFrames));
     }
     return { intervals: convertScoresToIntervals(hypotheses[0] ?? []), hypotheses };
   }

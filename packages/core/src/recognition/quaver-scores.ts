@@ -1,58 +1,83 @@
-import type { Chromagram } from './chromagram.ts';
+import type { MelodyStrengths } from './melody-strengths.ts';
 import { getPitchClass, PITCH_CLASS_COUNT } from './pitch-class.ts';
+import { LOWEST_MIDI_PITCH, PITCH_COUNT } from './salience.ts';
 import { computeMean, computeZScores, findMaximumIndex } from './statistics.ts';
-import { MAX_QUAVER_COUNT, SCORE_SCALE, type QuaverScores } from './tune-features.ts';
+import type { Steps } from './steps.ts';
+import { MAX_QUAVER_COUNT, MAX_SCORE, SCORE_SCALE, type QuaverScores } from './tune-features.ts';
 
-/** Limits what one very clear quaver can contribute. */
-const MAX_Z_SCORE = 2.2;
-/** Share of a pitch class's mean that is removed, so that being in the right key earns less. */
-const KEY_BIAS_WEIGHT = 0.25;
-const START_OFFSET = 0;
-const END_OFFSET = 0;
-const EXACT_MATCH_SCORE = 20;
-const EXACT_MISMATCH_SCORE = -4;
+const FIFTH_SEMITONES = 7;
+/** Share of a note's strength that its third harmonic adds to the pitch class a fifth above. */
+const FIFTH_LEAKAGE = 0.25;
+/** Share of a score that depends on the octave. Small, as whistles and banjos play in another. */
+const OCTAVE_WEIGHT = 0.4;
 
-/** Scores the pitch classes of each quaver between consecutive `startFrames`. */
-export function computeQuaverScores(chromagram: Chromagram, startFrames: number[]): QuaverScores {
-  const quavers = startFrames.slice(1, MAX_QUAVER_COUNT + 1).map((endFrame, quaverIndex) => {
-    const means = chromagram.map((strengths) =>
-      computeMean(
-        strengths.subarray(
-          Math.max(0, startFrames[quaverIndex]! + START_OFFSET),
-          endFrame + END_OFFSET,
-        ),
-      ),
-    );
-    return computeZScores(new Float32Array(means)).map((score) => Math.min(score, MAX_Z_SCORE));
+const PITCH_CLASS_BY_INDEX = Array.from({ length: PITCH_COUNT }, (_, pitchIndex) =>
+  getPitchClass(LOWEST_MIDI_PITCH + pitchIndex),
+);
+
+/** Returns the highest of the octaves of each pitch class, from C. */
+export function foldOctaves(valuesByPitch: number[]): number[] {
+  const maximums = new Array<number>(PITCH_CLASS_COUNT).fill(0);
+  valuesByPitch.forEach((value, pitchIndex) => {
+    const pitchClass = PITCH_CLASS_BY_INDEX[pitchIndex]!;
+    if (value > maximums[pitchClass]!) maximums[pitchClass] = value;
   });
-  const keyBiases = chromagram.map(
-    (_, pitchClass) =>
-      KEY_BIAS_WEIGHT * computeMean(new Float32Array(quavers.map((scores) => scores[pitchClass]!))),
-  );
-  return quavers.map((scores) =>
-    // "| 0" turns -0 into 0, so that the features survive JSON unchanged.
-    keyBiases.map((bias, pitchClass) => Math.round(SCORE_SCALE * (scores[pitchClass]! - bias)) | 0),
+  return maximums;
+}
+
+function computePitchClassZScores(pitchStrengths: number[]): Float32Array {
+  const energies = new Float32Array(PITCH_CLASS_COUNT);
+  pitchStrengths.forEach((strength, pitchIndex) => {
+    energies[PITCH_CLASS_BY_INDEX[pitchIndex]!]! += strength * strength;
+  });
+  const classStrengths = energies.map(Math.sqrt);
+  return computeZScores(
+    classStrengths.map((strength, pitchClass) => {
+      const rootStrength = classStrengths[getPitchClass(pitchClass - FIFTH_SEMITONES)]!;
+      return Math.max(0, strength - FIFTH_LEAKAGE * rootStrength);
+    }),
   );
 }
 
-/** Returns the smallest intervals that join the best pitch class of each quaver. */
-export function convertScoresToIntervals(quaverScores: QuaverScores): number[] {
-  const tritone = PITCH_CLASS_COUNT / 2;
-  const pitchClasses = quaverScores.map(findMaximumIndex);
-  return pitchClasses
-    .slice(1)
-    .map(
-      (pitchClass, index) => getPitchClass(pitchClass - pitchClasses[index]! + tritone) - tritone,
+/** The strongest octave gets its pitch class's whole score, and a weaker octave gets less. */
+function scoreQuaver(pitchStrengths: number[]): number[] {
+  const zScores = computePitchClassZScores(pitchStrengths);
+  const strongestOctaves = foldOctaves(pitchStrengths);
+  return PITCH_CLASS_BY_INDEX.map((pitchClass, pitchIndex) => {
+    if (zScores[pitchClass]! <= 0) return 0;
+    const classScore = Math.min(MAX_SCORE, SCORE_SCALE * zScores[pitchClass]!);
+    const octaveDeficit = 1 - pitchStrengths[pitchIndex]! / strongestOctaves[pitchClass]!;
+    return Math.round(classScore * (1 - OCTAVE_WEIGHT * octaveDeficit));
+  });
+}
+
+/** Scores every pitch in each quaver between consecutive `startFrames`. */
+export function* computeQuaverScores(
+  strengths: MelodyStrengths,
+  startFrames: number[],
+): Steps<QuaverScores> {
+  const quaverScores: QuaverScores = [];
+  for (const [quaverIndex, endFrame] of startFrames.slice(1, MAX_QUAVER_COUNT + 1).entries()) {
+    const startFrame = startFrames[quaverIndex];
+    quaverScores.push(
+      scoreQuaver(strengths.map((values) => computeMean(values, startFrame, endFrame))),
     );
+    yield;
+  }
+  return quaverScores;
 }
 
-/** Returns the scores of a perfectly clear performance of `intervals` that starts on C. */
+/** Returns the intervals between the best pitch of each quaver and that of the next. */
+export function convertScoresToIntervals(quaverScores: QuaverScores): number[] {
+  const pitches = quaverScores.map(findMaximumIndex);
+  return pitches.slice(1).map((pitch, index) => pitch - pitches[index]!);
+}
+
+/** Returns the scores of a perfectly clear performance of `intervals` from C, in every octave. */
 export function convertIntervalsToScores(intervals: number[]): QuaverScores {
-  let pitch = 0;
-  return [0, ...intervals].map((interval) => {
-    pitch += interval;
-    const scores = new Array<number>(PITCH_CLASS_COUNT).fill(EXACT_MISMATCH_SCORE);
-    scores[getPitchClass(pitch)] = EXACT_MATCH_SCORE;
-    return scores;
+  let playedClass = 0;
+  return [0, ...intervals].slice(0, MAX_QUAVER_COUNT).map((interval) => {
+    playedClass = getPitchClass(playedClass + interval);
+    return PITCH_CLASS_BY_INDEX.map((pitchClass) => (pitchClass === playedClass ? MAX_SCORE : 0));
   });
 }

@@ -8,14 +8,15 @@ export const FRAMES_PER_SECOND = ANALYSIS_RATE_HZ / HOP_SAMPLES;
 
 /** G3, the fiddle's lowest string. */
 export const LOWEST_MIDI_PITCH = 55;
+/** Up to D sharp 6. A higher note is found an octave down, where it is the second harmonic. */
 export const PITCH_COUNT = 33;
 /** Tuning offsets per semitone, starting half a semitone flat. */
 export const TUNING_COUNT = 4;
 
 const HARMONIC_COUNT = 5;
 const HARMONIC_DECAY = 0.8;
-const ENVELOPE_WIDTH_HZ = 300;
-const WHITENING_EXPONENT = 0.7;
+const ENVELOPE_WIDTH_HZ = 400;
+const ENVELOPE_WEIGHT = 0.8;
 /** Keeps digital silence from dividing by zero. */
 const MIN_ENVELOPE = 1e-9;
 
@@ -32,9 +33,10 @@ function whitenSpectrum(magnitudes: Float32Array): Float32Array {
   const envelope = computeMovingMean(magnitudes, Math.round(ENVELOPE_WIDTH_HZ / BIN_WIDTH_HZ / 2));
   const whitened = new Float32Array(BIN_COUNT);
   for (let bin = 0; bin < BIN_COUNT; bin++) {
-    const excess = magnitudes[bin]! - envelope[bin]!;
-    if (excess > 0) {
-      whitened[bin] = excess / Math.max(envelope[bin]!, MIN_ENVELOPE) ** WHITENING_EXPONENT;
+    const excess = magnitudes[bin]! - ENVELOPE_WEIGHT * envelope[bin]!;
+    if (excess > 0 && envelope[bin]! > MIN_ENVELOPE) {
+      // excess^0.75 / envelope^0.5: compressed, so that agreeing harmonics outweigh one loud peak.
+      whitened[bin] = Math.sqrt((excess * Math.sqrt(excess)) / envelope[bin]!);
     }
   }
   return whitened;

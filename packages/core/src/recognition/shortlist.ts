@@ -1,13 +1,28 @@
-import { listLikelyNgrams } from './likely-ngrams.ts';
+import { listQuaverReadings, rankLikelyNgrams } from './likely-ngrams.ts';
 import { PITCH_CLASS_COUNT } from './pitch-class.ts';
 import type { Steps } from './steps.ts';
 import type { QuaverScores } from './tune-features.ts';
-import type { IndexedMelody, TuneIndex } from './tune-index.ts';
+import type { IndexedMelody, NgramTable, TuneIndex } from './tune-index.ts';
 
-const SHORTLIST_SIZE = 200;
-const RANK_EXPONENT = 0.35;
-const TRANSPOSED_VOTE_WEIGHT = 0.8;
-const MAX_POSTING_COUNT = 4_500;
+/** Votes are integers, at this many per unit of inverse document frequency. */
+const VOTE_SCALE = 4;
+const RANK_EXPONENT = 0.25;
+/** A transposition of this cost has its votes halved. */
+const VOTE_HALVING_COST = 85;
+/** Keeps a very short melody from gaining much when votes are normalized for length. */
+const POSTING_COUNT_SMOOTHING = 100;
+/** A more common n-gram says little about the tune, and takes the longest to count. */
+const MAX_NGRAM_POSTING_COUNT = 1_500;
+const KEYS_PER_STEP = 128;
+const MELODIES_PER_STEP = 256;
+
+export interface ShortlistOptions {
+  /** N-grams to look up per quaver and pattern. */
+  beamWidth: number;
+  shortlistSize: number;
+  /** By semitones from the written key up to the played key. */
+  transpositionCosts: number[];
+}
 
 export interface ShortlistEntry {
   melody: IndexedMelody;
@@ -16,49 +31,92 @@ export interface ShortlistEntry {
   votes: number;
 }
 
+/** Adds the vote of one n-gram to `tallies[melodyIndex * 12 + transposition]`. */
+function addVotes(
+  tallies: Uint16Array,
+  { postings, postingOffsets }: NgramTable,
+  key: number,
+  rank: number,
+): void {
+  const playedClass = key % PITCH_CLASS_COUNT;
+  const ngram = (key - playedClass) / PITCH_CLASS_COUNT;
+  const startOffset = postingOffsets[ngram]!;
+  const endOffset = postingOffsets[ngram + 1]!;
+  const postingCount = endOffset - startOffset;
+  if (postingCount === 0 || postingCount > MAX_NGRAM_POSTING_COUNT) return;
+
+  const melodyCount = tallies.length / PITCH_CLASS_COUNT;
+  const inverseFrequency = Math.log(1 + melodyCount / postingCount);
+  const vote = Math.round((VOTE_SCALE * inverseFrequency) / rank ** RANK_EXPONENT);
+  for (let offset = startOffset; offset < endOffset; offset++) {
+    const posting = postings[offset]!;
+    const writtenClass = posting % PITCH_CLASS_COUNT;
+    const transposition = (playedClass + PITCH_CLASS_COUNT - writtenClass) % PITCH_CLASS_COUNT;
+    tallies[posting - writtenClass + transposition]! += vote;
+  }
+}
+
+function* countVotes(
+  index: TuneIndex,
+  quaverScores: QuaverScores,
+  beamWidth: number,
+): Steps<Uint16Array> {
+  const tallies = new Uint16Array(index.melodies.length * PITCH_CLASS_COUNT);
+  const readingsByQuaver = listQuaverReadings(quaverScores);
+  let keyCount = 0;
+  for (const table of index.tables) {
+    for (const [key, rank] of yield* rankLikelyNgrams(readingsByQuaver, table.pattern, beamWidth)) {
+      addVotes(tallies, table, key, rank);
+      if (++keyCount % KEYS_PER_STEP === 0) yield;
+    }
+  }
+  return tallies;
+}
+
+function keepMostVoted(entries: ShortlistEntry[], count: number): ShortlistEntry[] {
+  return entries.sort((first, second) => second.votes - first.votes).slice(0, count);
+}
+
+/** Returns the entries with more than `minVotes` among one step's melodies from `startIndex`. */
+function listEntriesAbove(
+  index: TuneIndex,
+  tallies: Uint16Array,
+  weights: number[],
+  startIndex: number,
+  minVotes: number,
+): ShortlistEntry[] {
+  const entries: ShortlistEntry[] = [];
+  const endIndex = Math.min(startIndex + MELODIES_PER_STEP, index.melodies.length);
+  for (let melodyIndex = startIndex; melodyIndex < endIndex; melodyIndex++) {
+    // A long melody collects more votes by chance.
+    const lengthWeight = 1 / Math.sqrt(index.postingCounts[melodyIndex]! + POSTING_COUNT_SMOOTHING);
+    for (let transposition = 0; transposition < PITCH_CLASS_COUNT; transposition++) {
+      const tally = tallies[melodyIndex * PITCH_CLASS_COUNT + transposition]!;
+      const votes = tally * weights[transposition]! * lengthWeight;
+      if (votes > minVotes)
+        entries.push({ melody: index.melodies[melodyIndex]!, transposition, votes });
+    }
+  }
+  return entries;
+}
+
 /** Returns the melodies and keys that share the most informative n-grams with the recording. */
 export function* buildShortlist(
   index: TuneIndex,
   quaverScores: QuaverScores,
+  { beamWidth, shortlistSize, transpositionCosts }: ShortlistOptions,
 ): Steps<ShortlistEntry[]> {
-  const { melodies, postings, postingOffsets } = index;
-  const bestRanks = new Map<number, number>();
-  for (const ngrams of yield* listLikelyNgrams(quaverScores)) {
-    for (const [rank, { ngram, lastPitchClass }] of ngrams.entries()) {
-      const key = ngram * PITCH_CLASS_COUNT + lastPitchClass;
-      bestRanks.set(key, Math.min(rank, bestRanks.get(key) ?? rank));
-    }
-  }
-  const tallies = new Float32Array(melodies.length * PITCH_CLASS_COUNT);
-  for (const [key, rank] of bestRanks) {
-    const ngram = Math.floor(key / PITCH_CLASS_COUNT);
-    const startOffset = postingOffsets[ngram]!;
-    const endOffset = postingOffsets[ngram + 1]!;
-    if (endOffset - startOffset > MAX_POSTING_COUNT) continue;
-    const weight =
-      Math.log(1 + melodies.length / (endOffset - startOffset)) / (1 + rank) ** RANK_EXPONENT;
-    for (let offset = startOffset; offset < endOffset; offset++) {
-      const posting = postings[offset]!;
-      const pitchClass = posting % PITCH_CLASS_COUNT;
-      tallies[
-        posting - pitchClass + ((key + PITCH_CLASS_COUNT - pitchClass) % PITCH_CLASS_COUNT)
-      ]! += weight;
+  const tallies = yield* countVotes(index, quaverScores, beamWidth);
+  const weights = transpositionCosts.map((cost) => 0.5 ** (cost / VOTE_HALVING_COST));
+  let entries: ShortlistEntry[] = [];
+  let minVotes = 0;
+  for (let startIndex = 0; startIndex < index.melodies.length; startIndex += MELODIES_PER_STEP) {
+    entries.push(...listEntriesAbove(index, tallies, weights, startIndex, minVotes));
+    if (entries.length >= 2 * shortlistSize) {
+      entries = keepMostVoted(entries, shortlistSize);
+      minVotes = entries.at(-1)!.votes;
     }
     yield;
   }
-  const entries = melodies.map((melody, melodyIndex) => {
-    const entry = { melody, transposition: 0, votes: tallies[melodyIndex * PITCH_CLASS_COUNT]! };
-    for (let transposition = 1; transposition < PITCH_CLASS_COUNT; transposition++) {
-      const votes =
-        TRANSPOSED_VOTE_WEIGHT * tallies[melodyIndex * PITCH_CLASS_COUNT + transposition]!;
-      if (votes > entry.votes) {
-        entry.votes = votes;
-        entry.transposition = transposition;
-      }
-    }
-    return entry;
-  });
-  const minVotes =
-    new Float64Array(entries.map(({ votes }) => votes)).sort().at(-SHORTLIST_SIZE) ?? 0;
-  return entries.filter(({ votes }) => votes > minVotes);
+  return keepMostVoted(entries, shortlistSize);
 }

@@ -1,7 +1,12 @@
-export function computeMean(values: Float32Array): number {
+/** Returns the mean of `values` from `startIndex` up to `endIndex`, or 0 when there are none. */
+export function computeMean(
+  values: Float32Array,
+  startIndex = 0,
+  endIndex = values.length,
+): number {
   let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index]!;
-  return values.length === 0 ? 0 : sum / values.length;
+  for (let index = startIndex; index < endIndex; index++) sum += values[index]!;
+  return endIndex === startIndex ? 0 : sum / (endIndex - startIndex);
 }
 
 export function computeRootMeanSquare(values: Float32Array): number {

@@ -1,12 +1,31 @@
 import { getPitchClass, PITCH_CLASS_COUNT } from './pitch-class.ts';
 import type { Steps } from './steps.ts';
 
-/** An n-gram is this many intervals modulo 12, read as the digits of a base-12 number. */
-export const NGRAM_INTERVAL_COUNT = 5;
-export const NGRAM_COUNT = PITCH_CLASS_COUNT ** NGRAM_INTERVAL_COUNT;
+/**
+ * The quavers that an n-gram samples after its first. Patterns with different gaps (spaced seeds)
+ * fail at different wrong notes, so some n-grams survive a performance full of variations.
+ */
+const NGRAM_PATTERNS = [
+  [1, 3, 4, 6, 7],
+  [1, 2, 4, 6, 8],
+] as const;
+export type NgramPattern = (typeof NGRAM_PATTERNS)[number];
+
+/** An n-gram is the intervals from its first quaver, modulo 12, as digits of a base-12 number. */
+const NGRAM_COUNT = PITCH_CLASS_COUNT ** NGRAM_PATTERNS[0].length;
+/** Eight repeated parts of a reel. It bounds the duration of one alignment. */
+const MAX_MELODY_QUAVERS = 1_024;
 /** The opening is appended to each melody, because players go straight round again. */
 const WRAP_AROUND_QUAVERS = 16;
 const NGRAMS_PER_STEP = 20_000;
+/** A prime. The cache that detects repeated keys is small so that it stays in the CPU's cache. */
+const RECENT_KEY_COUNT = 2_039;
+
+/** A whole number of octaves that makes any difference of two MIDI pitches positive. */
+const SEMITONE_OFFSET = 132;
+const PITCH_CLASS_TABLE = new Uint8Array(2 * SEMITONE_OFFSET).map((_, semitones) =>
+  getPitchClass(semitones),
+);
 
 export interface IndexedSetting {
   settingId: string;
@@ -18,72 +37,132 @@ export interface IndexedSetting {
 export interface IndexedMelody {
   settingId: string;
   tuneId: string;
-  /** One pitch class per quaver. */
-  pitchClasses: Uint8Array;
+  /** One MIDI pitch per quaver. */
+  pitches: Uint8Array;
 }
 
-/** An immutable inverted index from interval n-grams to the melodies that contain them. */
-export interface TuneIndex {
-  melodies: IndexedMelody[];
+/** An inverted index from the n-grams of one pattern to the melodies that contain them. */
+export interface NgramTable {
+  pattern: NgramPattern;
   /** The postings of n-gram `n` lie from `postingOffsets[n]` up to `postingOffsets[n + 1]`. */
   postingOffsets: Int32Array;
-  /** `melodyIndex * 12 +` the pitch class on which the n-gram ends. */
+  /** `melodyIndex * 12 +` the pitch class on which the n-gram starts. */
   postings: Int32Array;
 }
 
-function listPitchClasses({ pitchSignature, firstPitch }: IndexedSetting): Uint8Array {
-  const quaverCount = pitchSignature.length + 1;
-  const pitchClasses = new Uint8Array(quaverCount + Math.min(quaverCount, WRAP_AROUND_QUAVERS));
-  pitchClasses[0] = getPitchClass(firstPitch);
+export interface TuneIndex {
+  melodies: IndexedMelody[];
+  tables: NgramTable[];
+  /** The number of postings of each melody, over all tables. */
+  postingCounts: Int32Array;
+}
+
+function listPitches({ pitchSignature, firstPitch }: IndexedSetting): Uint8Array {
+  const quaverCount = Math.min(pitchSignature.length + 1, MAX_MELODY_QUAVERS);
+  const pitches = new Uint8Array(quaverCount + Math.min(quaverCount, WRAP_AROUND_QUAVERS));
+  pitches[0] = firstPitch;
   for (let index = 1; index < quaverCount; index++) {
-    pitchClasses[index] = getPitchClass(pitchClasses[index - 1]! + pitchSignature[index - 1]!);
+    pitches[index] = pitches[index - 1]! + pitchSignature[index - 1]!;
   }
-  return pitchClasses.copyWithin(quaverCount, 0);
+  return pitches.copyWithin(quaverCount, 0);
 }
 
-/** Calls `visitPosting` for the first occurrence of each n-gram in each melody. */
-function* visitPostings(
+/**
+ * Writes the keys (`ngram * 12 +` its first pitch class) of `pitches` to `output`, and returns their
+ * count. A repeated key is left out, except after a rare collision in `recentKeys`.
+ */
+function writeKeys(
+  pitches: Uint8Array,
+  pattern: NgramPattern,
+  recentKeys: Int32Array,
+  output: Int32Array,
+): number {
+  const [offset1, offset2, offset3, offset4, offset5] = pattern;
+  const base = PITCH_CLASS_COUNT;
+  let keyCount = 0;
+  recentKeys.fill(-1);
+  for (let start = 0; start + offset5 < pitches.length; start++) {
+    const origin = pitches[start]! - SEMITONE_OFFSET;
+    let key = PITCH_CLASS_TABLE[pitches[start + offset1]! - origin]!;
+    key = key * base + PITCH_CLASS_TABLE[pitches[start + offset2]! - origin]!;
+    key = key * base + PITCH_CLASS_TABLE[pitches[start + offset3]! - origin]!;
+    key = key * base + PITCH_CLASS_TABLE[pitches[start + offset4]! - origin]!;
+    key = key * base + PITCH_CLASS_TABLE[pitches[start + offset5]! - origin]!;
+    key = key * base + PITCH_CLASS_TABLE[pitches[start]!]!;
+    const slot = key % RECENT_KEY_COUNT;
+    if (recentKeys[slot] !== key) output[keyCount++] = key;
+    recentKeys[slot] = key;
+  }
+  return keyCount;
+}
+
+function countNgrams(keys: Int32Array, countByNgram: Int32Array): void {
+  for (let index = 0; index < keys.length; index++)
+    countByNgram[(keys[index]! / PITCH_CLASS_COUNT) | 0]!++;
+}
+
+/** Fills each n-gram's range from its end, which leaves `postingOffsets` at the range's start. */
+function insertPostings(
+  { postings, postingOffsets }: NgramTable,
+  keys: Int32Array,
+  melodyIndex: number,
+): void {
+  for (let index = 0; index < keys.length; index++) {
+    const ngram = (keys[index]! / PITCH_CLASS_COUNT) | 0;
+    const firstClass = keys[index]! - ngram * PITCH_CLASS_COUNT;
+    postings[--postingOffsets[ngram]!] = melodyIndex * PITCH_CLASS_COUNT + firstClass;
+  }
+}
+
+/** Sorts the postings of `pattern` by n-gram (a counting sort), and adds to `postingCounts`. */
+function* buildTable(
   melodies: IndexedMelody[],
-  visitPosting: (ngram: number, posting: number) => void,
-): Steps<void> {
-  const lastPostings = new Int32Array(NGRAM_COUNT).fill(-1);
-  for (const [melodyIndex, { pitchClasses }] of melodies.entries()) {
-    let ngram = 0;
-    for (let index = 1; index < pitchClasses.length; index++) {
-      ngram =
-        (ngram * PITCH_CLASS_COUNT +
-          getPitchClass(pitchClasses[index]! - pitchClasses[index - 1]!)) %
-        NGRAM_COUNT;
-      const posting = melodyIndex * PITCH_CLASS_COUNT + pitchClasses[index]!;
-      if (index >= NGRAM_INTERVAL_COUNT && lastPostings[ngram] !== posting) {
-        lastPostings[ngram] = posting;
-        visitPosting(ngram, posting);
-      }
-    }
-    yield;
-  }
-}
-
-/** Builds the index by counting sort. `settings` is read once, one setting per step. */
-export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex> {
-  const melodies: IndexedMelody[] = [];
-  for (const setting of settings) {
-    const { settingId, tuneId } = setting;
-    melodies.push({ settingId, tuneId, pitchClasses: listPitchClasses(setting) });
-    yield;
-  }
-
+  pattern: NgramPattern,
+  postingCounts: Int32Array,
+): Steps<NgramTable> {
+  const keys = new Int32Array(melodies.reduce((sum, { pitches }) => sum + pitches.length, 0));
+  const keyOffsets = new Int32Array(melodies.length + 1);
+  const getKeys = (melodyIndex: number) =>
+    keys.subarray(keyOffsets[melodyIndex], keyOffsets[melodyIndex + 1]);
+  const recentKeys = new Int32Array(RECENT_KEY_COUNT);
   const postingOffsets = new Int32Array(NGRAM_COUNT + 1);
-  yield* visitPostings(melodies, (ngram) => postingOffsets[ngram + 1]!++);
+
+  for (const [melodyIndex, { pitches }] of melodies.entries()) {
+    const keyCount = writeKeys(
+      pitches,
+      pattern,
+      recentKeys,
+      keys.subarray(keyOffsets[melodyIndex]),
+    );
+    keyOffsets[melodyIndex + 1] = keyOffsets[melodyIndex]! + keyCount;
+    postingCounts[melodyIndex]! += keyCount;
+    countNgrams(getKeys(melodyIndex), postingOffsets);
+    yield;
+  }
   for (let ngram = 0; ngram < NGRAM_COUNT; ngram++) {
     postingOffsets[ngram + 1]! += postingOffsets[ngram]!;
     if (ngram % NGRAMS_PER_STEP === 0) yield;
   }
+  const table = { pattern, postingOffsets, postings: new Int32Array(keyOffsets[melodies.length]!) };
+  for (const melodyIndex of melodies.keys()) {
+    insertPostings(table, getKeys(melodyIndex), melodyIndex);
+    yield;
+  }
+  return table;
+}
 
-  const postings = new Int32Array(postingOffsets[NGRAM_COUNT]!);
-  const writeOffsets = postingOffsets.slice();
-  yield* visitPostings(melodies, (ngram, posting) => {
-    postings[writeOffsets[ngram]!++] = posting;
-  });
-  return { melodies, postingOffsets, postings };
+/** Builds an immutable index. `settings` is read once, one setting per step. */
+export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex> {
+  const melodies: IndexedMelody[] = [];
+  for (const setting of settings) {
+    const { settingId, tuneId } = setting;
+    melodies.push({ settingId, tuneId, pitches: listPitches(setting) });
+    yield;
+  }
+
+  const tables: NgramTable[] = [];
+  const postingCounts = new Int32Array(melodies.length);
+  for (const pattern of NGRAM_PATTERNS)
+    tables.push(yield* buildTable(melodies, pattern, postingCounts));
+  return { melodies, tables, postingCounts };
 }

@@ -33,12 +33,16 @@ export function convertToIndexedSettings(tunes: CatalogTune[]): IndexedSetting[]
   );
 }
 
+export function extractAudioFeatures(audio: MonoAudio): TuneFeatures {
+  const extractor = new FeatureExtractor(audio.sampleRateHz);
+  extractor.addSamples(audio.samples);
+  return runSteps(extractor.extractFeatures());
+}
+
 /** Runs the app's extractor and the server's matcher on `audio`, and times both. */
 export function identifyAudio(index: TuneIndex, audio: MonoAudio): Identification {
   const startMs = performance.now();
-  const extractor = new FeatureExtractor(audio.sampleRateHz);
-  extractor.addSamples(audio.samples);
-  const features = runSteps(extractor.extractFeatures());
+  const features = extractAudioFeatures(audio);
   const extractedMs = performance.now();
   const candidates = runSteps(matchTune(index, features));
   const matchMs = performance.now() - extractedMs;

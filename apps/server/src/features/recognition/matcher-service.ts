@@ -10,6 +10,8 @@ export const MAX_PENDING_MATCH_COUNT = 32;
 /** Pause after each rebuild, so that a burst of catalogue changes or failures causes few. */
 const REFRESH_INTERVAL_MS = 1_000;
 
+type ErrorLogger = Pick<FastifyBaseLogger, 'error'>;
+
 /** Runs the matcher and holds its index in a worker thread, away from the event loop. */
 export class MatcherService {
   private readonly pool = new Piscina<string | TuneFeatures, MatchCandidate[] | null | undefined>({
@@ -21,14 +23,14 @@ export class MatcherService {
     atomics: 'disabled',
   });
   private readonly databaseUrl: string;
-  private readonly logger: FastifyBaseLogger;
+  private readonly logger: ErrorLogger;
   private readonly firstBuild = Promise.withResolvers<undefined>();
   private pendingMatchCount = 0;
   private isIndexStale = false;
   private isRefreshing = false;
   private isClosed = false;
 
-  constructor(databaseUrl: string, logger: FastifyBaseLogger) {
+  constructor(databaseUrl: string, logger: ErrorLogger) {
     this.databaseUrl = databaseUrl;
     this.logger = logger;
     this.pool.on('error', (error) => logger.error({ err: error }, 'Matcher worker failed'));
