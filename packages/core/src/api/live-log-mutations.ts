@@ -3,6 +3,7 @@ import { createTextSchema, timestampSchema } from './common.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const TYPED_NAME_MAX_LENGTH = 100;
+export const typedNameSchema = createTextSchema(TYPED_NAME_MAX_LENGTH).min(1);
 
 const commonFields = { clientId: z.uuid(), createdAt: timestampSchema };
 const sessionFields = { ...commonFields, sessionId: z.uuid() };
@@ -11,7 +12,7 @@ const tuneFields = {
   /** Null for an unknown tune. */
   tuneId: z.uuid().nullable(),
   /** Ignored unless `tuneId` is null. */
-  typedName: createTextSchema(TYPED_NAME_MAX_LENGTH).min(1).nullable(),
+  typedName: typedNameSchema.nullable(),
 };
 
 export const mutationSchema = z.discriminatedUnion('type', [

@@ -17,7 +17,7 @@ import {
   terminateWhenUnresponsive,
 } from './socket-limits.ts';
 
-/** Returns a function that serves one socket, and settles when that socket is finished with. */
+/** Returns a function that serves one socket, and settles when it closes or is refused. */
 function createSocketHandler(context: ServerContext, channels: NightChannels) {
   const { config, database, clock } = context;
   const countSocket = createSocketCounter(config.SOCKETS_PER_ADDRESS);

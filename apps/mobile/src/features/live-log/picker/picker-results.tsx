@@ -1,4 +1,5 @@
 import type { RepertoireTune } from '@tune-tracker/core/api/insights.ts';
+import { typedNameSchema } from '@tune-tracker/core/api/live-log-mutations.ts';
 import type { TuneSearchResult } from '@tune-tracker/core/api/tunes.ts';
 import { isGoodMatch, TuneSearchIndex } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -56,13 +57,15 @@ export function PickerResults({ query, repertoire, target }: PickerResultsProps)
             onPress={() => target.onChoose({ tune })}
           />
         ))}
-        <MenuRow
-          icon={PenLine}
-          label={formatMessage('liveLog.picker.useTypedName', { name: query })}
-          caption={formatMessage('liveLog.picker.useTypedNameCaption')}
-          trailing={search.isSearching && <Spinner />}
-          onPress={() => target.onChoose({ tune: null, typedName: query })}
-        />
+        {typedNameSchema.safeParse(query).success && (
+          <MenuRow
+            icon={PenLine}
+            label={formatMessage('liveLog.picker.useTypedName', { name: query })}
+            caption={formatMessage('liveLog.picker.useTypedNameCaption')}
+            trailing={search.isSearching && <Spinner />}
+            onPress={() => target.onChoose({ tune: null, typedName: query })}
+          />
+        )}
       </View>
       {search.isSavedOnly && (
         <Notice icon={CloudOff} message={formatMessage('tunes.searchedSavedOnly')} />

@@ -26,7 +26,7 @@ function getCanonicalNightIds(items: LiveLogItem[]): Map<string, string> {
   return canonicalIds;
 }
 
-/** Returns the id of the night that the server put in the place of `nightId`, or else `nightId`. */
+/** Returns the canonical id for a provisional `nightId`, and any other id unchanged. */
 export function resolveNightId(items: LiveLogItem[], nightId: string): string {
   return getCanonicalNightIds(items).get(nightId) ?? nightId;
 }
