@@ -25,8 +25,9 @@ function selectValues<Value extends string | number>(
   const values = allowedValues.filter(
     (value) => argument === undefined || String(value) === argument,
   );
-  if (values.length === 0)
+  if (values.length === 0) {
     throw new Error(`Invalid option: ${optionName}=${String(argument)}\n${USAGE}`);
+  }
   return values;
 }
 
