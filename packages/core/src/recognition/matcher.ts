@@ -1,25 +1,14 @@
 import { alignMelody, buildScoreProfile } from './alignment.ts';
 import type { MatchCandidate } from './candidates.ts';
 import { computeConfidence, listCandidateEvidence, type RankedTune } from './confidence.ts';
-import { convertIntervalsToScores, convertScoresToIntervals } from './quaver-scores.ts';
-import { buildShortlist, type ShortlistOptions } from './shortlist.ts';
+import { convertScoresToIntervals } from './quaver-scores.ts';
+import { listSearches, type Search } from './searches.ts';
+import { buildShortlist } from './shortlist.ts';
 import type { Steps } from './steps.ts';
 import { SCORE_SCALE, type QuaverScores, type TuneFeatures } from './tune-features.ts';
 import type { TuneIndex } from './tune-index.ts';
 
-/** A less likely tempo hypothesis gets a smaller search, and its scores pay `cost`. */
-const SEARCH_BY_HYPOTHESIS = [
-  { beamWidth: 48, shortlistSize: 160, cost: 0 },
-  { beamWidth: 32, shortlistSize: 60, cost: 0.9 },
-  { beamWidth: 20, shortlistSize: 40, cost: 1.1 },
-  { beamWidth: 20, shortlistSize: 30, cost: 1.5 },
-];
-/** By semitones up. Cheapest are instruments a tone or semitone off, and keys a fifth apart. */
-const TRANSPOSITION_COSTS = [0, 45, 50, 65, 70, 55, 75, 55, 70, 65, 45, 50];
-const UNKNOWN_KEY_COSTS = TRANSPOSITION_COSTS.map(() => 0);
-/** A doubled tempo repeats every note, so the share of repeated quavers costs this much. */
-const REPETITION_COST = 2.5;
-/** No later hypothesis is tried once a tune has this score. */
+/** No later search runs once a tune has this score. */
 const DECISIVE_SCORE = 4.5;
 /** Fewer quavers fit too many tunes. */
 const MIN_QUAVER_COUNT = 10;
@@ -34,25 +23,29 @@ function compareScores(first: RankedTune, second: RankedTune): number {
   return second.score - first.score;
 }
 
-function computeRepetitionCost(quaverScores: QuaverScores): number {
-  const repetitions = convertScoresToIntervals(quaverScores).filter((interval) => interval === 0);
-  return (REPETITION_COST * repetitions.length) / quaverScores.length;
+function removeRepeatedQuavers(quaverScores: QuaverScores): QuaverScores {
+  const intervals = convertScoresToIntervals(quaverScores);
+  return quaverScores.filter((_, quaverIndex) => intervals[quaverIndex] !== 0);
 }
 
-/** Aligns the shortlist, and scales each score's excess over chance so that hypotheses compare. */
-function* scoreSettings(
-  index: TuneIndex,
-  quaverScores: QuaverScores,
-  options: ShortlistOptions,
-): Steps<RankedTune[]> {
-  const quaverCount = quaverScores.length;
-  const profile = buildScoreProfile(quaverScores);
+function removeRepeatedPitches(pitches: Uint8Array): Uint8Array {
+  return pitches.filter((pitch, position) => pitch !== pitches[position + 1]);
+}
+
+/** Aligns the shortlist, and scales each score's excess over chance so that searches compare. */
+function* scoreSettings(index: TuneIndex, search: Search): Steps<RankedTune[]> {
+  const { quaverScores, cost, transpositionCosts, isRhythmIgnored } = search;
+  const profile = buildScoreProfile(
+    isRhythmIgnored ? removeRepeatedQuavers(quaverScores) : quaverScores,
+  );
+  const quaverCount = profile.length;
+  if (quaverCount < MIN_QUAVER_COUNT) return [];
+
   const alignments: RankedTune[] = [];
-  for (const { melody, transposition } of yield* buildShortlist(index, quaverScores, options)) {
-    const { tuneId, settingId, pitches } = melody;
-    const score =
-      alignMelody(profile, pitches, transposition) - options.transpositionCosts[transposition]!;
-    alignments.push({ tuneId, settingId, score, quaverCount });
+  for (const { melody, transposition } of yield* buildShortlist(index, search)) {
+    const pitches = isRhythmIgnored ? removeRepeatedPitches(melody.pitches) : melody.pitches;
+    const score = alignMelody(profile, pitches, transposition) - transpositionCosts[transposition]!;
+    alignments.push({ tuneId: melody.tuneId, settingId: melody.settingId, score, quaverCount });
     yield;
   }
 
@@ -62,29 +55,20 @@ function* scoreSettings(
   );
   return alignments.map((alignment) => ({
     ...alignment,
-    score: (alignment.score - chanceScore) / (SCORE_SCALE * Math.sqrt(quaverCount)),
+    score: (alignment.score - chanceScore) / (SCORE_SCALE * Math.sqrt(quaverCount)) - cost,
   }));
 }
 
-/** Returns the shortlisted tunes, best first, each with its best setting and hypothesis. */
+/** Returns the shortlisted tunes, best first, each with its best setting over all searches. */
 export function* rankTunes(index: TuneIndex, features: TuneFeatures): Steps<RankedTune[]> {
-  const hypotheses = features.hypotheses ?? [convertIntervalsToScores(features.intervals)];
-  const transpositionCosts = features.hypotheses ? TRANSPOSITION_COSTS : UNKNOWN_KEY_COSTS;
   const bestByTuneId = new Map<string, RankedTune>();
-  for (const [hypothesisIndex, { cost, ...search }] of SEARCH_BY_HYPOTHESIS.entries()) {
-    const quaverScores = hypotheses[hypothesisIndex] ?? [];
-    if (quaverScores.length < MIN_QUAVER_COUNT) continue;
-    const hypothesisCost = cost + computeRepetitionCost(quaverScores);
-    for (const setting of yield* scoreSettings(index, quaverScores, {
-      ...search,
-      transpositionCosts,
-    })) {
-      const score = setting.score - hypothesisCost;
-      if (score > (bestByTuneId.get(setting.tuneId)?.score ?? -Infinity)) {
-        bestByTuneId.set(setting.tuneId, { ...setting, score });
-      }
+  for (const search of listSearches(features)) {
+    const settings = yield* scoreSettings(index, search);
+    for (const setting of settings) {
+      const bestScore = bestByTuneId.get(setting.tuneId)?.score ?? -Infinity;
+      if (setting.score > bestScore) bestByTuneId.set(setting.tuneId, setting);
     }
-    if ([...bestByTuneId.values()].some(({ score }) => score >= DECISIVE_SCORE)) break;
+    if (settings.some(({ score }) => score >= DECISIVE_SCORE)) break;
   }
   return [...bestByTuneId.values()].sort(compareScores);
 }

@@ -1,5 +1,6 @@
 import { listQuaverReadings, rankLikelyNgrams } from './likely-ngrams.ts';
 import { PITCH_CLASS_COUNT } from './pitch-class.ts';
+import type { Search } from './searches.ts';
 import type { Steps } from './steps.ts';
 import type { QuaverScores } from './tune-features.ts';
 import type { IndexedMelody, NgramTable, TuneIndex } from './tune-index.ts';
@@ -12,17 +13,9 @@ const VOTE_HALVING_COST = 85;
 /** Keeps a very short melody from gaining much when votes are normalized for length. */
 const POSTING_COUNT_SMOOTHING = 100;
 /** A more common n-gram says little about the tune, and takes the longest to count. */
-const MAX_NGRAM_POSTING_COUNT = 1_500;
-const KEYS_PER_STEP = 128;
+const MAX_NGRAM_POSTING_COUNT = 4_000;
+const KEYS_PER_STEP = 64;
 const MELODIES_PER_STEP = 256;
-
-export interface ShortlistOptions {
-  /** N-grams to look up per quaver and pattern. */
-  beamWidth: number;
-  shortlistSize: number;
-  /** By semitones from the written key up to the played key. */
-  transpositionCosts: number[];
-}
 
 export interface ShortlistEntry {
   melody: IndexedMelody;
@@ -103,8 +96,7 @@ function listEntriesAbove(
 /** Returns the melodies and keys that share the most informative n-grams with the recording. */
 export function* buildShortlist(
   index: TuneIndex,
-  quaverScores: QuaverScores,
-  { beamWidth, shortlistSize, transpositionCosts }: ShortlistOptions,
+  { quaverScores, beamWidth, shortlistSize, transpositionCosts }: Search,
 ): Steps<ShortlistEntry[]> {
   const tallies = yield* countVotes(index, quaverScores, beamWidth);
   const weights = transpositionCosts.map((cost) => 0.5 ** (cost / VOTE_HALVING_COST));

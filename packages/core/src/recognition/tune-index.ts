@@ -6,8 +6,8 @@ import type { Steps } from './steps.ts';
  * fail at different wrong notes, so some n-grams survive a performance full of variations.
  */
 const NGRAM_PATTERNS = [
-  [1, 3, 4, 6, 7],
-  [1, 2, 4, 6, 8],
+  [1, 2, 4, 7, 8],
+  [1, 3, 4, 5, 6],
 ] as const;
 export type NgramPattern = (typeof NGRAM_PATTERNS)[number];
 

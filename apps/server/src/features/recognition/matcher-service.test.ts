@@ -1,0 +1,45 @@
+import { afterAll, afterEach, expect, jest, test } from '@jest/globals';
+import { createTemporaryDatabase, dropDatabase } from '../../../../../dev/server/databases.ts';
+import { waitUntil } from '../../../../../test/support/wait-until.ts';
+import { createDatabase } from '../../database/connection.ts';
+import { migrateDatabase } from '../../database/migrate.ts';
+import { MatcherService, MAX_PENDING_MATCH_COUNT } from './matcher-service.ts';
+
+const FEATURES = { intervals: [2, 2, 1] };
+
+const databaseUrl = await createTemporaryDatabase();
+const database = createDatabase(databaseUrl);
+await migrateDatabase(database);
+let matcher;
+
+afterEach(() => matcher.close());
+afterAll(async () => {
+  await database.destroy();
+  await dropDatabase(databaseUrl);
+});
+
+const renameTable = (name, newName) => database.schema.alterTable(name).renameTo(newName).execute();
+
+test('refuses a match past the pending limit before any accepted one finishes', async () => {
+  matcher = new MatcherService(databaseUrl, { error: jest.fn() });
+
+  const matches = Array.from({ length: MAX_PENDING_MATCH_COUNT + 1 }, () =>
+    matcher.matchFeatures(FEATURES),
+  );
+
+  await expect(Promise.race(matches)).rejects.toMatchObject({
+    code: 'OVERLOADED',
+    statusCode: 503,
+  });
+  await expect(Promise.all(matches.slice(0, -1))).resolves.toHaveLength(MAX_PENDING_MATCH_COUNT);
+});
+
+test('answers 503 while the catalogue cannot be read, and recovers afterwards', async () => {
+  await renameTable('settings', 'renamed_settings');
+  matcher = new MatcherService(databaseUrl, { error: jest.fn() });
+  await expect(matcher.matchFeatures(FEATURES)).rejects.toMatchObject({ statusCode: 503 });
+
+  await renameTable('renamed_settings', 'settings');
+
+  expect(await waitUntil(() => matcher.matchFeatures(FEATURES).catch(() => null))).toEqual([]);
+});

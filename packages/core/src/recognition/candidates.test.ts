@@ -1,0 +1,31 @@
+import { expect, test } from '@jest/globals';
+import { breakTiesByHistory, selectDisplayedCandidates } from './candidates.ts';
+
+const buildCandidate = (tuneId: string, confidence: number) => ({
+  tuneId,
+  settingId: tuneId,
+  confidence,
+});
+const HISTORY = new Map([['played', 12]]);
+
+test('displays a candidate from a confidence of exactly 0.5', () => {
+  const candidates = [buildCandidate('first', 0.5), buildCandidate('second', 0.499)];
+
+  expect(selectDisplayedCandidates(candidates)).toEqual([candidates[0]]);
+});
+
+test('puts the tune that the session plays first in a near-tie', () => {
+  const candidates = [buildCandidate('unplayed', 0.9), buildCandidate('played', 0.85)];
+
+  expect(breakTiesByHistory(candidates, HISTORY)).toEqual([candidates[1], candidates[0]]);
+});
+
+test('keeps a clear winner first', () => {
+  const candidates = [buildCandidate('unplayed', 0.95), buildCandidate('played', 0.6)];
+
+  expect(breakTiesByHistory(candidates, HISTORY)).toEqual(candidates);
+});
+
+test('never turns No match into a match', () => {
+  expect(breakTiesByHistory([buildCandidate('played', 0.49)], HISTORY)).toEqual([]);
+});
