@@ -22,6 +22,8 @@ const SILVER_SPEAR = getDemoSource('The Silver Spear');
 async function setUpNight() {
   const server = await startServer();
   const night = await createOpenNight(server);
+  // The phone would search its own library rather than wait for the server's index to be built.
+  await matchSource(server, SILVER_SPEAR);
   return { phone: await joinNight(server, night), listNames: () => listLoggedNames(server, night) };
 }
 
@@ -53,6 +55,7 @@ test('acceptance 9: Log to tonight puts the top candidate in the current set', a
   const { phone, listNames } = await setUpResultInNight(SILVER_SPEAR);
 
   await phone.press('Log to tonight');
+  expect(phone.queryByText('Only saved tunes were searched')).toBeNull();
   await phone.press(/Back to tonight’s log/);
 
   expect(await phone.findByText('The Silver Spear')).toBeOnTheScreen();

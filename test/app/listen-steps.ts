@@ -3,12 +3,12 @@ import { waitFor } from '@testing-library/react-native';
 import { getNightEndpoint } from '@tune-tracker/core/api/nights.ts';
 import { matchTuneEndpoint } from '@tune-tracker/core/api/recognition.ts';
 import { MAX_LISTEN_SECONDS } from '@tune-tracker/core/recognition/stop-rule.ts';
-import { computePitchSignature } from '@tune-tracker/core/tunes/pitch-signature.ts';
 import { TuneLibrary } from '@tune-tracker/mobile/features/tune-library/tune-library.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { createNight } from '../support/factories/nights.ts';
 import { createSession } from '../support/factories/sessions.ts';
 import { createTune } from '../support/factories/tunes.ts';
+import { buildExactFeatures } from '../support/listen-audio.ts';
 import { DEFAULT_SAMPLE_RATE_HZ, synthesizeTuneAudio } from '../support/synthesize-audio.ts';
 import { renderApp } from './render-app.tsx';
 
@@ -63,10 +63,10 @@ export async function listLoggedNames(server, night) {
   return sets.map(({ entries }) => entries.map(({ tune }) => tune?.name ?? null));
 }
 
-/** Returns the server's candidates for the opening 8 bars of `source`. */
+/** Returns the server's candidates for `source`, once its index is ready. */
 export async function matchSource(server, source) {
-  const intervals = computePitchSignature(source).pitchSignature.slice(0, 64);
-  return (await server.callEndpoint(matchTuneEndpoint, { body: { intervals } })).candidates;
+  const body = buildExactFeatures(source);
+  return (await server.callEndpoint(matchTuneEndpoint, { body })).candidates;
 }
 
 /** Adds a tune to the catalogue, and waits until the server's index matches its last setting. */

@@ -3,11 +3,16 @@ import { downloadLibraryTunesEndpoint } from '@tune-tracker/core/api/tune-librar
 import type { AbcSource } from '@tune-tracker/core/tunes/abc-source.ts';
 import { sendNotification } from '@tune-tracker/server/database/notifications.ts';
 import { saveTunes } from '@tune-tracker/server/features/tunes/save-tunes.ts';
-import { getDemoSource, UNCATALOGUED_SOURCE } from '../../../test/support/listen-audio.ts';
+import {
+  buildExactFeatures,
+  getDemoSource,
+  UNCATALOGUED_SOURCE,
+} from '../../../test/support/listen-audio.ts';
 import {
   DEFAULT_SAMPLE_RATE_HZ,
   synthesizeTuneAudio,
 } from '../../../test/support/synthesize-audio.ts';
+import { waitUntil } from '../../../test/support/wait-until.ts';
 import { DEMO_PLAYER } from '../../server/demo/demo-players.ts';
 import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
 import { convertToCatalogTune } from '../../server/demo/seed-demo-catalog.ts';
@@ -16,6 +21,18 @@ import type { SceneContext, Scenes } from '../scene.ts';
 const TUNE_NAME = 'The Silver Spear';
 const TUNE_SOURCE = getDemoSource(TUNE_NAME);
 const FAST_SPEED = 10;
+
+async function waitUntilMatchable(
+  { server }: SceneContext,
+  name: string,
+  source: AbcSource,
+): Promise<void> {
+  const body = buildExactFeatures(source);
+  await waitUntil(async () => {
+    const { candidates } = await server.callEndpoint(matchTuneEndpoint, { body });
+    return candidates.some(({ tune }) => tune.name === name);
+  });
+}
 
 async function setAudio({ phone }: SceneContext, source: AbcSource, speed: number): Promise<void> {
   const samples = synthesizeTuneAudio(source);
@@ -32,19 +49,29 @@ async function startListening(
 }
 
 async function addCatalogTune(
-  { server }: SceneContext,
+  context: SceneContext,
   name: string,
-  { abc, key, meter }: AbcSource,
+  source: AbcSource,
 ): Promise<void> {
-  const tune = { archiveTuneId: 1, name, aliases: [], type: 'reel' as const, meter, popularity: 0 };
-  await saveTunes(server.database, [
-    convertToCatalogTune({ ...tune, settings: [{ archiveSettingId: 1, key, abc }] }),
-  ]);
-  await sendNotification(server.database, 'catalog_changed');
+  const { database } = context.server;
+  const settings = [{ archiveSettingId: 1, ...source }];
+  const tune = {
+    archiveTuneId: 1,
+    name,
+    aliases: [],
+    meter: source.meter,
+    popularity: 0,
+    settings,
+  };
+  await saveTunes(database, [convertToCatalogTune({ ...tune, type: 'reel' })]);
+  await sendNotification(database, 'catalog_changed');
+  await waitUntilMatchable(context, name, source);
 }
 
 /** Starts on My Tunes, where a row's opening bars show that the tune library has been saved. */
-async function joinTonight({ phone, server, formatMessage }: SceneContext): Promise<void> {
+async function joinTonight(context: SceneContext): Promise<void> {
+  const { phone, server, formatMessage } = context;
+  await waitUntilMatchable(context, TUNE_NAME, TUNE_SOURCE);
   await phone.launchApp('/tunes', await server.signInUser({ email: DEMO_PLAYER.email }));
   await phone.page.getByRole('button', { name: / · / }).locator('svg').first().waitFor();
   await phone.press(formatMessage('common.tabs.sessions'), 'tab');
@@ -65,6 +92,7 @@ async function matchInNight(context: SceneContext): Promise<void> {
 }
 
 async function matchAsGuest(context: SceneContext): Promise<void> {
+  await waitUntilMatchable(context, TUNE_NAME, TUNE_SOURCE);
   await context.phone.launchApp('/listen');
   await startListening(context, TUNE_SOURCE);
   await context.phone.waitForText(TUNE_NAME);

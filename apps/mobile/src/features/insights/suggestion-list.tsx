@@ -66,7 +66,7 @@ export function SuggestionList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
   notice: { marginBottom: SPACING.md },
   summary: { gap: 10, paddingVertical: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-/** Both tables derive from set_tunes, whose foreign keys already vouch for their ids. */
+/** Both tables derive from set_tunes, whose foreign keys already constrain their ids. */
 const CREATE_TABLES = sql`
   create table session_tune_totals (
     session_id uuid not null,
@@ -42,7 +42,7 @@ const CREATE_TRIGGERS = sql`
     set_id uuid, logged_at timestamptz, position integer, id uuid, tune_id uuid, delta integer
   );
 
-  -- Writers of one session take turns, so that none reads a stale set or deadlocks on shared
+  -- Serializes the writers of each session, so that none reads a stale set or deadlocks on shared
   -- aggregate rows. Nights are locked first, because a live-log mutation already holds its night.
   -- Sessions share 256 advisory locks, so that a bulk insert cannot exhaust the lock table.
   create function lock_changed_sessions(changes entry_change[]) returns void

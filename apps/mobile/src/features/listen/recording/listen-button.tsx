@@ -75,7 +75,11 @@ function ButtonSymbol({ phase, size }: { phase: ListenPhase; size: number }): Re
   const { colors } = useTheme();
   if (phase === 'identifying') return <ActivityIndicator size="large" color={colors.onAccent} />;
   if (phase === 'recording') {
-    return <View style={[styles.stopSymbol, { backgroundColor: colors.onAccent }]} />;
+    return (
+      <View
+        style={[styles.stopSymbol, { borderRadius: size / 8, backgroundColor: colors.onAccent }]}
+      />
+    );
   }
   return <Icon icon={AudioLines} color="onAccent" size={size} />;
 }
@@ -139,5 +143,5 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  stopSymbol: { width: '28%', height: '28%', borderRadius: 9 },
+  stopSymbol: { width: '28%', height: '28%' },
 });

@@ -1,10 +1,8 @@
 import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
 import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Action } from '../../../components/button.tsx';
-import { Notice } from '../../../components/notice.tsx';
 import { ScrollContent } from '../../../components/scroll-content.tsx';
 import { Text } from '../../../components/text.tsx';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
@@ -43,7 +41,7 @@ export function MatchView({
   const [sheetTune, setSheetTune] = useState<TuneSummary | null>(null);
   const { height, fontScale } = useWindowDimensions();
   const hasOthers = otherCandidates.length > 0;
-  const hasSpareRoom = !hasOthers && !isFromLibrary && height / fontScale >= TALL_WINDOW_HEIGHT;
+  const hasSpareRoom = !hasOthers && height / fontScale >= TALL_WINDOW_HEIGHT;
 
   function buildListAction(tune: TuneSummary): Action {
     const status = userTuneById.get(tune.id)?.status;
@@ -60,10 +58,7 @@ export function MatchView({
   return (
     <>
       <ScrollContent>
-        {isFromLibrary && (
-          <Notice icon={CloudOff} message={formatMessage('listen.savedTunesOnly')} />
-        )}
-        <BestCandidateCard candidate={bestCandidate} />
+        <BestCandidateCard candidate={bestCandidate} isFromLibrary={isFromLibrary} />
         {hasOthers && (
           <Text role="heading" variant="captionStrong" color="textSecondary">
             {formatMessage('listen.otherCandidates')}
