@@ -60,7 +60,7 @@ export const scenes: Scenes = {
     await fillForm(context, 'monthly_weeks');
     await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week2'), 'checkbox');
     await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week4'), 'checkbox');
-    await phone.page.getByText('Europe / Dublin').scrollIntoViewIfNeeded();
+    await phone.page.getByText(formatMessage('sessionEdit.startTime')).scrollIntoViewIfNeeded();
     await phone.waitForText(formatMessage('sessionEdit.venue.openConflict'));
   },
   async fortnightly(context) {
