@@ -44,6 +44,7 @@ function isPrivateToAnotherUser({ queryKey }: Query, userId: string | null): boo
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(createPersistOptions);
+  const [isRestored, setIsRestored] = useState(false);
   const { userId, authToken } = useApiClient();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
@@ -52,7 +53,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     queryClient.removeQueries({ predicate: (query) => isPrivateToAnotherUser(query, userId) });
-  }, [queryClient, userId]);
+  }, [queryClient, userId, isRestored]);
 
   useEffect(() => {
     if (!isOnline) return;
@@ -63,7 +64,11 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   }, [queryClient, isOnline, authToken]);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => setIsRestored(true)}
+    >
       {children}
     </PersistQueryClientProvider>
   );

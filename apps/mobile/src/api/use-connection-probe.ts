@@ -6,6 +6,9 @@ import type { ApiClient } from './api-client.ts';
 
 const PROBE_INTERVAL_MS = 10_000;
 
+// By default, NetInfo on iOS polls a Google server for a value that the app never reads.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Sends a request for its side effect alone: `apiClient` reports whether the server answered. */
 export function probeConnection(apiClient: ApiClient, signal?: AbortSignal): void {
   apiClient.sendRequest(getHealthEndpoint, { signal }).catch(() => undefined);
@@ -19,14 +22,14 @@ export function useConnectionProbe(
 ): void {
   const isAppActive = useIsAppActive();
 
-  useEffect(
-    () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) setIsOnline(false);
-        else probeConnection(apiClient);
-      }),
-    [apiClient, setIsOnline],
-  );
+  // NetInfo reports the current state to a new listener, so this also probes on returning to the app.
+  useEffect(() => {
+    if (!isAppActive) return;
+    return NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) setIsOnline(false);
+      else probeConnection(apiClient);
+    });
+  }, [apiClient, setIsOnline, isAppActive]);
 
   useEffect(() => {
     if (isOnline || !isAppActive) return;
