@@ -25,7 +25,8 @@ export function getLocalEpochDay(instantMs: number, utcOffsetMinutes: number): n
 
 /** 0 is Sunday. */
 export function getWeekday(epochDay: number): number {
-  return new Date(epochDay * DAY_MS).getUTCDay();
+  const remainder = (epochDay - FIRST_MONDAY_EPOCH_DAY + 1) % DAYS_PER_WEEK;
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 /** Alternates between 0 and 1 every Monday. */

@@ -10,11 +10,40 @@ const SEARCH_DAY_COUNT = 3 * 366;
 const UPCOMING_PERIOD_MS = 56 * DAY_MS;
 const MIN_UPCOMING_COUNT = 4;
 
+const CACHE_MAX_SIZE = 50_000;
+
 export interface NextOccurrence {
   /** "YYYY-MM-DD" in the session's time zone. */
   date: string;
   startsAt: Date;
   isInProgress: boolean;
+}
+
+interface ResolvedOccurrence {
+  occurrence: Readonly<Occurrence>;
+  endMs: number;
+}
+
+/** A radius search returns about 1,000 occurrences, and each uncached one makes slow Intl calls. */
+const occurrenceCache = new Map<string, ResolvedOccurrence>();
+
+function resolveOccurrence(
+  { startTime, timezone }: Schedule,
+  epochDay: number,
+): ResolvedOccurrence {
+  const key = `${timezone} ${startTime} ${epochDay}`;
+  const cached = occurrenceCache.get(key);
+  if (cached !== undefined) return cached;
+
+  const { instantMs, utcOffsetMinutes } = resolveWallClockTime(epochDay, startTime, timezone);
+  const startsAt = new Date(instantMs).toISOString();
+  const resolved = {
+    occurrence: { date: formatEpochDay(epochDay), startsAt, utcOffsetMinutes },
+    endMs: instantMs + OCCURRENCE_DURATION_MS,
+  };
+  if (occurrenceCache.size >= CACHE_MAX_SIZE) occurrenceCache.clear();
+  occurrenceCache.set(key, resolved);
+  return resolved;
 }
 
 /** Yields the occurrences that have not ended at `now`, cancelled or not, soonest first. */
@@ -25,13 +54,8 @@ function* generateOccurrences(schedule: Schedule, now: Date): Generator<Occurren
 
   for (let epochDay = firstDay; epochDay < firstDay + SEARCH_DAY_COUNT; epochDay++) {
     if (!isScheduledDay(schedule, epochDay)) continue;
-    const start = resolveWallClockTime(epochDay, schedule.startTime, schedule.timezone);
-    if (start.instantMs + OCCURRENCE_DURATION_MS <= now.getTime()) continue;
-    yield {
-      date: formatEpochDay(epochDay),
-      startsAt: new Date(start.instantMs).toISOString(),
-      utcOffsetMinutes: start.utcOffsetMinutes,
-    };
+    const { occurrence, endMs } = resolveOccurrence(schedule, epochDay);
+    if (endMs > now.getTime()) yield occurrence;
   }
 }
 
