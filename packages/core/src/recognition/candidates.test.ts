@@ -20,8 +20,11 @@ test('puts the tune that the session plays first in a near-tie', () => {
   expect(breakTiesByHistory(candidates, HISTORY)).toEqual([candidates[1], candidates[0]]);
 });
 
-test('keeps a clear winner first', () => {
-  const candidates = [buildCandidate('unplayed', 0.95), buildCandidate('played', 0.6)];
+test.each([
+  [0.95, 0.6],
+  [0.9999, 0.95],
+])('keeps a clear winner first at %d against %d', (best, second) => {
+  const candidates = [buildCandidate('unplayed', best), buildCandidate('played', second)];
 
   expect(breakTiesByHistory(candidates, HISTORY)).toEqual(candidates);
 });

@@ -1,7 +1,8 @@
 export const MAX_CANDIDATE_COUNT = 3;
 export const MIN_DISPLAYED_CONFIDENCE = 0.5;
-/** Candidates within this confidence of the best one are a near-tie. */
-const NEAR_TIE_CONFIDENCE = 0.1;
+const MAX_TIED_CONFIDENCE_GAP = 0.1;
+/** Confidence saturates, so 0.9999 against 0.95 is a clear win despite the small gap. */
+const MAX_TIED_ERROR_RATIO = 20;
 
 export interface MatchCandidate {
   tuneId: string;
@@ -18,6 +19,13 @@ export function selectDisplayedCandidates<Candidate extends MatchCandidate>(
   return candidates.filter(({ confidence }) => confidence >= MIN_DISPLAYED_CONFIDENCE);
 }
 
+function isNearTie(bestConfidence: number, confidence: number): boolean {
+  return (
+    bestConfidence - confidence <= MAX_TIED_CONFIDENCE_GAP &&
+    1 - confidence <= MAX_TIED_ERROR_RATIO * (1 - bestConfidence)
+  );
+}
+
 /**
  * Returns the displayed `candidates` (given best first), with those in a near-tie for first
  * ordered by how often the session plays them. It adds no candidate and changes no confidence.
@@ -27,10 +35,10 @@ export function breakTiesByHistory<Candidate extends MatchCandidate>(
   playCountByTuneId: ReadonlyMap<string, number>,
 ): Candidate[] {
   const displayed = selectDisplayedCandidates(candidates);
-  const minTiedConfidence = (displayed[0]?.confidence ?? 0) - NEAR_TIE_CONFIDENCE;
+  const bestConfidence = displayed[0]?.confidence ?? 0;
   const getPlayCount = ({ tuneId }: Candidate) => playCountByTuneId.get(tuneId) ?? 0;
   const tied = displayed
-    .filter(({ confidence }) => confidence >= minTiedConfidence)
+    .filter(({ confidence }) => isNearTie(bestConfidence, confidence))
     .sort(
       (first, second) =>
         getPlayCount(second) - getPlayCount(first) || second.confidence - first.confidence,

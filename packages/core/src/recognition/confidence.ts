@@ -3,7 +3,7 @@ import { MAX_CANDIDATE_COUNT } from './candidates.ts';
 export interface RankedTune {
   tuneId: string;
   settingId: string;
-  /** Alignment score above chance, divided by the square root of `quaverCount`. */
+  /** Alignment score above chance, over the square root of `quaverCount`, less the search's cost. */
   score: number;
   quaverCount: number;
 }
@@ -11,10 +11,9 @@ export interface RankedTune {
 /** The inputs of the logistic model. */
 export interface Evidence {
   intercept: number;
-  score: number;
-  /** Over the best tune that is not a candidate, so that near-identical tunes all keep theirs. */
+  /** Score above the fourth tune's, so that near-identical candidates do not lower each other. */
   lead: number;
-  /** Behind the best candidate. */
+  /** Score below the best candidate's. */
   deficit: number;
   /** A merely related tune also gains score with time, so a longer recording needs more. */
   rootQuaverCount: number;
@@ -28,29 +27,26 @@ export interface CandidateEvidence {
 
 /** The output of benchmarks/listen/fit-confidence.ts. Refit after any change to the scores. */
 const CONFIDENCE_WEIGHTS: Evidence = {
-  intercept: 0,
-  score: 1,
-  lead: 1.3,
-  deficit: -2,
-  rootQuaverCount: -0.85,
+  intercept: 1.5,
+  lead: 2.65,
+  deficit: -3.31,
+  rootQuaverCount: -1.16,
 };
 /** The model is not extrapolated to recordings shorter than those it was fitted on. */
 const MIN_FITTED_QUAVER_COUNT = 30;
-/** Stands in for the fourth tune's score in an index too small to have a typical one. */
+/** Bounds the fourth tune's score, which is low in a small index and high among duplicates. */
 const MIN_RIVAL_SCORE = 0;
+const MAX_RIVAL_SCORE = 2;
 
 /** Returns the first MAX_CANDIDATE_COUNT of `rankedTunes` (best first) with their evidence. */
 export function listCandidateEvidence(rankedTunes: RankedTune[]): CandidateEvidence[] {
-  const rivalScore = Math.max(
-    rankedTunes[MAX_CANDIDATE_COUNT]?.score ?? -Infinity,
-    MIN_RIVAL_SCORE,
-  );
+  const fourthScore = rankedTunes[MAX_CANDIDATE_COUNT]?.score ?? MIN_RIVAL_SCORE;
+  const rivalScore = Math.min(Math.max(fourthScore, MIN_RIVAL_SCORE), MAX_RIVAL_SCORE);
   return rankedTunes.slice(0, MAX_CANDIDATE_COUNT).map(({ tuneId, settingId, score }) => ({
     tuneId,
     settingId,
     evidence: {
       intercept: 1,
-      score,
       lead: score - rivalScore,
       deficit: rankedTunes[0]!.score - score,
       // The best tune's count for all, so that confidence falls with rank.
@@ -63,7 +59,6 @@ export function listCandidateEvidence(rankedTunes: RankedTune[]): CandidateEvide
 export function computeConfidence(evidence: Evidence, weights = CONFIDENCE_WEIGHTS): number {
   const logOdds =
     weights.intercept * evidence.intercept +
-    weights.score * evidence.score +
     weights.lead * evidence.lead +
     weights.deficit * evidence.deficit +
     weights.rootQuaverCount * evidence.rootQuaverCount;

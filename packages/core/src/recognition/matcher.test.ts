@@ -67,6 +67,12 @@ test('displays both of two tunes with the same melody', () => {
   expect(listDisplayedTunes(reelFeatures, index).sort()).toEqual(['Duplicate', REEL_NAME]);
 });
 
+test('displays three candidates when five tunes have the same melody', () => {
+  const duplicates = ['A', 'B', 'C', 'D', 'E'].map((tuneId) => ({ ...reelSetting, tuneId }));
+
+  expect(listDisplayedTunes(reelFeatures, runSteps(buildIndex(duplicates)))).toHaveLength(3);
+});
+
 test('identifies the only tune of an index', () => {
   expect(listDisplayedTunes(reelFeatures, runSteps(buildIndex([reelSetting])))).toEqual([
     REEL_NAME,

@@ -86,8 +86,9 @@ function listEntriesAbove(
     for (let transposition = 0; transposition < PITCH_CLASS_COUNT; transposition++) {
       const tally = tallies[melodyIndex * PITCH_CLASS_COUNT + transposition]!;
       const votes = tally * weights[transposition]! * lengthWeight;
-      if (votes > minVotes)
+      if (votes > minVotes) {
         entries.push({ melody: index.melodies[melodyIndex]!, transposition, votes });
+      }
     }
   }
   return entries;

@@ -2,7 +2,7 @@ export const MAX_LISTEN_SECONDS = 20;
 /** Durations of audio at which a match is attempted. */
 export const ATTEMPT_SECONDS = [4, 6, 8, 11, 14, 17, MAX_LISTEN_SECONDS];
 /** Far above the display threshold, because every attempt is another chance of a false match. */
-export const EARLY_STOP_CONFIDENCE = 0.95;
+export const EARLY_STOP_CONFIDENCE = 0.9;
 
 /**
  * Returns the duration of audio at which the next attempt is due, or null after the final one.

@@ -97,8 +97,9 @@ function writeKeys(
 }
 
 function countNgrams(keys: Int32Array, countByNgram: Int32Array): void {
-  for (let index = 0; index < keys.length; index++)
+  for (let index = 0; index < keys.length; index++) {
     countByNgram[(keys[index]! / PITCH_CLASS_COUNT) | 0]!++;
+  }
 }
 
 /** Fills each n-gram's range from its end, which leaves `postingOffsets` at the range's start. */
@@ -162,7 +163,8 @@ export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex
 
   const tables: NgramTable[] = [];
   const postingCounts = new Int32Array(melodies.length);
-  for (const pattern of NGRAM_PATTERNS)
+  for (const pattern of NGRAM_PATTERNS) {
     tables.push(yield* buildTable(melodies, pattern, postingCounts));
+  }
   return { melodies, tables, postingCounts };
 }

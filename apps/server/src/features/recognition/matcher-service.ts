@@ -4,23 +4,28 @@ import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.t
 import type { TuneFeatures } from '@tune-tracker/core/recognition/tune-features.ts';
 import type { FastifyBaseLogger } from 'fastify';
 import { Piscina } from 'piscina';
+import type * as matcherWorker from './matcher-worker.ts';
 
 /** About two seconds of work. A longer wait would outlast the app's next attempt. */
 export const MAX_PENDING_MATCH_COUNT = 32;
-/** Pause after each rebuild, so that a burst of catalogue changes or failures causes few. */
-const REFRESH_INTERVAL_MS = 1_000;
+/** The pause after a rebuild leaves the worker to matches while the catalogue keeps changing. */
+const MIN_REFRESH_PAUSE_MS = 1_000;
+const REFRESH_PAUSE_MS_PER_SETTING = 0.25;
 
+type WorkerTasks = typeof matcherWorker;
 type ErrorLogger = Pick<FastifyBaseLogger, 'error'>;
 
 /** Runs the matcher and holds its index in a worker thread, away from the event loop. */
 export class MatcherService {
-  private readonly pool = new Piscina<string | TuneFeatures, MatchCandidate[] | null | undefined>({
+  private readonly pool = new Piscina({
     filename: new URL('./matcher-worker.ts', import.meta.url).href,
     minThreads: 1,
     maxThreads: 1,
     // A match can run while a rebuild waits for the database, which needs the worker's event loop.
     concurrentTasksPerWorker: 2,
     atomics: 'disabled',
+    // The default lets the garbage of one rebuild take more memory than the index itself.
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
   private readonly databaseUrl: string;
   private readonly logger: ErrorLogger;
@@ -54,7 +59,7 @@ export class MatcherService {
     this.pendingMatchCount++;
     try {
       await this.firstBuild.promise;
-      const candidates = await this.pool.run(features, { name: 'matchFeatures' });
+      const candidates = await this.runTask('matchFeatures', features);
       if (candidates) return candidates;
       // The pool replaces a crashed worker with one that has no index.
       this.invalidateIndex();
@@ -69,23 +74,34 @@ export class MatcherService {
     await this.pool.destroy();
   }
 
+  private runTask<Name extends keyof WorkerTasks>(
+    name: Name,
+    input: Parameters<WorkerTasks[Name]>[0],
+  ) {
+    // Piscina's types do not relate a task's name to its result.
+    return this.pool.run(input, { name }) as Promise<Awaited<ReturnType<WorkerTasks[Name]>>>;
+  }
+
   private async refreshWhileStale(): Promise<void> {
     this.isRefreshing = true;
     while (this.isIndexStale && !this.isClosed) {
-      await this.refreshIndex();
+      const settingCount = await this.refreshIndex();
       this.firstBuild.resolve(undefined);
-      await setTimeout(REFRESH_INTERVAL_MS, undefined, { ref: false });
+      const pauseMs = Math.max(MIN_REFRESH_PAUSE_MS, REFRESH_PAUSE_MS_PER_SETTING * settingCount);
+      await setTimeout(pauseMs, undefined, { ref: false });
     }
     this.isRefreshing = false;
   }
 
-  private async refreshIndex(): Promise<void> {
+  /** Returns the number of settings indexed: 0 after a failure, which leaves the index stale. */
+  private async refreshIndex(): Promise<number> {
     this.isIndexStale = false;
     try {
-      await this.pool.run(this.databaseUrl, { name: 'refreshIndex' });
+      return await this.runTask('refreshIndex', this.databaseUrl);
     } catch (error) {
       this.isIndexStale = true;
       if (!this.isClosed) this.logger.error({ err: error }, 'Tune index rebuild failed');
+      return 0;
     }
   }
 }

@@ -9,13 +9,14 @@ import { listIndexedSettings } from './recognition-repository.ts';
 
 let index: TuneIndex | undefined;
 
-/** Rebuilds the index from the database. Matches use the previous one in the meantime. */
-export async function refreshIndex(databaseUrl: string): Promise<void> {
+/** Rebuilds the index, and returns its setting count. Matches use the old one in the meantime. */
+export async function refreshIndex(databaseUrl: string): Promise<number> {
   const database = createDatabase(databaseUrl);
   const settings = await runTransactionAsUser(database, null, listIndexedSettings).finally(() =>
     database.destroy(),
   );
   index = await runStepsInSlices(buildIndex(settings));
+  return settings.length;
 }
 
 /** Returns null while this thread has no index. */
