@@ -8,7 +8,7 @@ export interface SimulatedAudio {
   speed?: number;
 }
 
-/** The state of a phone that Playwright controls. The adapters read it on each call. */
+/** The state of a phone that a scene or a browser test controls. The adapters read it on each call. */
 export interface SimulatedDevice {
   apiUrl: string;
   microphonePermission: PermissionStatus;
@@ -18,6 +18,19 @@ export interface SimulatedDevice {
   positionResult: PositionResult;
   /** Played in a loop, from its start, into each microphone stream. */
   audio?: SimulatedAudio;
+  /** Makes the map throw when it renders, which leads to the crash screen. */
+  hasMapFailure?: boolean;
+}
+
+/** A phone in Doolin, with both permissions granted. */
+export function createSimulatedDevice(apiUrl: string): SimulatedDevice {
+  return {
+    apiUrl,
+    microphonePermission: 'granted',
+    locationPermission: 'granted',
+    promptAnswer: 'granted',
+    positionResult: { status: 'found', coordinates: { lat: 53.016, lng: -9.378 } },
+  };
 }
 
 declare global {

@@ -5,6 +5,7 @@ import type {
 } from '@tune-tracker/mobile/adapters/file-sharing/file-sharing.ts';
 import type { Monitoring } from '@tune-tracker/mobile/adapters/monitoring/monitoring.ts';
 import { nativeNotationDom } from '@tune-tracker/mobile/adapters/notation-dom/native-notation-dom.ts';
+import type { SystemTheme } from '@tune-tracker/mobile/adapters/system-theme/system-theme.ts';
 import { MemoryStorage } from '../../../dev/harness/memory-storage.ts';
 import { FakeAudioOutput } from './fake-audio-output.ts';
 import { FakeMapView, FakeTimePicker } from './fake-components.tsx';
@@ -31,6 +32,14 @@ class FakeMonitoring implements Monitoring {
   };
 }
 
+class FakeSystemTheme implements SystemTheme {
+  colorScheme = 'system';
+  backgroundColor: string | undefined;
+
+  setColorScheme = (colorScheme: string) => void (this.colorScheme = colorScheme);
+  setBackgroundColor = async (color: string) => void (this.backgroundColor = color);
+}
+
 export function createFakeAdapters() {
   return {
     audioOutput: new FakeAudioOutput(),
@@ -42,6 +51,7 @@ export function createFakeAdapters() {
     notationDom: nativeNotationDom,
     secureStorage: new MemoryStorage(),
     sqlite: new FakeSqlite(),
+    systemTheme: new FakeSystemTheme(),
     timePicker: { TimePicker: FakeTimePicker },
   } satisfies AppAdapters;
 }

@@ -7,6 +7,7 @@ import type { Monitoring } from './monitoring/monitoring.ts';
 import type { NotationDom } from './notation-dom/notation-dom.ts';
 import type { SecureStorage } from './secure-storage/secure-storage.ts';
 import type { Sqlite } from './sqlite/sqlite.ts';
+import type { SystemTheme } from './system-theme/system-theme.ts';
 import type { TimePickerAdapter } from './time-picker/time-picker-adapter.ts';
 
 /** The device capabilities that an entry point passes to `App`. */
@@ -20,5 +21,6 @@ export interface AppAdapters {
   notationDom: NotationDom;
   secureStorage: SecureStorage;
   sqlite: Sqlite;
+  systemTheme: SystemTheme;
   timePicker: TimePickerAdapter;
 }

@@ -8,6 +8,7 @@ import { createSentryMonitoring } from './monitoring/sentry-monitoring.ts';
 import { nativeNotationDom } from './notation-dom/native-notation-dom.ts';
 import { nativeSecureStorage } from './secure-storage/native-secure-storage.ts';
 import { nativeSqlite } from './sqlite/native-sqlite.ts';
+import { nativeSystemTheme } from './system-theme/native-system-theme.ts';
 import { NativeTimePicker } from './time-picker/native-time-picker.tsx';
 
 export const nativeAdapters: AppAdapters = {
@@ -20,5 +21,6 @@ export const nativeAdapters: AppAdapters = {
   notationDom: nativeNotationDom,
   secureStorage: nativeSecureStorage,
   sqlite: nativeSqlite,
+  systemTheme: nativeSystemTheme,
   timePicker: { TimePicker: NativeTimePicker },
 };

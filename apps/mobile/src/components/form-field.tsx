@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens.ts';
+import { ErrorText } from './error-text.tsx';
 import { Text } from './text.tsx';
 
 export interface FormFieldProps {
@@ -23,11 +24,7 @@ export function FormField({
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
       {error === undefined && hint !== undefined && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { TextInput as NativeTextInput, Platform } from 'react-native';
 import { useTheme } from '../theme/theme-context.tsx';
 import { MAX_FONT_SCALE, TYPOGRAPHY } from '../theme/tokens.ts';
 
@@ -14,6 +14,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS takes the cursor's colour from this. Android would paint it, opaque, behind the text.
+      selectionColor={Platform.select({ ios: colors.accent })}
       style={[TYPOGRAPHY.input, { color: colors.text }, style]}
       {...props}
     />

@@ -14,11 +14,14 @@ export function Text({
   color = 'text',
   align,
   style,
+  'aria-live': ariaLive,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
+      // Unlike View, React Native's Text does not translate aria-live for Android.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
       {...props}

@@ -1,14 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useLocalization } from '../i18n/localization-context.tsx';
-import { createThemedStyles } from '../theme/theme-context.tsx';
-import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '../theme/tokens.ts';
+import { createThemedStyles, useTheme } from '../theme/theme-context.tsx';
+import {
+  ANIMATION_DURATION_MS,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+  TOUCH_TARGET,
+} from '../theme/tokens.ts';
 import type { Action } from './button.tsx';
 import { Icon } from './icon.tsx';
-import { TextButton } from './text-button.tsx';
+import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 
 const SHORT_DURATION_MS = 3000;
@@ -22,7 +28,9 @@ type ToastContent = { message: string; action?: Action } | { error: unknown };
 export function showToast(message: string, action?: Action): void {
   const props: ToastContent = { message, action };
   const visibilityTime = action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'themed', position: 'bottom', visibilityTime, props });
+  // The library avoids the keyboard on iOS only.
+  const position = Keyboard.isVisible() ? 'top' : 'bottom';
+  Toast.show({ type: 'themed', position, visibilityTime, props });
 }
 
 /** The translated text for `error`, at the top of the screen, where no keyboard covers it. */
@@ -53,14 +61,20 @@ function ThemedToast({
         {message}
       </Text>
       {action && (
-        <TextButton
-          label={action.label}
+        <Pressable
+          role="button"
+          // The toast's swipe gesture would otherwise cancel a press that moves by 2 points.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hide();
             action.onPress();
           }}
-        />
+        >
+          <Text variant="bodyStrong" color="accent">
+            {action.label}
+          </Text>
+        </Pressable>
       )}
     </View>
   );
@@ -74,9 +88,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useTheme().isMotionReduced ? 0 : ANIMATION_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
       topOffset={insets.top + SPACING.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
@@ -100,5 +116,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   errorToast: { borderColor: colors.danger, backgroundColor: colors.dangerMuted },
   message: { flex: 1, paddingVertical: SPACING.md },
-  action: { minHeight: TOUCH_TARGET.large, maxWidth: '50%' },
+  action: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET.large,
+    minWidth: TOUCH_TARGET.minimum,
+    maxWidth: '50%',
+  },
 }));

@@ -6,7 +6,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '../../hooks/use-required-context.ts';
 import { SheetFrame, type SheetProps } from './sheet-frame.tsx';
 
@@ -54,6 +55,26 @@ export function useSheetDispatch(): Dispatch<SheetAction> {
   return useRequiredContext(SheetDispatchContext, 'SheetProvider');
 }
 
+/**
+ * The area above the keyboard. It is always mounted, because KeyboardAvoidingView does not detect
+ * a keyboard that was open before it mounted, as when focus moves from a form into a sheet.
+ */
+function SheetLayer({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      pointerEvents="box-none"
+      style={styles.layer}
+    >
+      <View pointerEvents="box-none" style={styles.content}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
 /** Draws the open sheets over `children`, and hides all but the top one from screen readers. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const sheets = use(SheetsContext);
@@ -64,17 +85,22 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
       <View collapsable={false} aria-hidden={topSheet !== undefined} style={styles.content}>
         {children}
       </View>
-      {sheets.map((sheet) => (
-        <SheetFrame
-          key={sheet.id}
-          {...sheet.props}
-          isOpen={sheet.isOpen}
-          isTop={sheet === topSheet}
-          onClosed={() => dispatch({ type: 'remove', id: sheet.id })}
-        />
-      ))}
+      <SheetLayer>
+        {sheets.map((sheet) => (
+          <SheetFrame
+            key={sheet.id}
+            {...sheet.props}
+            isOpen={sheet.isOpen}
+            isTop={sheet === topSheet}
+            onClosed={() => dispatch({ type: 'remove', id: sheet.id })}
+          />
+        ))}
+      </SheetLayer>
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -7,7 +7,8 @@ import { useSheetDispatch } from './sheet-host.tsx';
  * A bottom sheet that is open while it is mounted: `{isOpen && <Sheet … />}`.
  *
  * Its children render in SheetHost, above the navigator, so they have the app's contexts but not
- * their screen's.
+ * their screen's. They also render one commit late, so a text input's state must be inside them:
+ * React Native reverts a keystroke that the input's `value` does not show in the same commit.
  */
 export function Sheet(props: SheetProps): null {
   const id = useId();

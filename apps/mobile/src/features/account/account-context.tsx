@@ -5,6 +5,7 @@ import {
   useEffect,
   useMemo,
   useReducer,
+  useRef,
   type Dispatch,
   type ReactElement,
   type ReactNode,
@@ -64,7 +65,11 @@ export function AccountProvider({
   const [state, dispatch] = useReducer(reduceAccountState, initialCredentials, createAccountState);
   const { credentials, isAuthTokenExpired, signInRequest, fulfilledRequest } = state;
 
+  // Only changes are written, so credentials that could not be read at start are not deleted.
+  const storedCredentials = useRef(initialCredentials);
   useEffect(() => {
+    if (credentials === storedCredentials.current) return;
+    storedCredentials.current = credentials;
     const write = credentials
       ? writeStoredValue(secureStorage, CREDENTIALS_FORMAT, credentials)
       : secureStorage.removeItem(CREDENTIALS_FORMAT.key);

@@ -1,7 +1,8 @@
 import { SIGN_IN_CODE_LENGTH } from '@tune-tracker/core/api/auth.ts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button.tsx';
+import { ErrorText } from '../../../components/error-text.tsx';
 import { Spinner } from '../../../components/spinner.tsx';
 import { TextButton } from '../../../components/text-button.tsx';
 import { Text } from '../../../components/text.tsx';
@@ -29,43 +30,37 @@ function ResendControl({ sentAt, onResend }: ResendControlProps): ReactElement {
 }
 
 interface CodeFormProps extends ResendControlProps {
-  code: string;
   isBusy: boolean;
   error: Error | null;
-  onChangeCode: (code: string) => void;
-  onSubmit: (code: string) => void;
+  onSubmit: (code: string, onRejected: () => void) => void;
   onChangeEmail: () => void;
 }
 
 /** Submits by itself on the last digit. */
 export function CodeForm({
-  code,
   sentAt,
   isBusy,
   error,
-  onChangeCode,
   onSubmit,
   onResend,
   onChangeEmail,
 }: CodeFormProps): ReactElement {
   const { formatMessage, formatError } = useLocalization();
+  const [code, setCode] = useState('');
+  const clearCode = () => setCode('');
 
   function handleChange(newCode: string): void {
     if (isBusy || newCode === code) return;
-    onChangeCode(newCode);
-    if (newCode.length === SIGN_IN_CODE_LENGTH) onSubmit(newCode);
+    setCode(newCode);
+    if (newCode.length === SIGN_IN_CODE_LENGTH) onSubmit(newCode, clearCode);
   }
 
   return (
     <>
       <CodeInput code={code} onChange={handleChange} />
-      {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {formatError(error)}
-        </Text>
-      )}
+      {error && <ErrorText message={formatError(error)} />}
       {error && code.length === SIGN_IN_CODE_LENGTH && (
-        <Button label={formatMessage('common.retry')} onPress={() => onSubmit(code)} />
+        <Button label={formatMessage('common.retry')} onPress={() => onSubmit(code, clearCode)} />
       )}
       <View style={styles.footer}>
         <TextButton label={formatMessage('signIn.useAnotherEmail')} onPress={onChangeEmail} />

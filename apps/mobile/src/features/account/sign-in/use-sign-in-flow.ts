@@ -13,13 +13,19 @@ type SignInStep = { name: 'email' } | { name: 'code' | 'displayName'; sentAt: Da
 interface SignInFlow {
   step: SignInStep;
   email: string;
-  code: string;
   isBusy: boolean;
   submitError: Error | null;
-  setCode: (code: string) => void;
   requestCode: (email: string) => void;
-  submitCode: (values: { code: string; displayName?: string }) => void;
+  /** Calls `onRejected` when `code` is incorrect or has expired. */
+  submitCode: (code: string, onRejected: () => void) => void;
+  submitDisplayName: (displayName: string) => void;
   returnToEmail: () => void;
+}
+
+function isCodeRejection(error: Error): boolean {
+  return (
+    hasErrorCode(error, 'SIGN_IN_CODE_INCORRECT') || hasErrorCode(error, 'SIGN_IN_CODE_EXPIRED')
+  );
 }
 
 export function useSignInFlow(): SignInFlow {
@@ -30,7 +36,7 @@ export function useSignInFlow(): SignInFlow {
   const { preferences, updatePreferences } = usePreferences();
   const [step, setStep] = useState<SignInStep>({ name: 'email' });
   const [email, setEmail] = useState('');
-  const [code, setCode] = useState('');
+  const [acceptedCode, setAcceptedCode] = useState('');
 
   function moveToStep(name: 'code' | 'displayName'): void {
     setStep((current) => (current.name === 'email' ? current : { ...current, name }));
@@ -41,8 +47,9 @@ export function useSignInFlow(): SignInFlow {
       apiClient.sendRequest(signInEndpoint, {
         body: { ...values, email, locale: preferences.locale },
       }),
-    onSuccess(result) {
+    onSuccess(result, { code }) {
       if (result.status === 'displayNameRequired') {
+        setAcceptedCode(code);
         moveToStep('displayName');
         return;
       }
@@ -51,13 +58,7 @@ export function useSignInFlow(): SignInFlow {
       setCredentials({ authToken: result.authToken, user: result.user });
     },
     onError(error) {
-      if (
-        hasErrorCode(error, 'SIGN_IN_CODE_INCORRECT') ||
-        hasErrorCode(error, 'SIGN_IN_CODE_EXPIRED')
-      ) {
-        setCode('');
-        moveToStep('code');
-      }
+      if (isCodeRejection(error)) moveToStep('code');
     },
   });
 
@@ -67,7 +68,6 @@ export function useSignInFlow(): SignInFlow {
     onSuccess(_response, address) {
       submission.reset();
       setEmail(address);
-      setCode('');
       setStep({ name: 'code', sentAt: serverClock.getNow() });
     },
     onError: showErrorToast,
@@ -76,12 +76,20 @@ export function useSignInFlow(): SignInFlow {
   return {
     step,
     email,
-    code,
-    setCode,
     isBusy: codeRequest.isPending || submission.isPending,
     submitError: submission.error,
     requestCode: codeRequest.mutate,
-    submitCode: submission.mutate,
+    submitCode(code, onRejected) {
+      submission.mutate(
+        { code },
+        {
+          onError(error) {
+            if (isCodeRejection(error)) onRejected();
+          },
+        },
+      );
+    },
+    submitDisplayName: (displayName) => submission.mutate({ code: acceptedCode, displayName }),
     returnToEmail: () => setStep({ name: 'email' }),
   };
 }
