@@ -1,0 +1,115 @@
+import { expect, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
+import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
+import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
+import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
+import { completeSignIn } from '../app/complete-sign-in.ts';
+import { logTunes, startNightServer, waitForCachedText } from '../app/live-log-phone.ts';
+import { renderApp, type Phone } from '../app/render-app.tsx';
+import { startServer } from '../app/start-server.ts';
+
+const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife' };
+
+async function deleteAccount(phone: Phone) {
+  await phone.press('Me', 'tab');
+  await phone.press('Delete account');
+  await phone.press('Delete my account');
+}
+
+/** Returns the phone of a user who has put The Kesh on their list, on My Tunes. */
+async function startWithListedTune() {
+  const server = await startServer();
+  const user = await server.signInUser(AOIFE);
+  const phone = await renderApp(server, { user, path: `/tunes/${getDemoTuneId('The Kesh')}` });
+  await phone.press('Known', 'radio');
+  await waitFor(() => expect(phone.getStoredItems().get('tune-list')).toContain('The Kesh'));
+  await phone.press('Back');
+  return { server, user, phone };
+}
+
+/** Returns the phone of Aoife, who has opened a night and logged The Kesh. */
+async function startWithLoggedNight() {
+  const { server, nightId, opener, openLiveLog } = await startNightServer();
+  const phone = await openLiveLog(opener);
+  await logTunes(phone, ['The Kesh']);
+  await phone.findByLabelText(/Logged by Aoife/);
+  await phone.press('Back');
+  return { server, user: opener, phone, nightPath: `/nights/${nightId}` };
+}
+
+/** Every key and value in secure storage and AsyncStorage, and the tune library's owner and parts. */
+async function dumpStorage({ adapters, getStoredItems }: Phone) {
+  const library = await adapters.sqlite.openDatabase(LIBRARY_FILE_NAME);
+  return JSON.stringify([
+    ...adapters.secureStorage.items,
+    ...getStoredItems(),
+    await library.selectRows('select userId, part from metadata left join manifests'),
+  ]);
+}
+
+test("acceptance 12: the user's list disappears with their account", async () => {
+  const { phone } = await startWithListedTune();
+
+  await deleteAccount(phone);
+  await phone.press('Tunes', 'tab');
+
+  expect(await phone.findByText('No tunes yet')).toBeOnTheScreen();
+});
+
+test('acceptance 12: a night that the user logged shows "Former member" on their phone', async () => {
+  const { phone, nightPath } = await startWithLoggedNight();
+
+  await deleteAccount(phone);
+  await phone.findByText('Your account is deleted');
+  await phone.openDeepLink(nightPath);
+
+  expect(await phone.findByLabelText(/^The Kesh.*Logged by Former member/)).toBeOnTheScreen();
+  expect(phone.queryByText('Aoife')).toBeNull();
+});
+
+test('acceptance 12: a guest who is watching the night sees "Former member"', async () => {
+  const { server, phone, nightPath } = await startWithLoggedNight();
+  const guestPhone = await renderApp(server, { path: `${nightPath}/live` });
+  await guestPhone.findByLabelText(/Logged by Aoife/);
+
+  await deleteAccount(phone);
+
+  expect(await guestPhone.findByLabelText(/^The Kesh.*Logged by Former member/)).toBeOnTheScreen();
+});
+
+test("acceptance 12: nothing of the user's stays on the phone", async () => {
+  const { phone, user } = await startWithLoggedNight();
+  const userData = [user.id, user.displayName, user.authToken, '"personal"'];
+  const listStoredUserData = async () => {
+    const dump = await dumpStorage(phone);
+    return userData.filter((text) => dump.includes(text));
+  };
+  await waitForCachedText(phone, user.displayName);
+  await waitFor(async () => expect(await listStoredUserData()).toEqual(userData));
+
+  await deleteAccount(phone);
+
+  await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
+});
+
+test('a new account with the same email address starts with an empty list', async () => {
+  const { server, phone } = await startWithListedTune();
+  await deleteAccount(phone);
+
+  await phone.press('Sign in');
+  await completeSignIn(phone, server, AOIFE);
+  await phone.press('Tunes', 'tab');
+
+  expect(await phone.findByText('No tunes yet')).toBeOnTheScreen();
+});
+
+test('the user stays signed in when the deletion does not reach the server', async () => {
+  const { phone } = await startWithListedTune();
+  await phone.setNetworkState('offline');
+
+  await deleteAccount(phone);
+  await phone.findByText(errors.UNREACHABLE);
+  await phone.press('Cancel');
+
+  expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
