@@ -5,7 +5,7 @@ import { OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
 
 const MAX_OTHER_SESSION_COUNT = 3;
 const MAX_ADJACENT_TUNE_COUNT = 2;
-const MAX_UNLISTED_TUNE_COUNT = 500;
+export const MOST_PLAYED_COUNT_PER_SESSION = 100;
 
 interface TuneSessionRow extends TuneSession {
   /** One date per play after the cutoff date. Empty unless `isRegular`. */
@@ -63,26 +63,25 @@ export async function listAdjacentTunes(
   return rows;
 }
 
-/** Covers the tunes on the caller's list, and the most played ones that are not on it. */
+/** Covers the tunes on the caller's list, and the most played of each of their sessions. */
 export async function getPlayCountByTuneId(
   transaction: DatabaseTransaction,
 ): Promise<Record<string, number>> {
+  const mostPlayedTuneIds = sql`
+    select tune_id from (${OWN_SESSION_IDS}) own_sessions, lateral (
+      select tune_id from session_tune_totals where session_id = own_sessions.session_id
+      order by play_count desc, last_played_date desc, tune_id limit ${MOST_PLAYED_COUNT_PER_SESSION}
+    ) most_played
+  `;
   // One JSON object costs the driver less than thousands of rows.
   const { rows } = await sql<{ playCounts: Record<string, number> | null }>`
-    with totals as (
-      select tune_id, sum(play_count) as play_count,
-        tune_id in (select tune_id from user_tunes) as is_listed
-      from session_tune_totals where session_id in (${OWN_SESSION_IDS})
-      group by tune_id
-    )
     select json_object_agg(tune_id, play_count) as play_counts
     from (
-      select * from totals where is_listed
-      union all (
-        select * from totals where not is_listed
-        order by play_count desc, tune_id limit ${MAX_UNLISTED_TUNE_COUNT}
-      )
-    ) selected
+      select tune_id, sum(play_count) as play_count from session_tune_totals
+      where session_id in (${OWN_SESSION_IDS})
+        and (tune_id in (select tune_id from user_tunes) or tune_id in (${mostPlayedTuneIds}))
+      group by tune_id
+    ) totals
   `.execute(transaction);
   return rows[0]?.playCounts ?? {};
 }

@@ -6,6 +6,7 @@ import { addUserTune } from '../../../../../test/support/factories/user-tunes.ts
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { mergeTunes } from '../tunes/merge-tunes.ts';
+import { MOST_PLAYED_COUNT_PER_SESSION } from './tune-statistics-repository.ts';
 
 const { database, clock, sendRequest } = await setUpTestServer();
 let user, kesh, morrison, cooley;
@@ -125,13 +126,13 @@ test('GET /me/play-counts sums each tune over the caller’s sessions only', asy
   expect(body.playCountByTuneId).toEqual({ [kesh]: 2, [morrison]: 1 });
 });
 
-test('GET /me/play-counts keeps a listed tune that is not among the 500 most played', async () => {
-  const popularIds = await createTuneIds(database, 501);
+test('GET /me/play-counts keeps a listed tune that is not among a session’s most played', async () => {
+  const popularIds = await createTuneIds(database, MOST_PLAYED_COUNT_PER_SESSION + 1);
   await createPlayedSession(database, { regular: user, sets: [popularIds, popularIds, [kesh]] });
   await addUserTune(database, { userId: user.id, tuneId: kesh });
 
   const { body } = await sendRequest('GET', '/me/play-counts', { user });
 
   expect(body.playCountByTuneId[kesh]).toBe(1);
-  expect(Object.keys(body.playCountByTuneId)).toHaveLength(501);
+  expect(Object.keys(body.playCountByTuneId)).toHaveLength(MOST_PLAYED_COUNT_PER_SESSION + 1);
 });
