@@ -85,7 +85,7 @@ describe('delivery', () => {
     new UnreachableError('timeout'),
     new ApiError('RATE_LIMITED', '429'),
     new ApiError('INTERNAL_ERROR', '500'),
-  ])('still retries after an hour of %s', async (error) => {
+  ])('still retries after an hour of %p', async (error) => {
     const handleRequest = jest.fn().mockRejectedValue(error);
     const { enqueueIds, listStatuses } = startQueue({ handleRequest });
     enqueueIds('first');

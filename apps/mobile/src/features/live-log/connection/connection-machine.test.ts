@@ -74,3 +74,11 @@ test('subscribes as a guest once its authToken is refused', () => {
     authToken: null,
   });
 });
+
+test('does not subscribe on an abandoned socket that opens late', () => {
+  jest.advanceTimersByTime(HEARTBEAT_TIMEOUT_MS);
+
+  sockets[0].onopen();
+
+  expect(sockets[0].send).not.toHaveBeenCalled();
+});

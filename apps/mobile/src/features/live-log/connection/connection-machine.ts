@@ -52,7 +52,11 @@ const socketLogic = fromCallback<EventObject, ConnectionInput>(({ input, sendBac
   socket.onopen = () => socket.send(JSON.stringify(message));
   socket.onmessage = (event) => sendBack(parseMessage(event.data));
   socket.onclose = ({ code }) => sendBack({ type: 'close', code });
-  return () => socket.close();
+  return () => {
+    // On Android, close() has no effect on a socket that is still connecting.
+    socket.onopen = () => socket.close();
+    socket.close();
+  };
 });
 
 /** Keeps a subscription to one night's channel, and resubscribes whenever it is lost. */
