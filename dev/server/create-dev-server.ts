@@ -39,11 +39,6 @@ export interface DevServer {
 /** Migrates and seeds the database, and builds the real server around stand-ins. */
 export async function createDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, seed, environment, createPlaceSearch, clock = systemClock } = options;
-  const database = createDatabase(databaseUrl);
-  await migrateDatabase(database);
-  if (seed === 'catalog') await seedDemoCatalog(database);
-  if (seed === 'demo') await seedDemoData(database, clock.getNow());
-
   const archive = await startFakeArchiveServer();
   const config = readConfig({
     DATABASE_URL: databaseUrl,
@@ -56,6 +51,12 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     ARCHIVE_REQUEST_INTERVAL_MS: '0',
     ...environment,
   });
+
+  const database = createDatabase(databaseUrl, config.QUERY_TIMEOUT_MS);
+  await migrateDatabase(database);
+  if (seed === 'catalog') await seedDemoCatalog(database);
+  if (seed === 'demo') await seedDemoData(database, clock.getNow());
+
   const server = await buildServer({
     config,
     database,

@@ -62,6 +62,19 @@ test("a refusal carries the server's error code", async () => {
   });
 });
 
+test.each([
+  [409, 'INVALID_REQUEST'],
+  [503, 'INTERNAL_ERROR'],
+])('an unknown error code with status %i becomes %s', async (statusCode, expectedCode) => {
+  const client = await createClientFor((_request, response) =>
+    sendJson(response, statusCode, { code: 'FROM_A_LATER_RELEASE', message: '' }),
+  );
+
+  await expect(client.sendRequest(getAccountEndpoint, {})).rejects.toMatchObject({
+    code: expectedCode,
+  });
+});
+
 test('a request that its caller aborts does not report the phone as offline', async () => {
   const controller = new AbortController();
   const onReachabilityChange = jest.fn();

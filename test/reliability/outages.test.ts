@@ -18,7 +18,7 @@ const { server, archive, sendRequest } = await createTestServer({
   databaseUrl: directUrl.href.replace(directUrl.host, new URL(databaseProxy.url).host),
   seed: 'catalog',
   mailer: createSmtpMailer(smtpProxy.url.replace('http', 'smtp'), 'tunes@example.com'),
-  environment: { LOG_LEVEL: 'silent' },
+  environment: { LOG_LEVEL: 'silent', QUERY_TIMEOUT_MS: '5000' },
 });
 
 afterAll(async () => {
@@ -31,27 +31,34 @@ afterAll(async () => {
 
 describe.each([
   {
-    service: 'PostgreSQL',
+    outage: 'PostgreSQL down',
     expectedCode: 'DATABASE_UNAVAILABLE',
     stopService: () => databaseProxy.setState('offline'),
     startService: () => databaseProxy.setState('online'),
     callService: () => sendRequest('GET', `/tunes/${getDemoTuneId('The Kesh')}`),
   },
   {
-    service: 'SMTP',
+    outage: 'PostgreSQL silent',
+    expectedCode: 'DATABASE_UNAVAILABLE',
+    stopService: () => databaseProxy.setState('unresponsive'),
+    startService: () => databaseProxy.setState('online'),
+    callService: () => sendRequest('GET', '/health'),
+  },
+  {
+    outage: 'SMTP down',
     expectedCode: 'MAIL_UNAVAILABLE',
     stopService: () => smtpProxy.setState('offline'),
     startService: () => smtpProxy.setState('online'),
     callService: () => sendRequest('POST', '/auth/code', { body: { email: 'aoife@example.com' } }),
   },
   {
-    service: 'the archive',
+    outage: 'the archive down',
     expectedCode: 'ARCHIVE_UNAVAILABLE',
     stopService: () => archive.setFault('connectionReset'),
     startService: () => archive.clearFault(),
     callService: () => sendRequest('GET', `/tunebook-preview?memberId=${DEMO_MEMBER_ID}`),
   },
-])('with $service down', ({ expectedCode, stopService, startService, callService }) => {
+])('with $outage', ({ expectedCode, stopService, startService, callService }) => {
   afterEach(startService);
 
   test(`a request gets ${expectedCode}`, async () => {

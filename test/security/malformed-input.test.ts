@@ -69,15 +69,24 @@ const samplesWithInput = SAMPLE_REQUESTS.filter(
 test.each(samplesWithInput)(
   '$name answers no malformed field with a server error',
   async ({ endpoint, buildInput }) => {
-    const { subject, users } = await createRouteFixture(testServer);
-    const paths = listFieldPaths(endpoint, buildInput(subject));
+    let fixture = await createRouteFixture(testServer);
+    const paths = listFieldPaths(endpoint, buildInput(fixture.subject));
     const examples = paths.flatMap((path) => BOUNDARY_VALUES.map((value) => [path, value]));
 
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...paths), valueArbitrary, async (path, value) => {
-        const input = replaceField(buildInput(subject), path, value);
-        const response = await sendEndpointRequest(testServer, endpoint, input, users.owner);
+        const input = replaceField(buildInput(fixture.subject), path, value);
+        const response = await sendEndpointRequest(
+          testServer,
+          endpoint,
+          input,
+          fixture.users.owner,
+        );
         expect(response.statusCode).toBeLessThan(500);
+        // An accepted write can use up the fixture's code, entry or open night.
+        if (response.statusCode !== 400 && endpoint.method !== 'GET') {
+          fixture = await createRouteFixture(testServer);
+        }
       }),
       { seed: 9, examples, numRuns: examples.length + 50 },
     );

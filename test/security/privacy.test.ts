@@ -16,18 +16,23 @@ const testServer = await setUpTestServer({
 });
 
 function listCredentials({ subject, users: { other, regular, owner } }) {
+  const authTokens = [other, regular, owner].map(({ authToken }) => authToken);
   return [
-    subject.email,
-    ...[other, regular, owner].flatMap(({ email, authToken }) => [email, authToken]),
+    '@example.com',
+    subject.code,
+    testServer.mailer.getLastCode(subject.email),
+    ...authTokens,
   ];
 }
 
 function listContainedValues(json, values) {
-  return values.filter((value) => JSON.stringify(json).includes(value));
+  // A random id, a hash or a long number can contain the six digits of a code by chance.
+  const text = JSON.stringify(json).replace(/[\da-f-]{36,}|\d{7,}|"archive\w+Id":\d+/g, '');
+  return values.filter((value) => text.includes(value));
 }
 
 describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
-  test('responds with no email address or existing authToken', async () => {
+  test('responds with no email address, code or existing authToken', async () => {
     const fixture = await createRouteFixture(testServer);
     const { regular, owner } = fixture.users;
 
@@ -42,7 +47,7 @@ describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
   test('logs its route, and no credential, search text or coordinate', async () => {
     logRecords = [];
     const fixture = await createRouteFixture(testServer);
-    const { code, tuneQuery, placeQuery, position } = fixture.subject;
+    const { tuneQuery, placeQuery, position } = fixture.subject;
 
     await sendEndpointRequest(
       testServer,
@@ -55,7 +60,6 @@ describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
     const records = logRecords.map(({ time, pid, responseTime, ...record }) => record);
     const privateValues = [
       ...listCredentials(fixture),
-      code,
       tuneQuery,
       placeQuery,
       position.lat,

@@ -17,6 +17,7 @@ import { registerTunebookSyncRoutes } from './features/tunebook-sync/tunebook-sy
 import { registerTuneRoutes } from './features/tunes/tune-routes.ts';
 import { registerUserTuneRoutes } from './features/user-tunes/user-tune-routes.ts';
 import { registerAuthentication } from './http/authentication.ts';
+import { registerConnectionDraining } from './http/connection-draining.ts';
 import { registerErrorHandling, sendError } from './http/error-handling.ts';
 import { registerHealthRoute } from './http/health-route.ts';
 import { logSerializers } from './http/log-serializers.ts';
@@ -69,6 +70,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
   server.addHook('onRequest', async (_request, reply) => {
     reply.header(SERVER_TIME_HEADER, clock.getNow().getTime());
   });
+  registerConnectionDraining(server);
   registerErrorHandling(server, monitoring);
   await server.register(rateLimit, { max: config.REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
   await server.register(compress, {

@@ -16,9 +16,11 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 await runCommand(async () => {
   const config = readConfig(process.env);
   const monitoring = createSentryMonitoring(config.SENTRY_DSN);
-  const database = createDatabase(config.DATABASE_URL);
-  await migrateDatabase(database);
+  const migrationDatabase = createDatabase(config.DATABASE_URL);
+  await migrateDatabase(migrationDatabase);
+  await migrationDatabase.destroy();
 
+  const database = createDatabase(config.DATABASE_URL, config.QUERY_TIMEOUT_MS);
   const server = await buildServer({
     config,
     database,

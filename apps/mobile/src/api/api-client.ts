@@ -1,6 +1,6 @@
 import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@tune-tracker/core/api/endpoint.ts';
-import { ApiError, errorResponseSchema } from '@tune-tracker/core/api/errors.ts';
+import { ApiError, parseErrorResponse } from '@tune-tracker/core/api/errors.ts';
 import { buildRequestPath } from '@tune-tracker/core/api/request-path.ts';
 import type { ServerClock } from './server-clock.ts';
 
@@ -41,7 +41,7 @@ async function fetchJson(
   { apiUrl, authToken, serverClock }: ApiClientOptions,
   endpoint: Endpoint,
   { params, query, body, signal, timeoutMs = REQUEST_TIMEOUT_MS }: RequestInput,
-): Promise<{ isSuccess: boolean; json: unknown }> {
+): Promise<{ statusCode: number; json: unknown }> {
   const headers: Record<string, string> = {};
   if (authToken !== null && endpoint.access !== 'public')
     headers.authorization = `Bearer ${authToken}`;
@@ -64,7 +64,7 @@ async function fetchJson(
       throw new Error(`Response lacks ${SERVER_TIME_HEADER}: status=${response.status}`);
     }
     serverClock?.recordServerTime(Number(serverTime), sentAtMs);
-    return { isSuccess: response.ok, json: await response.json() };
+    return { statusCode: response.status, json: await response.json() };
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
@@ -78,7 +78,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     endpoint: Definition,
     input: RequestInput,
   ): Promise<EndpointResponse<Definition>> {
-    const { isSuccess, json } = await fetchJson(options, endpoint, input).catch(
+    const { statusCode, json } = await fetchJson(options, endpoint, input).catch(
       (cause: unknown) => {
         if (!input.signal?.aborted) onReachabilityChange?.(false);
         throw new UnreachableError(
@@ -88,10 +88,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       },
     );
     onReachabilityChange?.(true);
-    if (isSuccess) return endpoint.response.parse(json) as EndpointResponse<Definition>;
+    if (statusCode === 200) return endpoint.response.parse(json) as EndpointResponse<Definition>;
 
-    const { code, message } = errorResponseSchema.parse(json);
-    const error = new ApiError(code, message);
+    const error = parseErrorResponse(json, statusCode);
     onApiError?.(error, endpoint);
     throw error;
   }

@@ -49,7 +49,7 @@ export function ApiProvider({
         onApiError(error, { method }) {
           if (error.statusCode === 401)
             reportExpiredAuthToken({ authToken, isWrite: method !== 'GET' });
-          if (error.code === 'FORBIDDEN') showErrorToast(error);
+          if (error.statusCode === 403) showErrorToast(error);
         },
       }),
     [apiUrl, userId, authToken, serverClock, reportExpiredAuthToken],

@@ -8,6 +8,9 @@ export const QUERY_CACHE_VERSION = '1';
 /** Android's AsyncStorage cannot read a value above about 2 MB. */
 export const QUERY_CACHE_MAX_LENGTH = 1_400_000;
 
+/** Bounds the time that one save takes, however long the app has been open. */
+const MAX_QUERY_COUNT = 300;
+
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
@@ -25,7 +28,7 @@ function serializeQuery(query: PersistedQuery): string {
 export function serializeQueryCache({ buster, timestamp, clientState }: PersistedClient): string {
   const serializedQueries: string[] = [];
   let remainingLength = QUERY_CACHE_MAX_LENGTH;
-  for (const query of [...clientState.queries].sort(compareByPriority)) {
+  for (const query of [...clientState.queries].sort(compareByPriority).slice(0, MAX_QUERY_COUNT)) {
     const json = serializeQuery(query);
     if (json.length > remainingLength) continue;
     serializedQueries.push(json);

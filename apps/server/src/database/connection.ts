@@ -6,7 +6,12 @@ export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
 const POOL_SIZE = 10;
-export const CONNECTION_TIMEOUT_MS = 3000;
+
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 3000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into local midnight, and a count into a string.
@@ -16,12 +21,15 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 /** A lost connection also rejects its running query, and the pool replaces it. */
 function ignoreConnectionError(): void {}
 
-export function createDatabase(databaseUrl: string): Database {
+/** Without `queryTimeoutMs`, a statement can take any time, as migrations and imports need. */
+export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Database {
   const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    query_timeout: queryTimeoutMs,
+    // Only in pipeline mode does pg close the connection of a query that timed out.
+    pipeline: true,
     types: typeParsers,
   });
   // An "error" event without a listener would end the process.

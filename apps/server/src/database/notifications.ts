@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS, type Database } from './connection.ts';
+import { CONNECTION_OPTIONS, type Database } from './connection.ts';
 
 /** Payloads: a nightId, nothing, and a userId. */
 const CHANNELS = ['night_changed', 'catalog_changed', 'auth_token_revoked'] as const;
@@ -48,11 +48,7 @@ export async function startNotificationListener(
   }
 
   async function openConnection(): Promise<void> {
-    client = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
     client.on('notification', ({ channel, payload }) => events.emit(channel, payload));
     client.on('error', logConnectionError);
     client.once('end', scheduleReconnect);

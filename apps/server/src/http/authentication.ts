@@ -27,10 +27,11 @@ export function registerAuthentication(
   server.addHook('preParsing', async (request) => {
     const { access = 'public' } = request.routeOptions.config;
     const authToken = getAuthToken(request);
-    if (access !== 'public' && authToken !== undefined) {
+    if (access === 'public' || (access === 'personalized' && authToken === undefined)) return;
+    if (authToken !== undefined) {
       request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
     }
-    if (access === 'signedIn' && request.userId === null) {
+    if (request.userId === null) {
       throw new ApiError('UNAUTHENTICATED', 'Missing, revoked or expired authToken');
     }
   });

@@ -1,9 +1,16 @@
 import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/connection.ts';
 import { deleteExpiredAuthTokens } from '../features/auth/auth-token-repository.ts';
 import { deleteExpiredSignInCodes } from '../features/auth/sign-in-code-repository.ts';
 import { deleteExpiredCounters } from '../features/auth/sign-in-limits.ts';
 import type { ServerContext } from '../server-context.ts';
 import { scheduleRecurringJob } from './job-queue.ts';
+
+export async function deleteExpiredCredentials(database: Database, now: Date): Promise<void> {
+  await deleteExpiredAuthTokens(database, now);
+  await deleteExpiredSignInCodes(database, now);
+  await deleteExpiredCounters(database, now);
+}
 
 export function registerDeleteExpiredCredentialsJob(
   server: FastifyInstance,
@@ -13,11 +20,6 @@ export function registerDeleteExpiredCredentialsJob(
   return scheduleRecurringJob(context, server.log, {
     name: 'delete-expired-credentials',
     cron: '0 5 * * *',
-    async runJob() {
-      const now = clock.getNow();
-      await deleteExpiredAuthTokens(database, now);
-      await deleteExpiredSignInCodes(database, now);
-      await deleteExpiredCounters(database, now);
-    },
+    runJob: () => deleteExpiredCredentials(database, clock.getNow()),
   });
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { createTextSchema, emptyResponseSchema, timestampSchema } from './common.ts';
+import { createNameSchema, emptyResponseSchema, timestampSchema } from './common.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const DISPLAY_NAME_MIN_LENGTH = 2;
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 
 export const displayNameSchema =
-  createTextSchema(DISPLAY_NAME_MAX_LENGTH).min(DISPLAY_NAME_MIN_LENGTH);
+  createNameSchema(DISPLAY_NAME_MAX_LENGTH).min(DISPLAY_NAME_MIN_LENGTH);
 
 export const languageSchema = z.enum(['en', 'ga']);
 export type Language = z.infer<typeof languageSchema>;

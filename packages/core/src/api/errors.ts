@@ -52,3 +52,13 @@ export class ApiError extends Error {
     this.statusCode = STATUS_CODE_BY_ERROR_CODE[code];
   }
 }
+
+/** A later server can send a code that this release lacks. Its status then says whether to retry. */
+export function parseErrorResponse(json: unknown, statusCode: number): ApiError {
+  const fallbackCode =
+    statusCode >= 500 || statusCode === 429 ? 'INTERNAL_ERROR' : 'INVALID_REQUEST';
+  const { code, message } = errorResponseSchema
+    .extend({ code: errorResponseSchema.shape.code.catch(fallbackCode) })
+    .parse(json);
+  return new ApiError(code, message);
+}

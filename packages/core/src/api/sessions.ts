@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { publicUserSchema } from './accounts.ts';
-import { createTextSchema, dateSchema, timestampSchema } from './common.ts';
+import { createNameSchema, createTextSchema, dateSchema, timestampSchema } from './common.ts';
 import { cursorQuerySchema, nextCursorSchema } from './cursor.ts';
 import { defineEndpoint } from './endpoint.ts';
 import {
@@ -22,8 +22,8 @@ export const OWN_SESSION_LIMIT = 200;
 export const REGULARS_PAGE_SIZE = 50;
 
 export const venueSchema = positionSchema.extend({
-  venueName: createTextSchema(PLACE_NAME_MAX_LENGTH).min(1),
-  address: createTextSchema(ADDRESS_MAX_LENGTH).nullable().default(null),
+  venueName: createNameSchema(PLACE_NAME_MAX_LENGTH).min(1),
+  address: createNameSchema(ADDRESS_MAX_LENGTH).nullable().default(null),
   /** Null for a pin that was dropped by hand. */
   placeId: createTextSchema(PLACE_ID_MAX_LENGTH).nullable().default(null),
 });
@@ -32,11 +32,11 @@ export type Venue = z.infer<typeof venueSchema>;
 /** What the creator edits. The form and the server both validate with this schema. */
 export const sessionFieldsSchema = z
   .object({
-    name: createTextSchema(SESSION_NAME_MAX_LENGTH).min(1),
+    name: createNameSchema(SESSION_NAME_MAX_LENGTH).min(1),
     ...venueSchema.shape,
     ...scheduleSchema.shape,
     /** For "other": the schedule in the creator's words. */
-    note: createTextSchema(SESSION_NOTE_MAX_LENGTH).nullable().default(null),
+    note: createNameSchema(SESSION_NOTE_MAX_LENGTH).nullable().default(null),
     description: createTextSchema(SESSION_DESCRIPTION_MAX_LENGTH).nullable().default(null),
   })
   .refine(({ frequency, weekdays }) => frequency === 'other' || weekdays.length > 0, {

@@ -8,7 +8,7 @@ export const errors = {
   SIGN_IN_CODE_EXPIRED: 'That code no longer works. Ask for a new one.',
   UNAUTHENTICATED: 'Sign in again to continue.',
   FORBIDDEN: 'Not allowed',
-  NOT_A_REGULAR: 'Only regulars can start a night.',
+  NOT_A_REGULAR: 'Not allowed: only regulars can start a night.',
   NOT_FOUND: 'That couldn’t be found.',
   TUNE_NOT_FOUND: 'That tune isn’t in the catalogue.',
   TUNEBOOK_NOT_FOUND: 'No tunebook found for that member',

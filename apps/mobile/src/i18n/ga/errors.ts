@@ -9,7 +9,7 @@ export const errors: IrishStrings<typeof english> = {
   SIGN_IN_CODE_EXPIRED: 'Tá an cód sin as feidhm. Iarr ceann nua.',
   UNAUTHENTICATED: 'Logáil isteach arís chun leanúint ar aghaidh.',
   FORBIDDEN: 'Ní cheadaítear é sin',
-  NOT_A_REGULAR: 'Ní féidir ach le gnáthóirí tús a chur le hoíche.',
+  NOT_A_REGULAR: 'Ní cheadaítear é sin: ní féidir ach le gnáthóirí tús a chur le hoíche.',
   NOT_FOUND: 'Níor aimsíodh é sin.',
   TUNE_NOT_FOUND: 'Níl an fonn sin sa chatalóg.',
   TUNEBOOK_NOT_FOUND: 'Níor aimsíodh leabhar fonn don bhall sin',

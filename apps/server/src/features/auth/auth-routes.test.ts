@@ -1,12 +1,15 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { DAY_MS, MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { createTestServer, setUpTestServer } from '../../../../../test/support/test-server.ts';
+import { deleteExpiredCredentials } from '../../jobs/delete-expired-credentials-job.ts';
 import { SIGN_IN_LIMITS } from './sign-in-limits.ts';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-service.ts';
 
-const { database, databaseUrl, clock, mailer, sendRequest } = await setUpTestServer();
+const { database, databaseUrl, clock, mailer, sendRequest } = await setUpTestServer({
+  environment: { LOG_LEVEL: 'silent' },
+});
 
 let email;
 let remoteAddress;
@@ -72,6 +75,14 @@ describe('signing in', () => {
     await requestCode({ email, language: 'ga' });
 
     expect(mailer.sentEmails.at(-1).subject).toMatch(/^Do chód/);
+  });
+
+  test('a failed resend leaves the previous code valid', async () => {
+    await requestCode();
+    jest.spyOn(mailer, 'sendEmail').mockRejectedValueOnce(new Error('Simulated SMTP failure'));
+    await requestCode();
+
+    expect((await submitCode()).body.status).toBe('signedIn');
   });
 
   test('a code works once', async () => {
@@ -166,6 +177,27 @@ describe('authToken', () => {
     clock.advanceTime(60 * DAY_MS);
 
     expect((await sendRequest('GET', '/me', { user })).statusCode).toBe(200);
+  });
+
+  test('that is invalid gets 401 from a personalized route, and not a guest response', async () => {
+    const user = { authToken: 'revoked' };
+
+    expect((await sendRequest('GET', '/tunes?query=kesh', { user })).statusCode).toBe(401);
+  });
+
+  test('is deleted by the daily job only once it has expired', async () => {
+    const now = clock.getNow();
+    const idleUser = await createUser(database, { createdAt: new Date(now - 91 * DAY_MS) });
+    const activeUser = await createUser(database, { createdAt: new Date(now - 89 * DAY_MS) });
+
+    await deleteExpiredCredentials(database, now);
+
+    const rows = await database
+      .selectFrom('authTokens')
+      .select('userId')
+      .where('userId', 'in', [idleUser.id, activeUser.id])
+      .execute();
+    expect(rows).toEqual([{ userId: activeUser.id }]);
   });
 
   test('is revoked on sign-out', async () => {

@@ -42,7 +42,7 @@ export async function enforceSignInLimit(
   }
 }
 
-/** Takes back an event that failed through no fault of the user. */
+/** Reverts enforceSignInLimit's increment, for an event that failed on the server. */
 export async function decrementSignInCounter(
   database: Database,
   limitName: LimitName,

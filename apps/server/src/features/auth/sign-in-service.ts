@@ -52,18 +52,19 @@ export async function sendSignInCode(
   await enforceSignInLimit(database, 'codesPerEmail', emailHash, now);
 
   const code = generateCode();
-  await upsertSignInCode(database, {
-    emailHash,
-    codeHash: computeHmac(context, `${email}:${code}`),
-    failedAttemptCount: 0,
-    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000),
-  });
   try {
     await mailer.sendEmail(buildSignInEmail(email, code, language));
   } catch (error) {
     await decrementSignInCounter(database, 'codesPerEmail', emailHash);
     throw convertMailError(error);
   }
+  // Stored last, so that a failed resend leaves the previous code valid.
+  await upsertSignInCode(database, {
+    emailHash,
+    codeHash: computeHmac(context, `${email}:${code}`),
+    failedAttemptCount: 0,
+    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000),
+  });
 }
 
 async function issueCredentials(
