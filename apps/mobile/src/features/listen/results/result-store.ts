@@ -12,7 +12,7 @@ import {
 import { isPendingResult, listenResultSchema, type ListenResult } from './listen-result.ts';
 
 /** Applies to pending results and to the others separately, so that a match never evicts one. */
-export const MAX_RESULT_COUNT = 30;
+export const MAX_RESULT_COUNT = 20;
 
 const RESULTS_FORMAT: StoredFormat<ListenResult[]> = {
   key: 'listen-results',
@@ -20,7 +20,7 @@ const RESULTS_FORMAT: StoredFormat<ListenResult[]> = {
   schema: z.array(listenResultSchema),
 };
 
-/** Features take up to 50 KB, so each pending result's have their own key. */
+/** Features take up to 80 KB, so each pending result's have their own key. */
 function getFeaturesFormat(resultId: string): StoredFormat<TuneFeatures> {
   return { key: `listen-features:${resultId}`, version: 1, schema: tuneFeaturesSchema };
 }
