@@ -73,15 +73,15 @@ export async function getPlayCountByTuneId(
       order by play_count desc, last_played_date desc, tune_id limit ${MOST_PLAYED_COUNT_PER_SESSION}
     ) most_played
   `;
-  // One JSON object costs the driver less than thousands of rows.
-  const { rows } = await sql<{ playCounts: Record<string, number> | null }>`
-    select json_object_agg(tune_id, play_count) as play_counts
+  // One JSON object costs less than thousands of rows, and its keys need no CamelCasePlugin.
+  const { rows } = await sql<{ counts: Record<string, number> | null }>`
+    select json_object_agg(tune_id, play_count) as counts
     from (
       select tune_id, sum(play_count) as play_count from session_tune_totals
       where session_id in (${OWN_SESSION_IDS})
         and (tune_id in (select tune_id from user_tunes) or tune_id in (${mostPlayedTuneIds}))
       group by tune_id
     ) totals
-  `.execute(transaction);
-  return rows[0]?.playCounts ?? {};
+  `.execute(transaction.withoutPlugins());
+  return rows[0]?.counts ?? {};
 }
