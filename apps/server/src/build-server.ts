@@ -1,8 +1,9 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { startNotificationListener } from './database/notifications.ts';
 import { registerAccountRoutes } from './features/accounts/account-routes.ts';
 import { registerAuthRoutes } from './features/auth/auth-routes.ts';
@@ -22,6 +23,7 @@ import { registerErrorHandling, sendError } from './http/error-handling.ts';
 import { registerHealthRoute } from './http/health-route.ts';
 import { logSerializers } from './http/log-serializers.ts';
 import { registerOpenApi } from './http/openapi.ts';
+import { compileResponseSerializer } from './http/response-serializer.ts';
 import { registerCloseStaleNightsJob } from './jobs/close-stale-nights-job.ts';
 import { registerDeleteExpiredCredentialsJob } from './jobs/delete-expired-credentials-job.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
@@ -66,7 +68,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
     frameworkErrors: (error, _request, reply) => sendError(reply, error),
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileResponseSerializer);
   server.addHook('onRequest', async (_request, reply) => {
     reply.header(SERVER_TIME_HEADER, clock.getNow().getTime());
   });
@@ -76,6 +78,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
+    zlibOptions: { level: constants.Z_BEST_SPEED },
     globalDecompression: false,
   });
   await registerOpenApi(server);

@@ -1,11 +1,14 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
+import { enablePreparedStatements } from './prepared-statements.ts';
 import type { Tables } from './tables/tables.ts';
 
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
 const POOL_SIZE = 10;
+/** A new connection has to prepare its statements again. */
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 3000,
@@ -27,9 +30,12 @@ export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Da
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // Only in pipeline mode does pg close the connection of a query that timed out.
     pipeline: true,
+    // Both settings suit short indexed queries on data in memory or on an SSD.
+    options: '-c jit=off -c random_page_cost=1.1',
     types: typeParsers,
   });
   // An "error" event without a listener would end the process.
@@ -37,7 +43,7 @@ export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Da
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

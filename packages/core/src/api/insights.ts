@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { dateSchema } from './common.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { sessionParamsSchema } from './sessions.ts';
 import { tuneSummarySchema } from './tunes.ts';
 
 export const MAX_COVERAGE_SESSION_COUNT = 20;
 const MAX_SESSION_TUNES_OFFSET = 100_000;
 
 const countSchema = z.int().nonnegative();
-const sessionParamsSchema = z.object({ sessionId: z.uuid() });
 
 const countedTuneSchema = tuneSummarySchema.extend({ playCount: countSchema });
 export type CountedTune = z.infer<typeof countedTuneSchema>;
