@@ -11,7 +11,7 @@ const DELIMITER = /[,;\t|]/;
 
 type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
 
-export interface CsvRow<Values> {
+interface CsvRow<Values> {
   values: Values;
   /** The line on which the row ends. */
   lineNumber: number;

@@ -80,12 +80,38 @@ test('reports ABC that does not parse, and stores it with the rest', async () =>
 });
 
 test('merges an absent tune into the one that now has its setting', async () => {
-  const mergedTune = await importNewTune();
-  const tune = buildCatalogTune({ settings: mergedTune.settings });
+  const mergedTune = await importNewTune({ archiveTuneId: 11 });
+  const tune = buildCatalogTune({ archiveTuneId: 10, settings: mergedTune.settings });
 
-  await importTunes([tune]);
+  await importTunes([tune, buildCatalogTune({ archiveTuneId: 12 })]);
 
   expect(await resolveTuneId(database, mergedTune.id)).toBe(tune.id);
+});
+
+test('does not merge an absent tune that lost only some of its settings', async () => {
+  const tune = await importNewTune({ archiveTuneId: 20, settings: [{}, {}] });
+  const [movedSetting, keptSetting] = tune.settings;
+
+  await importNewTune({ archiveTuneId: 21, settings: [movedSetting] });
+
+  expect(await findTune(database, tune.id)).toMatchObject({ id: tune.id, settings: [keptSetting] });
+});
+
+test('does not merge a tune that was split off after the file was written', async () => {
+  const splitTune = await importNewTune({ archiveTuneId: 31 });
+
+  await importNewTune({ archiveTuneId: 30, settings: [{}, ...splitTune.settings] });
+
+  expect(await resolveTuneId(database, splitTune.id)).toBe(splitTune.id);
+});
+
+test('returns a setting to a split tune when a newer file follows an older one', async () => {
+  const splitTune = await importNewTune({ archiveTuneId: 41 });
+  await importNewTune({ archiveTuneId: 40, settings: [{}, ...splitTune.settings] });
+
+  await importTunes([splitTune]);
+
+  expect((await findTune(database, splitTune.id)).settings).toEqual(splitTune.settings);
 });
 
 test('does not merge a tune that is still present after losing a setting', async () => {
@@ -101,8 +127,8 @@ test('does not merge a tune that is still present after losing a setting', async
 });
 
 test('does not restore a merged tune from an older file', async () => {
-  const mergedTune = await importNewTune();
-  const tune = await importNewTune({ settings: mergedTune.settings });
+  const mergedTune = await importNewTune({ archiveTuneId: 50 });
+  const tune = await importNewTune({ archiveTuneId: 51, settings: mergedTune.settings });
 
   await importTunes([mergedTune]);
 

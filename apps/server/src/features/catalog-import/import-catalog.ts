@@ -2,7 +2,7 @@ import type { Database } from '../../database/connection.ts';
 import { sendNotification } from '../../database/notifications.ts';
 import { insertPendingTunes } from '../tunes/catalog-repository.ts';
 import { runCatalogTransaction } from '../tunes/catalog-transaction.ts';
-import type { CatalogTune } from '../tunes/catalog-tune.ts';
+import type { CatalogTune, TuneMerge } from '../tunes/catalog-tune.ts';
 import { findImpliedMerges } from '../tunes/find-merges.ts';
 import { mergeTunes } from '../tunes/merge-tunes.ts';
 import { saveTunes } from '../tunes/save-tunes.ts';
@@ -10,19 +10,26 @@ import { saveTunes } from '../tunes/save-tunes.ts';
 /** Other catalogue writers wait for at most one batch. */
 const BATCH_TUNE_COUNT = 500;
 
-export interface ImportReporter {
+interface ImportReporter {
   reportProgress: (savedTuneCount: number) => void;
   reportWarning: (message: string) => void;
 }
 
-export interface ImportSummary {
+interface ImportSummary {
   changedSettingCount: number;
   mergeCount: number;
 }
 
+/** Archive ids ascend, so a tune above the file's highest id is newer than the file, not merged. */
+async function findMerges(database: Database, tunes: CatalogTune[]): Promise<TuneMerge[]> {
+  const maxArchiveTuneId = tunes.reduce((max, tune) => Math.max(max, tune.archiveTuneId ?? 0), 0);
+  const merges = await findImpliedMerges(database, tunes);
+  return merges.filter(({ mergedArchiveTuneId }) => (mergedArchiveTuneId ?? 0) <= maxArchiveTuneId);
+}
+
 /** Runs before the settings are saved, since saving them erases the evidence of a merge. */
 async function applyMerges(database: Database, tunes: CatalogTune[]): Promise<number> {
-  const merges = await findImpliedMerges(database, tunes);
+  const merges = await findMerges(database, tunes);
   const targetTuneIds = new Set(merges.map(({ tuneId }) => tuneId));
   const targetTunes = tunes.filter(({ id }) => targetTuneIds.has(id));
   await runCatalogTransaction(database, (transaction) =>

@@ -21,10 +21,7 @@ export async function cacheArchiveTune(
   if (tune) {
     const impliedMerges = await findImpliedMerges(database, [tune]);
     await saveTunes(database, [tune]);
-    for (const { hasMovedEverySetting, ...merge } of impliedMerges) {
-      // A tune that lost only some of its settings may have been split, and still exist.
-      if (hasMovedEverySetting) await mergeTunes(database, merge);
-    }
+    for (const merge of impliedMerges) await mergeTunes(database, merge);
     if (tune.id !== requestedTuneId) {
       await mergeTunes(database, { mergedTuneId: requestedTuneId, tuneId: tune.id });
     }

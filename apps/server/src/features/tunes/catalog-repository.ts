@@ -1,7 +1,6 @@
 import type { Setting } from '@tune-tracker/core/api/tunes.ts';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
-import { markSettingsChanged } from './catalog-transaction.ts';
 import type { CatalogTune, TuneListing } from './catalog-tune.ts';
 
 export interface TuneSetting extends Setting {
@@ -88,6 +87,20 @@ export async function upsertTunes(
       updated_at = case when ${hasNewContent} then clock_timestamp() else stored.updated_at end,
       revision = default
     where ${hasNewContent} or stored.popularity <> excluded.popularity
+  `.execute(transaction);
+}
+
+/** Updates the columns of `tuneIds` that follow from their settings. */
+export async function markSettingsChanged(
+  transaction: DatabaseTransaction,
+  tuneIds: string[],
+): Promise<void> {
+  await sql`
+    update tunes set
+      key = (select key from settings where tune_id = tunes.id order by position limit 1),
+      updated_at = clock_timestamp(),
+      revision = default
+    where id = any(${tuneIds})
   `.execute(transaction);
 }
 

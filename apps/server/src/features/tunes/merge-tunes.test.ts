@@ -6,6 +6,8 @@ import { createTune } from '../../../../../test/support/factories/tunes.ts';
 import { addUserTune } from '../../../../../test/support/factories/user-tunes.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
+import { waitUntil } from '../../../../../test/support/wait-until.ts';
+import { lockNight } from '../live-log/night-repository.ts';
 import { mergeTunes } from './merge-tunes.ts';
 import { findTune, resolveTuneId } from './tune-repository.ts';
 
@@ -20,6 +22,31 @@ async function createTunePair() {
 async function logBothTunes({ mergedTuneId, tuneId }) {
   const session = await createSession(database);
   return createNight(database, { sessionId: session.id, sets: [[mergedTuneId], [tuneId]] });
+}
+
+async function hasBlockedQuery() {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+  return rows.length > 0;
+}
+
+/** Takes addTune's two locks in its order, and starts `merge` between them. */
+async function mergeWhileLogging(merge, night) {
+  let merging;
+  await database.transaction().execute(async (transaction) => {
+    await lockNight(transaction, night.id);
+    merging = Promise.allSettled([mergeTunes(database, merge)]);
+    await waitUntil(hasBlockedQuery);
+    await sql`
+      insert into set_tunes (id, client_id, set_id, tune_id, position, logged_at)
+      values (
+        gen_random_uuid(), gen_random_uuid(), ${night.sets[0].id}, ${merge.mergedTuneId}, 3, now()
+      )
+    `.execute(transaction);
+  });
+  const [outcome] = await merging;
+  return outcome;
 }
 
 test("appends the merged tune's settings", async () => {
@@ -83,6 +110,13 @@ test('advances the version of a night that logged the merged tune', async () => 
 
   const { rows } = await sql`select version from nights where id = ${night.id}`.execute(database);
   expect(rows[0].version).toBeGreaterThan(night.version);
+});
+
+test('does not deadlock with a request that logs the merged tune', async () => {
+  const merge = await createTunePair();
+  const night = await logBothTunes(merge);
+
+  expect(await mergeWhileLogging(merge, night)).toEqual({ status: 'fulfilled' });
 });
 
 test('resolves an id through two merges', async () => {
