@@ -11,7 +11,7 @@ const JUMP_COST = 110;
 const KEY_BIAS_WEIGHT = 0.4;
 
 /** What a melody earns for each pitch, as `profile[quaverIndex][pitchIndex]`. */
-export type ScoreProfile = Int8Array[];
+type ScoreProfile = Int8Array[];
 
 export function buildScoreProfile(quaverScores: QuaverScores): ScoreProfile {
   const classScoresByQuaver = quaverScores.map(foldOctaves);

@@ -12,14 +12,14 @@ export interface RankedTune {
 export interface Evidence {
   intercept: number;
   /** Score above the fourth tune's, so that near-identical candidates do not lower each other. */
-  lead: number;
+  marginOverBaseline: number;
   /** Score below the best candidate's. */
-  deficit: number;
+  marginBelowBest: number;
   /** A merely related tune also gains score with time, so a longer recording needs more. */
   rootQuaverCount: number;
 }
 
-export interface CandidateEvidence {
+interface CandidateEvidence {
   tuneId: string;
   settingId: string;
   evidence: Evidence;
@@ -27,28 +27,28 @@ export interface CandidateEvidence {
 
 /** The output of benchmarks/listen/fit-confidence.ts. Refit after any change to the scores. */
 const CONFIDENCE_WEIGHTS: Evidence = {
-  intercept: 1.5,
-  lead: 2.65,
-  deficit: -3.31,
+  intercept: 1.38,
+  marginOverBaseline: 2.66,
+  marginBelowBest: -3.11,
   rootQuaverCount: -1.16,
 };
 /** The model is not extrapolated to recordings shorter than those it was fitted on. */
 const MIN_FITTED_QUAVER_COUNT = 30;
 /** Bounds the fourth tune's score, which is low in a small index and high among duplicates. */
-const MIN_RIVAL_SCORE = 0;
-const MAX_RIVAL_SCORE = 2;
+const MIN_BASELINE_SCORE = 0;
+const MAX_BASELINE_SCORE = 2;
 
 /** Returns the first MAX_CANDIDATE_COUNT of `rankedTunes` (best first) with their evidence. */
 export function listCandidateEvidence(rankedTunes: RankedTune[]): CandidateEvidence[] {
-  const fourthScore = rankedTunes[MAX_CANDIDATE_COUNT]?.score ?? MIN_RIVAL_SCORE;
-  const rivalScore = Math.min(Math.max(fourthScore, MIN_RIVAL_SCORE), MAX_RIVAL_SCORE);
+  const fourthScore = rankedTunes[MAX_CANDIDATE_COUNT]?.score ?? MIN_BASELINE_SCORE;
+  const baselineScore = Math.min(Math.max(fourthScore, MIN_BASELINE_SCORE), MAX_BASELINE_SCORE);
   return rankedTunes.slice(0, MAX_CANDIDATE_COUNT).map(({ tuneId, settingId, score }) => ({
     tuneId,
     settingId,
     evidence: {
       intercept: 1,
-      lead: score - rivalScore,
-      deficit: rankedTunes[0]!.score - score,
+      marginOverBaseline: score - baselineScore,
+      marginBelowBest: rankedTunes[0]!.score - score,
       // The best tune's count for all, so that confidence falls with rank.
       rootQuaverCount: Math.sqrt(Math.max(rankedTunes[0]!.quaverCount, MIN_FITTED_QUAVER_COUNT)),
     },
@@ -59,8 +59,8 @@ export function listCandidateEvidence(rankedTunes: RankedTune[]): CandidateEvide
 export function computeConfidence(evidence: Evidence, weights = CONFIDENCE_WEIGHTS): number {
   const logOdds =
     weights.intercept * evidence.intercept +
-    weights.lead * evidence.lead +
-    weights.deficit * evidence.deficit +
+    weights.marginOverBaseline * evidence.marginOverBaseline +
+    weights.marginBelowBest * evidence.marginBelowBest +
     weights.rootQuaverCount * evidence.rootQuaverCount;
   return 1 / (1 + Math.exp(-logOdds));
 }

@@ -5,8 +5,8 @@ import { estimateTempos } from './tempo.ts';
 import { MAX_HYPOTHESIS_COUNT } from './tune-features.ts';
 
 /** A rhythm is a cycle of quaver durations, relative to their mean. */
-export const STRAIGHT_RHYTHM = [1];
-export const SWUNG_RHYTHM = [1.27, 0.73];
+const STRAIGHT_RHYTHM = [1];
+const SWUNG_RHYTHM = [1.27, 0.73];
 /** The swung rhythm has more freedom, so it must fit better by this much per quaver. */
 const SWING_COST = 0.05;
 /** Cost of a quaver per squared logarithm of its duration over the expected one. */
@@ -36,7 +36,7 @@ function buildDurationModel(expectedFrames: number) {
  * Finds the grid that best combines strong onsets with a steady `rhythm`, by dynamic programming.
  * State `frameIndex * rhythm.length + phase` means that a quaver of that phase ends at that frame.
  */
-export function trackQuavers(
+function trackQuavers(
   onsetCurve: Float32Array,
   quaversPerSecond: number,
   rhythm: number[],

@@ -1,5 +1,5 @@
-export const MIN_SAMPLE_RATE_HZ = 8_000;
-export const MAX_SAMPLE_RATE_HZ = 192_000;
+const MIN_SAMPLE_RATE_HZ = 8_000;
+const MAX_SAMPLE_RATE_HZ = 192_000;
 
 /** Zero crossings of the windowed sinc on each side of its centre. */
 const ZERO_CROSSING_COUNT = 4;

@@ -3,10 +3,10 @@ import type { QuaverScores, TuneFeatures } from './tune-features.ts';
 
 /** A less likely tempo hypothesis gets a smaller search and a higher cost. */
 const EFFORT_BY_HYPOTHESIS = [
-  { beamWidth: 64, shortlistSize: 220, cost: 0 },
-  { beamWidth: 32, shortlistSize: 60, cost: 0.9 },
-  { beamWidth: 20, shortlistSize: 40, cost: 1.1 },
-  { beamWidth: 20, shortlistSize: 30, cost: 1.5 },
+  { beamWidth: 40, shortlistSize: 130, cost: 0 },
+  { beamWidth: 20, shortlistSize: 40, cost: 0.9 },
+  { beamWidth: 12, shortlistSize: 25, cost: 1.1 },
+  { beamWidth: 12, shortlistSize: 25, cost: 1.5 },
 ];
 /** Cheapest are instruments a tone or a semitone off, then keys a fifth apart. */
 const TRANSPOSITION_COSTS = [0, 45, 50, 65, 70, 55, 75, 55, 70, 65, 45, 50];

@@ -17,7 +17,7 @@ const MAX_NGRAM_POSTING_COUNT = 4_000;
 const KEYS_PER_STEP = 64;
 const MELODIES_PER_STEP = 256;
 
-export interface ShortlistEntry {
+interface ShortlistEntry {
   melody: IndexedMelody;
   /** Semitones from the written key up to the played key, 0 to 11. */
   transposition: number;

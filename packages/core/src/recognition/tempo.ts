@@ -21,7 +21,7 @@ const QUAVER_GROUP_SIZES = [1, 2, 3];
 /** Tempos closer than this fraction give the same quavers. */
 const MIN_TEMPO_DIFFERENCE = 0.07;
 
-export interface TempoEstimate {
+interface TempoEstimate {
   quaversPerSecond: number;
   /** Amplitude of the onset curve at this tempo and at its beats. */
   periodicity: number;

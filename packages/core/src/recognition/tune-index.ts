@@ -14,7 +14,7 @@ export type NgramPattern = (typeof NGRAM_PATTERNS)[number];
 /** An n-gram is the intervals from its first quaver, modulo 12, as digits of a base-12 number. */
 const NGRAM_COUNT = PITCH_CLASS_COUNT ** NGRAM_PATTERNS[0].length;
 /** Eight repeated parts of a reel. It bounds the duration of one alignment. */
-const MAX_MELODY_QUAVERS = 1_024;
+const MAX_INDEXED_QUAVERS = 1_024;
 /** The opening is appended to each melody, because players go straight round again. */
 const WRAP_AROUND_QUAVERS = 16;
 const NGRAMS_PER_STEP = 20_000;
@@ -58,7 +58,7 @@ export interface TuneIndex {
 }
 
 function listPitches({ pitchSignature, firstPitch }: IndexedSetting): Uint8Array {
-  const quaverCount = Math.min(pitchSignature.length + 1, MAX_MELODY_QUAVERS);
+  const quaverCount = Math.min(pitchSignature.length + 1, MAX_INDEXED_QUAVERS);
   const pitches = new Uint8Array(quaverCount + Math.min(quaverCount, WRAP_AROUND_QUAVERS));
   pitches[0] = firstPitch;
   for (let index = 1; index < quaverCount; index++) {
@@ -119,12 +119,12 @@ function insertPostings(
 function* buildTable(
   melodies: IndexedMelody[],
   pattern: NgramPattern,
+  keyBuffer: Int32Array,
   postingCounts: Int32Array,
 ): Steps<NgramTable> {
-  const keys = new Int32Array(melodies.reduce((sum, { pitches }) => sum + pitches.length, 0));
   const keyOffsets = new Int32Array(melodies.length + 1);
   const getKeys = (melodyIndex: number) =>
-    keys.subarray(keyOffsets[melodyIndex], keyOffsets[melodyIndex + 1]);
+    keyBuffer.subarray(keyOffsets[melodyIndex], keyOffsets[melodyIndex + 1]);
   const recentKeys = new Int32Array(RECENT_KEY_COUNT);
   const postingOffsets = new Int32Array(NGRAM_COUNT + 1);
 
@@ -133,7 +133,7 @@ function* buildTable(
       pitches,
       pattern,
       recentKeys,
-      keys.subarray(keyOffsets[melodyIndex]),
+      keyBuffer.subarray(keyOffsets[melodyIndex]),
     );
     keyOffsets[melodyIndex + 1] = keyOffsets[melodyIndex]! + keyCount;
     postingCounts[melodyIndex]! += keyCount;
@@ -162,9 +162,10 @@ export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex
   }
 
   const tables: NgramTable[] = [];
+  const keyBuffer = new Int32Array(melodies.reduce((sum, { pitches }) => sum + pitches.length, 0));
   const postingCounts = new Int32Array(melodies.length);
   for (const pattern of NGRAM_PATTERNS) {
-    tables.push(yield* buildTable(melodies, pattern, postingCounts));
+    tables.push(yield* buildTable(melodies, pattern, keyBuffer, postingCounts));
   }
   return { melodies, tables, postingCounts };
 }

@@ -4,7 +4,7 @@ import { InvalidAbcError, type AbcSource } from './abc-source.ts';
 /** Absorbs the rounding error that sums of tuplet durations accumulate. */
 const TIME_TOLERANCE_QUAVERS = 1e-3;
 
-export interface PitchSignature {
+interface PitchSignature {
   /** Semitones from each quaver to the next, with repeats expanded. A held note or rest gives 0. */
   pitchSignature: number[];
   /** MIDI number of the first note. */

@@ -9,7 +9,7 @@ import { computePitchSignature } from '@tune-tracker/core/tunes/pitch-signature.
 import type { CatalogTune } from '../tunes/catalog-tune.ts';
 import type { MonoAudio } from './wav-files.ts';
 
-export interface Identification {
+interface Identification {
   features: TuneFeatures;
   /** Best first, before the display threshold. */
   candidates: MatchCandidate[];
