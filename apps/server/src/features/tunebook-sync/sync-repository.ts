@@ -52,6 +52,7 @@ export async function deleteSync(transaction: DatabaseTransaction, userId: strin
   await transaction.deleteFrom('tunebookSyncs').where('userId', '=', userId).execute();
 }
 
+/** `updated_at` is the epoch, so that a change still queued on the user's phone counts as later. */
 export async function insertSyncedTunes(
   transaction: DatabaseTransaction,
   { userId, status }: SyncRow,
@@ -60,7 +61,7 @@ export async function insertSyncedTunes(
 ): Promise<void> {
   await sql`
     insert into user_tunes (user_id, tune_id, status, source, added_at, updated_at)
-    select ${userId}, unnest(${tuneIds}::uuid[]), ${status}, 'sync', ${now}, ${now}
+    select ${userId}, unnest(${tuneIds}::uuid[]), ${status}, 'sync', ${now}, timestamptz 'epoch'
     on conflict do nothing
   `.execute(transaction);
 }

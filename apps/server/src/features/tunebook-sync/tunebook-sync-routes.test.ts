@@ -81,6 +81,23 @@ describe('the list', () => {
     ]);
   });
 
+  test('takes a status that was chosen offline before the sync and arrives after it', async () => {
+    const tune = await createTune(database);
+    const change = {
+      type: 'setStatus',
+      clientId: crypto.randomUUID(),
+      createdAt: '2020-01-01T00:00:00.000Z',
+      tuneId: tune.id,
+      status: 'want',
+      source: 'manual',
+    };
+    await syncTunes([tune]);
+
+    await sendRequest('POST', '/me/tunes/changes', { user, body: { changes: [change] } });
+
+    expect(await listOwnTunes(testServer, user)).toMatchObject([{ status: 'want' }]);
+  });
+
   test('keeps a tune that has left the tunebook', async () => {
     await syncTunes([await createTune(database)]);
 
