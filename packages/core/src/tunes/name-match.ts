@@ -26,7 +26,7 @@ export interface ParsedName {
   compactText: string;
 }
 
-export interface NameMatch {
+interface NameMatch {
   quality: MatchQuality;
   nameIndex: number;
 }
@@ -81,10 +81,22 @@ export function isCandidateWord({ lookupWord }: ParsedQuery, word: string): bool
   return isMistypedWord(lookupWord, word);
 }
 
+/**
+ * A short `lookupWord` is looked up without typing errors, so the query's other words of its length
+ * select candidates too: "cop of tea" reaches a name by "tea".
+ */
+export function listExtraLookupWords({ lookupWord, wordPrefixes }: ParsedQuery): string[] {
+  if (lookupWord.length !== APPROXIMATE_QUERY_MIN_WORD_LENGTH) return [];
+  return wordPrefixes
+    .map((prefix) => prefix.trim())
+    .filter((word) => word !== lookupWord && word.length === lookupWord.length)
+    .filter((word) => !TYPE_WORDS.includes(word));
+}
+
 /** Returns the `compactText` of each name that could match `query` exactly. */
 export function listExactTexts({ compactText }: ParsedQuery): string[] {
   const textsWithoutType = TUNE_TYPES.map(getCompactText)
-    .filter((type) => compactText.endsWith(type))
+    .filter((type) => compactText !== type && compactText.endsWith(type))
     .map((type) => compactText.slice(0, -type.length));
   return [compactText, ...textsWithoutType];
 }

@@ -21,6 +21,8 @@ describe('matching', () => {
     buildTune('The Swallow Tail'),
     buildTune("The Connaughtman's Rambles"),
     buildTune("O'Neill's March"),
+    buildTune('Tam Lin'),
+    buildTune('The Cup of Tea'),
     buildTune('100% Proof'),
     buildTune('Take_Two'),
   ];
@@ -46,6 +48,10 @@ describe('matching', () => {
     ['swallowtail', 'The Swallow Tail'],
     ['connachtmans', "The Connaughtman's Rambles"],
     ['o neills', "O'Neill's March"],
+    ['tamlin', 'Tam Lin'],
+    ['tamlin reel', 'Tam Lin'],
+    ['cop of tea', 'The Cup of Tea'],
+    ['cup of tae', 'The Cup of Tea'],
     ['%', '100% Proof'],
     ['_', 'Take_Two'],
   ])('%j finds only %j', (query, expectedName) => {

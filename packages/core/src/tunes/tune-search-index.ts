@@ -1,6 +1,7 @@
 import {
   isCandidateWord,
   listExactTexts,
+  listExtraLookupWords,
   matchNames,
   parseName,
   parseQuery,
@@ -46,6 +47,12 @@ function addPosting(postings: Postings, key: string, slot: number, isNewSlot: bo
   const slots = postings.get(key);
   if (!slots) postings.set(key, [slot]);
   else if (isNewSlot || !slots.includes(slot)) slots.push(slot);
+}
+
+function flagPostings(flags: Uint8Array, postings: Postings, keys: string[]): void {
+  for (const key of keys) {
+    for (const slot of postings.get(key) ?? []) flags[slot] = 1;
+  }
 }
 
 function matchTune<Tune extends SearchableTune>(
@@ -117,6 +124,20 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
     const query = parseQuery(queryText);
     if (!query) return [];
     const isCandidate = this.flagCandidates(query);
+    const matches = this.matchCandidates(query, isCandidate, ranking);
+    const extraWords = listExtraLookupWords(query);
+    if (extraWords.length === 0 || matches.some(isGoodMatch)) return matches;
+
+    // A word such as "and" adds thousands of candidates, so only a failed search looks these up.
+    flagPostings(isCandidate, this.slotsByWord, extraWords);
+    return this.matchCandidates(query, isCandidate, ranking);
+  }
+
+  private matchCandidates(
+    query: ParsedQuery,
+    isCandidate: Uint8Array,
+    ranking: SearchRanking,
+  ): TuneMatch<Tune>[] {
     const isPromoted = this.flagPromotedTunes(query, ranking);
 
     const bestMatches: RankedMatch<Tune>[] = [];
@@ -150,15 +171,15 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
       if (!isCandidateWord(query, word)) return;
       for (const slot of slots) flags[slot] = 1;
     });
+    // "tamlin" shares no word with "Tam Lin".
+    flagPostings(flags, this.slotsByCompactText, listExactTexts(query));
     return flags;
   }
 
   /** Flags the tunes that can rank above a more popular one: exact, own or played. */
   private flagPromotedTunes(query: ParsedQuery, ranking: SearchRanking): Uint8Array {
     const flags = new Uint8Array(this.tunesBySlot.length);
-    for (const text of listExactTexts(query)) {
-      for (const slot of this.slotsByCompactText.get(text) ?? []) flags[slot] = 1;
-    }
+    flagPostings(flags, this.slotsByCompactText, listExactTexts(query));
     for (const tuneIds of [ranking.ownTuneIds, ranking.playCountByTuneId]) {
       for (const tuneId of tuneIds?.keys() ?? []) {
         const slot = this.slotById.get(tuneId);

@@ -5,7 +5,7 @@ import {
   searchTunesEndpoint,
 } from '@tune-tracker/core/api/tunes.ts';
 import { straightenApostrophes } from '@tune-tracker/core/tunes/tune-name.ts';
-import { isGoodMatch } from '@tune-tracker/core/tunes/tune-search-index.ts';
+import { isGoodMatch } from '@tune-tracker/core/tunes/tune-ranking.ts';
 import type { FastifyInstance } from 'fastify';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
