@@ -1,11 +1,10 @@
 import type { AccidentalName, KeySignature } from 'abcjs';
 
-const MIDDLE_C_MIDI_PITCH = 60;
-const NOTE_LETTERS = 'CDEFGAB';
-const NATURAL_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
-
+export const MIDDLE_C_MIDI_PITCH = 60;
 export const SEMITONES_PER_OCTAVE = 12;
+export const NOTE_LETTERS = 'CDEFGAB';
 
+const NATURAL_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 const ACCIDENTAL_SEMITONES: Record<AccidentalName, number> = {
   dblflat: -2,
   flat: -1,
@@ -15,6 +14,17 @@ const ACCIDENTAL_SEMITONES: Record<AccidentalName, number> = {
   sharp: 1,
   dblsharp: 2,
 };
+
+/** Returns the index in NOTE_LETTERS of the note at `staffPosition`. */
+export function getDegree(staffPosition: number): number {
+  return ((staffPosition % NOTE_LETTERS.length) + NOTE_LETTERS.length) % NOTE_LETTERS.length;
+}
+
+export function getNaturalMidiPitch(staffPosition: number): number {
+  const octave = Math.floor(staffPosition / NOTE_LETTERS.length);
+  const semitones = NATURAL_SEMITONES[getDegree(staffPosition)] ?? 0;
+  return MIDDLE_C_MIDI_PITCH + octave * SEMITONES_PER_OCTAVE + semitones;
+}
 
 /** Converts staff positions to MIDI pitches under the key signature and the bar's accidentals. */
 export class PitchReader {
@@ -36,13 +46,10 @@ export class PitchReader {
     if (writtenAccidental !== undefined) {
       this.barAccidentalsByPosition.set(staffPosition, writtenAccidental);
     }
-    const octave = Math.floor(staffPosition / NOTE_LETTERS.length);
-    const degree = staffPosition - octave * NOTE_LETTERS.length;
     const accidental =
       this.barAccidentalsByPosition.get(staffPosition) ??
-      this.keyAccidentalsByDegree.get(degree) ??
+      this.keyAccidentalsByDegree.get(getDegree(staffPosition)) ??
       'natural';
-    const naturalSemitones = octave * SEMITONES_PER_OCTAVE + (NATURAL_SEMITONES[degree] ?? 0);
-    return MIDDLE_C_MIDI_PITCH + naturalSemitones + ACCIDENTAL_SEMITONES[accidental];
+    return getNaturalMidiPitch(staffPosition) + ACCIDENTAL_SEMITONES[accidental];
   }
 }

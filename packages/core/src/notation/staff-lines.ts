@@ -10,10 +10,10 @@ function createBarLine(type: VoiceItemBar['type']): VoiceItemBar {
 }
 
 function getChangedKey(previousBar: WrittenBar, bar: WrittenBar): KeySignature | undefined {
-  const [previousName, name] = [previousBar, bar].map(({ signatures: { key } }) =>
-    [key?.root, key?.acc, key?.mode].join(),
+  const [previousSigns, signs] = [previousBar, bar].map(({ signatures: { key } }) =>
+    key?.accidentals?.map(({ note, acc }) => note + acc).join(),
   );
-  return name === previousName ? undefined : bar.signatures.key;
+  return signs === previousSigns ? undefined : bar.signatures.key;
 }
 
 function getChangedMeter(previousBar: WrittenBar | undefined, bar: WrittenBar): Meter | undefined {

@@ -15,7 +15,7 @@ export const QUAVERS_PER_WHOLE_NOTE = 8;
 /** No note head or rest stands for more than a dotted breve. */
 const MAX_NOTE_QUAVERS = 24;
 
-type Staff = NonNullable<TuneLine['staff']>[number];
+export type Staff = NonNullable<TuneLine['staff']>[number];
 type StaffSignatures = Pick<Staff, 'clef' | 'key' | 'meter'>;
 
 interface WrittenNote {
@@ -61,7 +61,7 @@ function getMeterQuavers(meter: Meter | undefined): number {
   return (wholeNoteCount > 0 ? wholeNoteCount : 1) * QUAVERS_PER_WHOLE_NOTE;
 }
 
-/** Drops the naturals that cancel the previous key; abcjs does not transpose them. */
+/** Drops the naturals that cancel the previous key, which would repeat on every new line. */
 function removeNaturals(key: KeySignature): KeySignature {
   return { ...key, accidentals: key.accidentals?.filter(({ acc }) => acc !== 'natural') };
 }
