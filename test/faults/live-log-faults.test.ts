@@ -5,11 +5,12 @@ import { runFaultTest } from '../../benchmarks/live-log/faults/run-fault-test.ts
 const OPTIONS = { seed: 6, mutationCount: 300 };
 const RUN_TIMEOUT_MS = 240_000;
 
-/** The server's inserts into processed_mutations then succeed and store nothing. */
+/** The servers then never find a stored result, and can store one a second time. */
 function disableDeduplication(database) {
-  return sql`create rule skip_insert as on insert to processed_mutations do instead nothing`.execute(
-    database,
-  );
+  return sql`
+    create or replace function find_mutation_result(target_client_id uuid) returns jsonb return null::jsonb;
+    alter table processed_mutations drop constraint processed_mutations_pkey;
+  `.execute(database);
 }
 
 describe('5 phones and 2 servers under faults', () => {

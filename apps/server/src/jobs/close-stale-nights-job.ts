@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import { closeStaleNights } from '../features/live-log/night-repository.ts';
 import { deleteExpiredPresences } from '../features/live-log/presence-repository.ts';
+import { deleteExpiredMutationResults } from '../features/live-log/processed-mutation-repository.ts';
 import type { ServerContext } from '../server-context.ts';
 import { scheduleRecurringJob } from './job-queue.ts';
 
-/** Every write enforces the 6-hour limit itself. This job only records the close. */
+/** Every write enforces the 6-hour limit itself. This job records the close, and deletes expired rows. */
 export function registerCloseStaleNightsJob(
   server: FastifyInstance,
   context: ServerContext,
@@ -16,6 +17,7 @@ export function registerCloseStaleNightsJob(
     async runJob() {
       await closeStaleNights(database, clock.getNow());
       await deleteExpiredPresences(database, clock.getNow());
+      await deleteExpiredMutationResults(database, clock.getNow());
     },
   });
 }

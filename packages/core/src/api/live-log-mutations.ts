@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createTextSchema, timestampSchema } from './common.ts';
+import { createNameSchema, timestampSchema } from './common.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const TYPED_NAME_MAX_LENGTH = 100;
-export const typedNameSchema = createTextSchema(TYPED_NAME_MAX_LENGTH).min(1);
+export const typedNameSchema = createNameSchema(TYPED_NAME_MAX_LENGTH).min(1);
 
 const commonFields = { clientId: z.uuid(), createdAt: timestampSchema };
 const sessionFields = { ...commonFields, sessionId: z.uuid() };

@@ -2,7 +2,7 @@ import type { Night } from '../api/nights.ts';
 import { DAY_MS, HOUR_MS } from '../calendar/epoch-day.ts';
 
 export const MAX_NIGHT_DURATION_MS = 6 * HOUR_MS;
-export const EDIT_PERIOD_MS = 7 * DAY_MS;
+const EDIT_PERIOD_MS = 7 * DAY_MS;
 export const MAX_ENTRIES_PER_NIGHT = 500;
 /** Counts removed sets too. */
 export const MAX_SETS_PER_NIGHT = 500;

@@ -9,7 +9,11 @@ const CREATE_TABLES = sql`
     opened_by uuid references users on delete set null,
     opened_at timestamptz(3) not null,
     closed_at timestamptz,
-    version integer not null default 1
+    version integer not null default 1,
+    -- update_night_totals maintains these. set_count omits empty sets.
+    set_count integer not null default 0,
+    tune_count integer not null default 0,
+    max_entry_position integer not null default 0
   );
   create unique index on nights (session_id, date) where status = 'open';
   create index on nights (session_id, opened_at, id);
@@ -42,13 +46,22 @@ const CREATE_TABLES = sql`
   create index on set_tunes (tune_id);
   create index on set_tunes (logged_by, logged_at, id);
 
+  -- Each user who has logged an entry in each night, including an entry that was later removed.
+  create table night_authors (
+    user_id uuid not null references users on delete cascade,
+    night_id uuid not null references nights,
+    primary key (user_id, night_id)
+  );
+
   -- Holds accepted mutations only, so that a retry of a rejected one is evaluated again.
   create table processed_mutations (
     user_id uuid not null references users on delete cascade,
     client_id uuid not null,
     result jsonb not null,
+    processed_at timestamptz not null,
     primary key (user_id, client_id)
   );
+  create index on processed_mutations (processed_at);
 
   -- One row per signed-in socket. The rows of a process that dies expire.
   create table night_presences (
@@ -104,19 +117,33 @@ const CREATE_POLICIES = sql`
 `;
 
 // A "security definer" function runs with its owner's rights, outside the policies.
+// PL/pgSQL caches its plans, whereas an SQL function is planned again for every statement.
 const CREATE_FUNCTIONS = sql`
   -- Under update_own, a co-logger's SELECT ... FOR UPDATE would return no row and take no lock.
   create function lock_night(night_id uuid) returns setof nights
-  language sql security definer begin atomic
-    select * from nights where id = night_id for no key update;
-  end;
+  language plpgsql security definer set search_path from current as $$ begin
+    return query select * from nights where id = night_id for no key update;
+  end $$;
+
+  -- Volatile, so that it sees a result that was committed while its statement waited for a lock.
+  create function find_mutation_result(target_client_id uuid) returns jsonb
+  language plpgsql volatile as $$ begin
+    return (
+      select result from processed_mutations
+      where user_id = get_current_user_id() and client_id = target_client_id
+    );
+  end $$;
 
   -- Returns the new version.
   create function publish_night_change(night_id uuid) returns integer
-  language sql security definer begin atomic
-    select pg_notify('night_changed', night_id::text);
-    update nights set version = version + 1 where id = night_id returning version;
-  end;
+  language plpgsql security definer set search_path from current as $$
+  declare
+    new_version integer;
+  begin
+    perform pg_notify('night_changed', night_id::text);
+    update nights set version = version + 1 where id = night_id returning version into new_version;
+    return new_version;
+  end $$;
 
   -- Locks in id order, so that two calls cannot deadlock.
   create function publish_night_changes(night_ids uuid[]) returns void
@@ -128,10 +155,46 @@ const CREATE_FUNCTIONS = sql`
 
   -- The restricted role sees how many users are present, and not who they are.
   create function count_participants(target_night_id uuid, instant timestamptz) returns bigint
-  language sql stable security definer return (
-    select count(distinct user_id) from night_presences
-    where night_id = target_night_id and expires_at > instant
-  );
+  language plpgsql stable security definer set search_path from current as $$ begin
+    return (
+      select count(distinct user_id) from night_presences
+      where night_id = target_night_id and expires_at > instant
+    );
+  end $$;
+`;
+
+// Each changed entry finds its night through a scalar subquery. A join's cached plan would depend
+// on how many entries the connection's first statement changed.
+const CREATE_DERIVED_DATA_TRIGGERS = sql`
+  create function update_night_totals() returns trigger
+  language plpgsql security definer set search_path from current set jit = off as $$ begin
+    update nights set (set_count, tune_count, max_entry_position) = (
+      select count(distinct set_id), count(*), coalesce(max(set_tunes.position), 0)
+      from sets join set_tunes on set_id = sets.id where night_id = nights.id
+    )
+    where id = any(array(
+      select distinct (select night_id from sets where id = set_id) from changed_entries
+    ));
+    return null;
+  end $$;
+  create trigger update_totals_after_insert after insert on set_tunes
+    referencing new table as changed_entries
+    for each statement execute function update_night_totals();
+  create trigger update_totals_after_delete after delete on set_tunes
+    referencing old table as changed_entries
+    for each statement execute function update_night_totals();
+
+  create function insert_night_authors() returns trigger
+  language plpgsql security definer set search_path from current set jit = off as $$ begin
+    insert into night_authors (user_id, night_id)
+    select distinct logged_by, (select night_id from sets where id = set_id)
+    from new_entries where logged_by is not null
+    on conflict do nothing;
+    return null;
+  end $$;
+  create trigger insert_authors after insert on set_tunes
+    referencing new table as new_entries
+    for each statement execute function insert_night_authors();
 `;
 
 // Snapshots contain display names and tune names, so a change to either is a change to the night.
@@ -140,9 +203,9 @@ const CREATE_SNAPSHOT_TRIGGERS = sql`
   language plpgsql security definer set search_path from current as $$ begin
     perform publish_night_changes(array(
       select id from nights where opened_by = old.id
-      union select night_id from sets where created_by = old.id
-      union select night_id from sets
-        where id in (select set_id from set_tunes where logged_by = old.id)
+      union select night_id from night_authors where user_id = old.id
+      -- A snapshot has the id of a set's creator, and not the display name.
+      union select night_id from sets where created_by = old.id and tg_op = 'DELETE'
     ));
     return old;
   end $$;
@@ -175,5 +238,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await CREATE_TABLES.execute(database);
   await CREATE_POLICIES.execute(database);
   await CREATE_FUNCTIONS.execute(database);
+  await CREATE_DERIVED_DATA_TRIGGERS.execute(database);
   await CREATE_SNAPSHOT_TRIGGERS.execute(database);
 }

@@ -1,5 +1,5 @@
 import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.ts';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface LiveLogTables {
   nights: {
@@ -11,6 +11,9 @@ export interface LiveLogTables {
     openedAt: Date;
     closedAt: Date | null;
     version: Generated<number>;
+    setCount: GeneratedAlways<number>;
+    tuneCount: GeneratedAlways<number>;
+    maxEntryPosition: GeneratedAlways<number>;
   };
   sets: {
     id: string;
@@ -34,6 +37,7 @@ export interface LiveLogTables {
     userId: string;
     clientId: string;
     result: JSONColumnType<MutationResult>;
+    processedAt: Date;
   };
   nightPresences: { socketId: string; nightId: string; userId: string; expiresAt: Date };
 }

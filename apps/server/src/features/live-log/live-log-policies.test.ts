@@ -40,6 +40,7 @@ test.each([
   ['delete a set', sql`delete from sets`],
   ['delete a night', sql`delete from nights`],
   ['set a night’s version', sql`update nights set version = 1`],
+  ['set a night’s totals', sql`update nights set tune_count = 0`],
   ['change an entry’s author', sql`update set_tunes set logged_by = null`],
   ['see who is present', sql`select * from night_presences`],
 ])('even the opener cannot %s', async (_action, statement) => {
@@ -80,7 +81,7 @@ test('a co-logger’s lockNight holds the row lock', async () => {
   const { visitor, nightId } = fixture;
 
   const competingLock = runTransactionAsUser(database, visitor.id, async (transaction) => {
-    await lockNight(transaction, nightId);
+    await lockNight(transaction, { nightId, clientId: randomUUID() });
     return sql`select from nights where id = ${nightId} for update nowait`.execute(database);
   });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { NIGHTS_PAGE_SIZE } from '@tune-tracker/core/api/nights.ts';
 import { HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
@@ -28,6 +29,18 @@ describe('GET /sessions/:sessionId/nights', () => {
       { date: '2026-12-31', setCount: 1, tuneCount: 1 },
       { date: '2026-12-17', setCount: 2, tuneCount: 3 },
     ]);
+  });
+
+  test('stops counting a removed entry and its empty set', async () => {
+    const { sessionId, visitor, addTune, mutateNight } = await createOpenNightFixture();
+    const entryId = randomUUID();
+    await addTune(visitor);
+    await addTune(visitor, { entryId, setId: randomUUID() });
+
+    await mutateNight(visitor, { type: 'removeTune', entryId });
+
+    const { body } = await sendRequest('GET', `/sessions/${sessionId}/nights`);
+    expect(body.nights).toMatchObject([{ setCount: 1, tuneCount: 1 }]);
   });
 
   test('pages through nights that opened at the same instant without a gap or a repeat', async () => {

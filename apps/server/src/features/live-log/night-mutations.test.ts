@@ -13,6 +13,10 @@ import {
 } from '../../../../../test/support/live-log-fixture.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { mergeTunes } from '../tunes/merge-tunes.ts';
+import {
+  deleteExpiredMutationResults,
+  MUTATION_RESULT_RETENTION_MS,
+} from './processed-mutation-repository.ts';
 
 const testServer = await setUpTestServer();
 const { database, clock } = testServer;
@@ -49,6 +53,20 @@ describe('deduplication', () => {
     await addTune(visitor, { clientId });
 
     expect(await listEntries()).toHaveLength(2);
+  });
+
+  test.each([
+    ['returns the stored result until it expires', -MINUTE_MS, { night: { version: 2 } }],
+    ['refuses a duplicate after its result has expired', MINUTE_MS, { code: 'NIGHT_CLOSED' }],
+  ])('%s', async (_title, extraAgeMs, expectedBody) => {
+    const { visitor, addTune } = await createOpenNightFixture();
+    const ids = { clientId: randomUUID(), entryId: randomUUID() };
+    await addTune(visitor, ids);
+    clock.advanceTime(MUTATION_RESULT_RETENTION_MS + extraAgeMs);
+
+    await deleteExpiredMutationResults(database, clock.getNow());
+
+    expect((await addTune(visitor, ids)).body).toMatchObject(expectedBody);
   });
 });
 
@@ -126,6 +144,14 @@ describe('entries', () => {
     expect(await listEntries()).toMatchObject([
       { tune: { id: tune.id }, typedName: null, loggedAt },
     ]);
+  });
+
+  test('stores a typed name as one visible line', async () => {
+    const { visitor, addTune, listEntries } = await createOpenNightFixture();
+
+    await addTune(visitor, { typedName: 'The\n\u202Enew one' });
+
+    expect(await listEntries()).toMatchObject([{ typedName: 'The new one' }]);
   });
 
   test('resolves a queued tune id through a merge', async () => {

@@ -15,7 +15,6 @@ import {
   deleteEntry,
   findEntry,
   findSet,
-  getEntryTotals,
   insertEntry,
   updateEntryTune,
   updateSetRemoval,
@@ -118,8 +117,7 @@ async function removeSet(
 async function addTune(context: NightContext, mutation: MutationOfType<'addTune'>): Promise<void> {
   const { transaction, night, userId, createdAt } = context;
   assertChangeAllowed(context);
-  const { entryCount, maxPosition } = await getEntryTotals(transaction, night.id);
-  if (entryCount >= MAX_ENTRIES_PER_NIGHT) {
+  if (night.tuneCount >= MAX_ENTRIES_PER_NIGHT) {
     throw new ApiError(
       'NIGHT_FULL',
       `Too many entries: nightId=${night.id}, limit=${MAX_ENTRIES_PER_NIGHT}`,
@@ -132,7 +130,7 @@ async function addTune(context: NightContext, mutation: MutationOfType<'addTune'
     setId: mutation.setId,
     clientId: mutation.clientId,
     ...(await resolveTuneFields(context, mutation)),
-    position: maxPosition + 1,
+    position: night.maxEntryPosition + 1,
     loggedBy: userId,
     loggedAt,
   });

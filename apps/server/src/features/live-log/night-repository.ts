@@ -1,6 +1,7 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.ts';
 import { NIGHTS_PAGE_SIZE, type NightSummary } from '@tune-tracker/core/api/nights.ts';
-import { MAX_NIGHT_DURATION_MS } from '@tune-tracker/core/live-log/night-rules.ts';
+import { getClosingTime, MAX_NIGHT_DURATION_MS } from '@tune-tracker/core/live-log/night-rules.ts';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 import { buildPage, parseCursor } from '../../database/pagination.ts';
@@ -14,14 +15,20 @@ function getExpiryThreshold(instant: Date): Date {
   return new Date(instant.getTime() - MAX_NIGHT_DURATION_MS);
 }
 
-/** Serializes the mutations of a night until the transaction ends. */
+/**
+ * Serializes the mutations of a night until the transaction ends. To save a round trip, it also
+ * returns the result that is stored for the current user's `clientId` once the lock is held.
+ */
 export async function lockNight(
   transaction: DatabaseTransaction,
-  nightId: string,
-): Promise<NightRow> {
-  const { rows } = await sql<NightRow>`select * from lock_night(${nightId})`.execute(transaction);
+  { nightId, clientId }: { nightId: string; clientId: string },
+): Promise<{ night: NightRow; storedResult: MutationResult | null }> {
+  const { rows } = await sql<NightRow & { storedResult: MutationResult | null }>`
+    select *, find_mutation_result(${clientId}) as stored_result from lock_night(${nightId})
+  `.execute(transaction);
   if (rows[0] === undefined) throw createNightNotFoundError(nightId);
-  return rows[0];
+  const { storedResult, ...night } = rows[0];
+  return { night, storedResult };
 }
 
 /** Serializes Start, Join and Leave. It is advisory, since only the creator could lock the row. */
@@ -42,14 +49,6 @@ export async function isRegular(
     .where((builder) => builder.and(regular))
     .executeTakeFirst();
   return row !== undefined;
-}
-
-/** Increments the version and notifies every process. Returns the new version. */
-export async function publishNightChange(database: Database, nightId: string): Promise<number> {
-  const { version } = await database
-    .selectNoFrom(sql<number>`publish_night_change(${nightId})`.as('version'))
-    .executeTakeFirstOrThrow();
-  return version;
 }
 
 export async function insertNight(
@@ -97,11 +96,15 @@ export async function closeStaleNights(
   await (sessionId === undefined ? query : query.where('sessionId', '=', sessionId)).execute();
 }
 
-/** The first night that had not closed at `instant` and was either open then or belongs to `date`. */
+/**
+ * Returns the night that was open at `instant`, or else the first later night of `date` that is
+ * still open or that opened within MAX_NIGHT_DURATION_MS of `instant`.
+ */
 export function findNightToJoin(
   transaction: DatabaseTransaction,
   { sessionId, date, instant }: { sessionId: string; date: string; instant: Date },
 ): Promise<Pick<NightRow, 'id' | 'version'> | undefined> {
+  const closingTime = getClosingTime({ openedAt: instant, closedAt: null });
   return transaction
     .selectFrom('nights')
     .select(['id', 'version'])
@@ -109,6 +112,7 @@ export function findNightToJoin(
     .where('openedAt', '>', getExpiryThreshold(instant))
     .where((night) => night('closedAt', 'is', null).or('closedAt', '>', instant))
     .where((night) => night('openedAt', '<=', instant).or('date', '=', date))
+    .where((night) => night('openedAt', '<', closingTime).or('status', '=', 'open'))
     .orderBy('openedAt')
     .limit(1)
     .executeTakeFirst();
@@ -137,17 +141,6 @@ export async function listNights(
 ): Promise<{ nights: NightSummary[]; nextCursor: string | null }> {
   let query = database
     .selectFrom('nights')
-    .crossJoinLateral((night) =>
-      night
-        .selectFrom('sets')
-        .innerJoin('setTunes', 'setTunes.setId', 'sets.id')
-        .select((entry) => [
-          entry.fn.count<number>('sets.id').distinct().as('setCount'),
-          entry.fn.countAll<number>().as('tuneCount'),
-        ])
-        .whereRef('sets.nightId', '=', 'nights.id')
-        .as('counts'),
-    )
     .select(['id', 'date', 'openedAt', 'closedAt', 'setCount', 'tuneCount'])
     .where('sessionId', '=', sessionId)
     .where((night) =>

@@ -1,31 +1,47 @@
 import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.ts';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import { DAY_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import type { MutationContext } from './mutation-context.ts';
 
-interface MutationKey {
-  userId: string;
-  clientId: string;
-}
+/** Well past a night's edit period, after which a repeated mutation is refused anyway. */
+export const MUTATION_RESULT_RETENTION_MS = 30 * DAY_MS;
 
 export async function findMutationResult(
-  transaction: DatabaseTransaction,
-  { userId, clientId }: MutationKey,
-): Promise<MutationResult | undefined> {
-  const row = await transaction
-    .selectFrom('processedMutations')
-    .select('result')
-    .where('userId', '=', userId)
-    .where('clientId', '=', clientId)
-    .executeTakeFirst();
-  return row?.result;
+  { transaction }: MutationContext,
+  clientId: string,
+): Promise<MutationResult | null> {
+  const { result } = await transaction
+    .selectNoFrom(sql<MutationResult | null>`find_mutation_result(${clientId})`.as('result'))
+    .executeTakeFirstOrThrow();
+  return result;
 }
 
 export async function insertMutationResult(
-  transaction: DatabaseTransaction,
-  key: MutationKey,
-  result: MutationResult,
-): Promise<void> {
-  await transaction
+  { transaction, userId, now }: MutationContext,
+  clientId: string,
+  resultJson: string | RawBuilder<string>,
+): Promise<MutationResult> {
+  const { result } = await transaction
     .insertInto('processedMutations')
-    .values({ ...key, result: JSON.stringify(result) })
-    .execute();
+    .values({ userId, clientId, result: resultJson, processedAt: now })
+    .returning('result')
+    .executeTakeFirstOrThrow();
+  return result;
+}
+
+/** Increments the night's version, notifies every process and stores the result, in one statement. */
+export function publishNightMutation(
+  context: MutationContext,
+  { clientId, nightId }: { clientId: string; nightId: string },
+): Promise<MutationResult> {
+  const resultJson = sql<string>`jsonb_build_object(
+    'night', jsonb_build_object('id', ${nightId}::uuid, 'version', publish_night_change(${nightId}))
+  )`;
+  return insertMutationResult(context, clientId, resultJson);
+}
+
+export async function deleteExpiredMutationResults(database: Database, now: Date): Promise<void> {
+  const threshold = new Date(now.getTime() - MUTATION_RESULT_RETENTION_MS);
+  await database.deleteFrom('processedMutations').where('processedAt', '<', threshold).execute();
 }

@@ -56,6 +56,19 @@ describe('startNight', () => {
     },
   );
 
+  test('keeps an afternoon that syncs late apart from the closed night of that evening', async () => {
+    const { opener, regular, startNight, mutateNight } = await createOpenNightFixture();
+    await mutateNight(opener, { type: 'endNight' });
+    const nightId = randomUUID();
+
+    const { body } = await startNight(regular, {
+      nightId,
+      createdAt: getTimeAfterStart(-9 * HOUR_MS),
+    });
+
+    expect(body.night.id).toBe(nightId);
+  });
+
   test('opens a new night after End night', async () => {
     const { opener, startNight, mutateNight } = await createOpenNightFixture();
     await mutateNight(opener, { type: 'endNight' });

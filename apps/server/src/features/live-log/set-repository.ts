@@ -47,34 +47,18 @@ export async function updateSetRemoval(
   await transaction.updateTable('sets').set({ removedAt }).where('id', '=', setId).execute();
 }
 
-function selectNightEntries(transaction: DatabaseTransaction, nightId: string) {
-  return transaction
-    .selectFrom('setTunes')
-    .innerJoin('sets', 'sets.id', 'setTunes.setId')
-    .where('sets.nightId', '=', nightId);
-}
-
 export function findEntry(
   transaction: DatabaseTransaction,
   nightId: string,
   entryId: string,
 ): Promise<EntryRow | undefined> {
-  return selectNightEntries(transaction, nightId)
+  return transaction
+    .selectFrom('setTunes')
+    .innerJoin('sets', 'sets.id', 'setTunes.setId')
     .selectAll('setTunes')
+    .where('sets.nightId', '=', nightId)
     .where('setTunes.id', '=', entryId)
     .executeTakeFirst();
-}
-
-export function getEntryTotals(
-  transaction: DatabaseTransaction,
-  nightId: string,
-): Promise<{ entryCount: number; maxPosition: number }> {
-  return selectNightEntries(transaction, nightId)
-    .select([
-      sql<number>`count(*)`.as('entryCount'),
-      sql<number>`coalesce(max(set_tunes.position), 0)`.as('maxPosition'),
-    ])
-    .executeTakeFirstOrThrow();
 }
 
 export async function insertEntry(

@@ -1,68 +1,38 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { Night } from '@tune-tracker/core/api/nights.ts';
-import { expressionBuilder, sql, type Expression } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import { IANAZone } from 'luxon';
 import type { Database } from '../../database/connection.ts';
-import type { Tables } from '../../database/tables/tables.ts';
+import { formatTimestamp } from '../../database/timestamps.ts';
 
-const builder = expressionBuilder<Tables>();
+// Raw SQL with the API's key names: building this query, and running CamelCasePlugin over every
+// entry of its result, would take longer than PostgreSQL takes to answer it.
+const SET_ENTRIES = sql`
+  select coalesce(json_agg(entry), '[]') from (
+    select id, position, typed_name as "typedName", ${formatTimestamp('logged_at')} as "loggedAt",
+      (
+        select tune from (
+          select id, archive_tune_id as "archiveTuneId", name, type, key from tunes where id = tune_id
+        ) tune
+      ) as tune,
+      (
+        select author from (select id, display_name as "displayName" from users where id = logged_by) author
+      ) as "loggedBy"
+    from set_tunes where set_id = sets.id
+    order by logged_at, position
+  ) entry
+`;
 
-/** PostgreSQL's own JSON form of a timestamp has an offset, where the API has "Z". */
-function formatTimestamp(column: string) {
-  return sql<string>`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+const NIGHT_SETS = sql`
+  select coalesce(json_agg(tune_set), '[]') from (
+    select id, position, created_by as "createdBy", ${formatTimestamp('created_at')} as "createdAt",
+      (${SET_ENTRIES}) as entries
+    from sets where night_id = nights.id and removed_at is null
+    order by created_at, position
+  ) tune_set
+`;
 
-function selectAuthor(userId: Expression<string | null>) {
-  return jsonObjectFrom(
-    builder.selectFrom('users').select(['id', 'displayName']).where('users.id', '=', userId),
-  );
-}
-
-function selectTune(tuneId: Expression<string | null>) {
-  return jsonObjectFrom(
-    builder
-      .selectFrom('tunes')
-      .select(['id', 'archiveTuneId', 'name', 'type', 'key'])
-      .where('tunes.id', '=', tuneId),
-  );
-}
-
-function selectEntries(setId: Expression<string>) {
-  return jsonArrayFrom(
-    builder
-      .selectFrom('setTunes')
-      .select((entry) => [
-        'id',
-        'typedName',
-        'position',
-        formatTimestamp('loggedAt').as('loggedAt'),
-        selectTune(entry.ref('setTunes.tuneId')).as('tune'),
-        selectAuthor(entry.ref('setTunes.loggedBy')).as('loggedBy'),
-      ])
-      .where('setId', '=', setId)
-      .orderBy('setTunes.loggedAt')
-      .orderBy('position'),
-  );
-}
-
-function selectSets(nightId: Expression<string>) {
-  return jsonArrayFrom(
-    builder
-      .selectFrom('sets')
-      .select((set) => [
-        'id',
-        'position',
-        'createdBy',
-        formatTimestamp('createdAt').as('createdAt'),
-        selectEntries(set.ref('sets.id')).as('entries'),
-      ])
-      .where('nightId', '=', nightId)
-      .where('removedAt', 'is', null)
-      .orderBy('sets.createdAt')
-      .orderBy('position'),
-  );
-}
+type SnapshotRow = Omit<Night, 'utcOffsetMinutes'> & { timezone: string; participantCount: number };
 
 export function createNightNotFoundError(nightId: string): ApiError {
   return new ApiError('NIGHT_NOT_FOUND', `No such night: nightId=${nightId}`);
@@ -79,25 +49,20 @@ export async function getNightSnapshot(
   nightId: string,
   now: Date,
 ): Promise<NightSnapshot> {
-  const { timezone, participantCount, ...row } = await database
-    .selectFrom('nights')
-    .innerJoin('sessions', 'sessions.id', 'nights.sessionId')
-    .select(['nights.id', 'sessionId', 'date', 'openedAt', 'closedAt', 'version', 'timezone'])
-    .select((night) => [
-      selectAuthor(night.ref('nights.openedBy')).as('openedBy'),
-      selectSets(night.ref('nights.id')).as('sets'),
-      sql<number>`count_participants(nights.id, ${now})`.as('participantCount'),
-    ])
-    .where('nights.id', '=', nightId)
-    .executeTakeFirstOrThrow(() => createNightNotFoundError(nightId));
+  const { rows } = await sql<SnapshotRow>`
+    select id, date, version, session_id as "sessionId",
+      ${formatTimestamp('opened_at')} as "openedAt", ${formatTimestamp('closed_at')} as "closedAt",
+      (select json_build_object('id', id, 'displayName', display_name) from users where id = opened_by) as "openedBy",
+      (${NIGHT_SETS}) as sets,
+      (select timezone from sessions where id = session_id) as timezone,
+      count_participants(id, ${now}) as "participantCount"
+    from nights where id = ${nightId}
+  `.execute(database.withoutPlugins());
+  if (rows[0] === undefined) throw createNightNotFoundError(nightId);
 
-  const night = {
-    ...row,
-    utcOffsetMinutes: IANAZone.create(timezone).offset(row.openedAt.getTime()),
-    openedAt: row.openedAt.toISOString(),
-    closedAt: row.closedAt?.toISOString() ?? null,
-  };
-  return { night, participantCount };
+  const { timezone, participantCount, ...night } = rows[0];
+  const utcOffsetMinutes = IANAZone.create(timezone).offset(Date.parse(night.openedAt));
+  return { night: { ...night, utcOffsetMinutes }, participantCount };
 }
 
 export function listNightVersions(

@@ -5,8 +5,8 @@ import { HEARTBEAT_INTERVAL_MS } from '@tune-tracker/core/api/night-channel.ts';
 export const MAX_MESSAGE_BYTES = 1024;
 export const SUBSCRIBE_TIMEOUT_MS = 10_000;
 const MAX_SOCKETS_PER_PROCESS = 10_000;
-const MAX_BUFFERED_BYTES = 1024 * 1024;
-const PING_INTERVAL_MS = 3 * HEARTBEAT_INTERVAL_MS;
+export const MAX_BUFFERED_BYTES = 1024 * 1024;
+export const PING_INTERVAL_MS = 3 * HEARTBEAT_INTERVAL_MS;
 
 /** Returns a function that counts a socket until it closes, and throws when a limit is reached. */
 export function createSocketCounter(
