@@ -28,7 +28,7 @@ export interface SampleSubject {
   features: TuneFeatures;
 }
 
-export interface RequestParts {
+interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;

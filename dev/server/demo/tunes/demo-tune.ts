@@ -1,6 +1,6 @@
 import type { TuneType } from '@tune-tracker/core/tunes/tune-types.ts';
 
-export interface DemoSetting {
+interface DemoSetting {
   archiveSettingId: number;
   key: string;
   abc: string;

@@ -17,7 +17,7 @@ export interface FakeTune extends Omit<DemoTune, 'type' | 'meter'> {
   type: string;
 }
 
-export interface FakeMember {
+interface FakeMember {
   name: string;
   archiveTuneIds: number[];
 }

@@ -41,7 +41,7 @@ export const tuneSchema = tuneSummarySchema.extend({
 });
 export type Tune = z.infer<typeof tuneSchema>;
 
-export const tuneSearchResultSchema = tuneSummarySchema.extend({
+const tuneSearchResultSchema = tuneSummarySchema.extend({
   /** Set when an alias matched the query better than the name. */
   matchedAlias: z.string().nullable(),
 });

@@ -8,7 +8,7 @@ import { synthesizeNotes } from './synthesizer.ts';
 import { encodeWav } from './wav-encoder.ts';
 
 /** Bounds a clip at 40 MB. */
-export const MAX_AUDIO_SECONDS = 900;
+const MAX_AUDIO_SECONDS = 900;
 
 export interface TuneAudioRequest {
   source: AbcSource;

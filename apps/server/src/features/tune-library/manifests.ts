@@ -16,12 +16,12 @@ import {
 
 // Together these limits keep a whole library's download under 3 MB.
 export const POPULAR_TUNE_COUNT = 1_500;
-export const SESSION_TUNE_COUNT = 1_000;
+const SESSION_TUNE_COUNT = 1_000;
 export const OWN_SETTING_COUNT = 6_000;
 const SETTINGS_PER_SESSION_TUNE = 1;
 
 /** Returns the highest per-tune limit that selects at most OWN_SETTING_COUNT settings in all. */
-export function getOwnSettingLimit(settingCounts: number[]): number {
+function getOwnSettingLimit(settingCounts: number[]): number {
   let selectedCount = 0;
   for (let limit = 1; limit <= MAX_SETTINGS_PER_TUNE; limit++) {
     selectedCount += settingCounts.filter((settingCount) => settingCount >= limit).length;
