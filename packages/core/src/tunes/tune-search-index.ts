@@ -20,8 +20,6 @@ import {
 } from './tune-ranking.ts';
 import type { TuneType } from './tune-types.ts';
 
-export { isGoodMatch };
-
 export const MAX_SEARCH_RESULT_COUNT = 30;
 
 export interface SearchableTune {
