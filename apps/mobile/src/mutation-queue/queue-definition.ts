@@ -4,6 +4,8 @@ import type { ApiClient } from '../api/api-client.ts';
 
 export interface QueuedMutation {
   clientId: string;
+  /** The queue increases it if necessary, so that it follows the previous mutation's. */
+  createdAt: string;
 }
 
 /** An acknowledged item stays until its feature removes it, once the cached server data shows it. */

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import { HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import * as fastCheck from 'fast-check';
 import { z } from 'zod';
 import { MemoryStorage } from '../../../../dev/harness/memory-storage.ts';
@@ -24,7 +25,7 @@ function startQueue({
   const requests = [];
   const definition = {
     name: 'test-queue',
-    mutationSchema: z.object({ clientId: z.string() }),
+    mutationSchema: z.object({ clientId: z.string(), createdAt: z.string() }),
     resultSchema: z.literal('accepted'),
     batchSize,
     async sendMutations(_apiClient, mutations) {
@@ -33,11 +34,12 @@ function startQueue({
       return 'accepted';
     },
   };
+  const onUnexpectedError = jest.fn();
   const actor = createQueueActor({
     definition,
     userId: 'owner',
     storage,
-    onStorageError: jest.fn(),
+    onUnexpectedError,
   });
   actor.start();
   actor.send({ type: 'AUTHENTICATED', apiClient: { userId } });
@@ -45,8 +47,13 @@ function startQueue({
     actor,
     storage,
     requests,
+    onUnexpectedError,
     enqueueIds: (...clientIds) =>
-      actor.send({ type: 'ENQUEUE', mutations: clientIds.map((clientId) => ({ clientId })) }),
+      actor.send({
+        type: 'ENQUEUE',
+        mutations: clientIds.map((clientId) => ({ clientId, createdAt: new Date().toISOString() })),
+      }),
+    listMutations: () => actor.getSnapshot().context.items.map(({ mutation }) => mutation),
     listStatuses: () => actor.getSnapshot().context.items.map(({ status }) => status),
   };
 }
@@ -59,6 +66,46 @@ async function createFilledStorage() {
   actor.stop();
   return storage;
 }
+
+describe('createdAt', () => {
+  /** Enqueues a mutation, sets the clock back, and returns by how much the next createdAt follows. */
+  function measureCreatedAtStepMs({ clockCorrectionMs, hasFirstLeftQueue }) {
+    const { actor, enqueueIds, listMutations } = startQueue({ userId: null });
+    const startMs = Date.now();
+    enqueueIds('first');
+    if (hasFirstLeftQueue) actor.send({ type: 'REMOVE', clientIds: ['first'] });
+    jest.setSystemTime(startMs - clockCorrectionMs);
+    enqueueIds('second');
+    return Date.parse(listMutations().at(-1).createdAt) - startMs;
+  }
+
+  test('follows a pending mutation when the clock is set back', () => {
+    expect(measureCreatedAtStepMs({ clockCorrectionMs: HOUR_MS, hasFirstLeftQueue: false })).toBe(
+      1,
+    );
+  });
+
+  test('follows a mutation that has left the queue after a small clock correction', () => {
+    expect(measureCreatedAtStepMs({ clockCorrectionMs: 5000, hasFirstLeftQueue: true })).toBe(1);
+  });
+
+  test('returns to the present once the mutations from a wrong clock have left the queue', () => {
+    expect(measureCreatedAtStepMs({ clockCorrectionMs: HOUR_MS, hasFirstLeftQueue: true })).toBe(
+      -HOUR_MS,
+    );
+  });
+
+  test('gives a removed mutation its old index on INSERT', () => {
+    const { actor, enqueueIds, listMutations } = startQueue({ userId: null });
+    enqueueIds('first', 'second', 'third');
+    const mutations = listMutations();
+    actor.send({ type: 'REMOVE', clientIds: ['second'] });
+
+    actor.send({ type: 'INSERT', mutations: [mutations[1]] });
+
+    expect(listMutations()).toEqual(mutations);
+  });
+});
 
 describe('delivery', () => {
   test('sends one request at a time', async () => {
@@ -95,6 +142,21 @@ describe('delivery', () => {
     await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
 
     expect(listStatuses()).toEqual(['acknowledged']);
+  });
+
+  test.each([
+    [new TypeError('unexpected'), 1],
+    [new UnreachableError('timeout'), 0],
+    [new ApiError('INTERNAL_ERROR', '500'), 0],
+  ])('reports a series of %p to monitoring %i times', async (error, expectedCount) => {
+    const { enqueueIds, onUnexpectedError } = startQueue({
+      handleRequest: jest.fn().mockRejectedValue(error),
+    });
+
+    enqueueIds('first');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    expect(onUnexpectedError).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('ends a backoff on RECONNECTED', async () => {

@@ -5,8 +5,10 @@ import {
   acknowledgeBatch,
   appendMutations,
   createQueueState,
+  insertMutations,
   isAuthTokenRejection,
   isPermanentRejection,
+  isUnexpectedError,
   rejectBatch,
   removeItems,
   restoreItems,
@@ -22,6 +24,7 @@ const STORAGE_RETRY_DELAY_MS = 5000;
 
 type QueueEvent<Mutation> =
   | { type: 'ENQUEUE'; mutations: Mutation[] }
+  | { type: 'INSERT'; mutations: Mutation[] }
   | { type: 'RETRY'; clientIds: string[] }
   | { type: 'REMOVE'; clientIds: string[] }
   | { type: 'AUTHENTICATED'; apiClient: ApiClient }
@@ -47,7 +50,7 @@ function createQueueMachine<Mutation extends QueuedMutation, Result>(
 
   /** Reports the first failure of a series only. */
   function reportStorageError({ hasStorageFailed }: State, error: unknown): void {
-    if (!hasStorageFailed) options.onStorageError(error);
+    if (!hasStorageFailed) options.onUnexpectedError(error);
   }
 
   return setup({
@@ -74,6 +77,9 @@ function createQueueMachine<Mutation extends QueuedMutation, Result>(
         on: {
           ENQUEUE: {
             actions: assign(({ context, event }) => appendMutations(context, event.mutations)),
+          },
+          INSERT: {
+            actions: assign(({ context, event }) => insertMutations(context, event.mutations)),
           },
           RETRY: {
             actions: assign(({ context, event }) => retryItems(context, new Set(event.clientIds))),
@@ -162,6 +168,15 @@ function createQueueMachine<Mutation extends QueuedMutation, Result>(
                   guard: ({ event }) => isPermanentRejection(event.error),
                   target: 'idle',
                   actions: assign(({ context, event }) => rejectBatch(context, event.error)),
+                },
+                {
+                  guard: ({ context, event }) =>
+                    isUnexpectedError(event.error) && !context.hasReportedSendError,
+                  target: 'backoff',
+                  actions: [
+                    ({ event }) => options.onUnexpectedError(event.error),
+                    assign({ hasReportedSendError: true }),
+                  ],
                 },
                 { target: 'backoff' },
               ],

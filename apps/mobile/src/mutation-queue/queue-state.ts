@@ -1,5 +1,6 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
-import type { ApiClient } from '../api/api-client.ts';
+import { UnreachableError, type ApiClient } from '../api/api-client.ts';
+import { getNextCreatedAt } from './created-at.ts';
 import type { QueuedMutation, QueueItem } from './queue-definition.ts';
 import type { QueueOptions } from './queue-storage.ts';
 
@@ -8,12 +9,15 @@ export interface QueueState<Mutation, Result> extends QueueOptions<Mutation, Res
   items: QueueItem<Mutation, Result>[];
   /** The value of `items` that was last read from storage or passed to it. */
   storedItems: QueueItem<Mutation, Result>[];
+  lastEnqueued: Mutation | undefined;
   hasStorageFailed: boolean;
   apiClient: ApiClient | null;
   /** The mutations of the request in flight. */
   batch: Mutation[];
   batchSize: number;
   failureCount: number;
+  /** Limits the reports to one for each series of failed requests. */
+  hasReportedSendError: boolean;
 }
 
 export function createQueueState<Mutation, Result>(
@@ -23,11 +27,13 @@ export function createQueueState<Mutation, Result>(
     ...options,
     items: [],
     storedItems: [],
+    lastEnqueued: undefined,
     hasStorageFailed: false,
     apiClient: null,
     batch: [],
     batchSize: options.definition.batchSize,
     failureCount: 0,
+    hasReportedSendError: false,
   };
 }
 
@@ -37,6 +43,10 @@ export function isAuthTokenRejection(error: unknown): boolean {
 
 export function isPermanentRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && error.statusCode < 500 && error.statusCode !== 429;
+}
+
+export function isUnexpectedError(error: unknown): boolean {
+  return !(error instanceof ApiError || error instanceof UnreachableError);
 }
 
 function setItems<Mutation, Result>(
@@ -55,12 +65,33 @@ export function restoreItems<Mutation, Result>(
   return state.items.length === 0 ? restored : setItems(restored, [...storedItems, ...state.items]);
 }
 
-export function appendMutations<Mutation, Result>(
+export function appendMutations<Mutation extends QueuedMutation, Result>(
   state: QueueState<Mutation, Result>,
   mutations: Mutation[],
 ): QueueState<Mutation, Result> {
-  const newItems = mutations.map((mutation) => ({ mutation, status: 'pending' as const }));
-  return setItems(state, [...state.items, ...newItems]);
+  const items = [...state.items];
+  let { lastEnqueued } = state;
+  for (const mutation of mutations) {
+    const lastPending = items.findLast(({ status }) => status === 'pending')?.mutation;
+    const createdAt = getNextCreatedAt(mutation.createdAt, { lastPending, lastEnqueued });
+    lastEnqueued = { ...mutation, createdAt };
+    items.push({ mutation: lastEnqueued, status: 'pending' });
+  }
+  return setItems({ ...state, lastEnqueued }, items);
+}
+
+export function insertMutations<Mutation extends QueuedMutation, Result>(
+  state: QueueState<Mutation, Result>,
+  mutations: Mutation[],
+): QueueState<Mutation, Result> {
+  const items = [...state.items];
+  for (const mutation of mutations) {
+    const previousIndex = items.findLastIndex(
+      (item) => item.mutation.createdAt <= mutation.createdAt,
+    );
+    items.splice(previousIndex + 1, 0, { mutation, status: 'pending' });
+  }
+  return setItems(state, items);
 }
 
 export function retryItems<Mutation extends QueuedMutation, Result>(
@@ -108,7 +139,7 @@ function settleBatch<Mutation extends QueuedMutation, Result>(
   const clientIds = new Set(state.batch.map(({ clientId }) => clientId));
   const batchSize = Math.min(state.batchSize * 2, state.definition.batchSize);
   return setItems(
-    { ...state, batchSize, failureCount: 0 },
+    { ...state, batchSize, failureCount: 0, hasReportedSendError: false },
     state.items.map((item) =>
       clientIds.has(item.mutation.clientId) ? buildItem(item.mutation) : item,
     ),

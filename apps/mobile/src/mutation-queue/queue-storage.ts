@@ -14,7 +14,8 @@ export interface QueueOptions<Mutation, Result> {
   userId: string;
   /** Must apply writes in the order of the calls, as AsyncStorage does. */
   storage: KeyValueStorage;
-  onStorageError: (error: unknown) => void;
+  /** Gets storage errors, and send errors other than ApiError and UnreachableError. */
+  onUnexpectedError: (error: unknown) => void;
 }
 
 export function getQueueFormat<Mutation, Result>(
@@ -33,14 +34,14 @@ export function getQueueFormat<Mutation, Result>(
 export async function loadQueueItems<Mutation, Result>(
   options: QueueOptions<Mutation, Result>,
 ): Promise<QueueItem<Mutation, Result>[]> {
-  const { definition, userId, storage, onStorageError } = options;
+  const { definition, userId, storage, onUnexpectedError } = options;
   const format = getQueueFormat(definition, userId);
   const json = await storage.getItem(format.key);
   if (json === null) return [];
   try {
     return parseStoredValue(json, format);
   } catch (error) {
-    onStorageError(error);
+    onUnexpectedError(error);
     await storage.setItem(`unreadable-${Date.now()}-${format.key}`, json);
     await storage.removeItem(format.key);
     return [];

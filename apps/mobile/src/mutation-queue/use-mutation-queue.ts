@@ -10,6 +10,8 @@ import { createQueueActor, type QueueActor, type QueueSnapshot } from './queue-m
 interface QueueActions<Mutation, Result> {
   /** Throws for a guest. */
   enqueueMutations: (mutations: Mutation[]) => void;
+  /** Adds earlier mutations as pending, each at the index that its unchanged createdAt gives it. */
+  insertMutations: (mutations: Mutation[]) => void;
   /** Makes failed items pending again, and ends any backoff. */
   retryMutations: (clientIds: string[]) => void;
   removeMutations: (clientIds: string[]) => void;
@@ -35,6 +37,7 @@ function createQueueActions<Mutation, Result>(
       if (actor === null) throw new Error('Cannot enqueue mutations: userId=null');
       actor.send({ type: 'ENQUEUE', mutations });
     },
+    insertMutations: (mutations) => actor?.send({ type: 'INSERT', mutations }),
     retryMutations: (clientIds) => actor?.send({ type: 'RETRY', clientIds }),
     removeMutations: (clientIds) => actor?.send({ type: 'REMOVE', clientIds }),
     getItems: () => actor?.getSnapshot().context.items ?? [],
@@ -59,7 +62,7 @@ function useQueueValue<Mutation, Result, Value>(
 export function useMutationQueue<Mutation extends QueuedMutation, Result>(
   definition: QueueDefinition<Mutation, Result>,
 ): MutationQueue<Mutation, Result> {
-  const { captureError: onStorageError } = useAdapters().monitoring;
+  const { captureError: onUnexpectedError } = useAdapters().monitoring;
   const apiClient = useApiClient();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
@@ -67,8 +70,8 @@ export function useMutationQueue<Mutation extends QueuedMutation, Result>(
 
   const actor = useMemo(() => {
     if (userId === null) return null;
-    return createQueueActor({ definition, userId, storage: AsyncStorage, onStorageError });
-  }, [definition, userId, onStorageError]);
+    return createQueueActor({ definition, userId, storage: AsyncStorage, onUnexpectedError });
+  }, [definition, userId, onUnexpectedError]);
 
   useEffect(() => {
     actor?.start();

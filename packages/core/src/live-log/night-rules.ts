@@ -1,5 +1,6 @@
 import type { Night } from '../api/nights.ts';
-import { DAY_MS, HOUR_MS } from '../calendar/epoch-day.ts';
+import { DAY_END_HOUR } from '../api/schedules.ts';
+import { DAY_MS, formatEpochDay, getLocalEpochDay, HOUR_MS } from '../calendar/epoch-day.ts';
 
 export const MAX_NIGHT_DURATION_MS = 6 * HOUR_MS;
 const EDIT_PERIOD_MS = 7 * DAY_MS;
@@ -8,6 +9,13 @@ export const MAX_ENTRIES_PER_NIGHT = 500;
 export const MAX_SETS_PER_NIGHT = 500;
 
 type NightTimes = Pick<Night, 'openedAt' | 'closedAt'> | { openedAt: Date; closedAt: Date | null };
+
+/** The local date of `instant`, where a day ends at DAY_END_HOUR. */
+export function getEveningDate(instant: Date, utcOffsetMinutes: number): string {
+  return formatEpochDay(
+    getLocalEpochDay(instant.getTime() - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes),
+  );
+}
 
 /** When the night closed, or else when it will close by itself. */
 export function getClosingTime({ openedAt, closedAt }: NightTimes): Date {

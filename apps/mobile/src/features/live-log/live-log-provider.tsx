@@ -8,7 +8,7 @@ import { useMutationQueue } from '../../mutation-queue/use-mutation-queue.ts';
 import { useAccount } from '../account/account-context.tsx';
 import { useNightConnection } from './connection/use-night-connection.ts';
 import { LiveLogContext } from './live-log-context.ts';
-import { getNextCreatedAt, LIVE_LOG_QUEUE } from './queue/live-log-queue.ts';
+import { LIVE_LOG_QUEUE } from './queue/live-log-queue.ts';
 import { buildNightView } from './queue/night-view.ts';
 import { QueueReconciler } from './queue/queue-reconciler.tsx';
 import { useJoinedNight } from './use-joined-night.ts';
@@ -34,7 +34,7 @@ export function LiveLogProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   function submitMutation(draft: MutationDraft): void {
-    const createdAt = getNextCreatedAt(queue.getItems(), serverClock.getNow());
+    const createdAt = serverClock.getNow().toISOString();
     queue.enqueueMutations([{ ...draft, clientId: randomUUID(), createdAt }]);
   }
 

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Entry, Night } from '@tune-tracker/core/api/nights.ts';
-import { tuneSummarySchema, type TuneSummary } from '@tune-tracker/core/api/tunes.ts';
+import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
 import { getCurrentSet } from '@tune-tracker/core/live-log/ordering.ts';
 import { randomUUID } from 'expo-crypto';
 import { useApiClient } from '../../api/api-context.tsx';
 import { playTapHaptic } from '../../components/haptics.ts';
+import { pickTuneSummary } from '../../mutation-queue/tune-summary.ts';
 import { useAccount } from '../account/account-context.tsx';
 import { useLiveLog } from './live-log-context.ts';
 import { resolveNightId } from './queue/live-log-queue.ts';
@@ -29,8 +30,7 @@ interface NightActions {
 }
 
 function getTuneFields({ tune, typedName = null }: TuneChoice) {
-  // Parsing drops the other fields of a whole Tune, such as its notation.
-  return { tuneId: tune?.id ?? null, tune: tune && tuneSummarySchema.parse(tune), typedName };
+  return { tuneId: tune?.id ?? null, tune: tune && pickTuneSummary(tune), typedName };
 }
 
 /** For a signed-in user only. */

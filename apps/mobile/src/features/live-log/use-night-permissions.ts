@@ -1,8 +1,8 @@
-import type { Night } from '@tune-tracker/core/api/nights.ts';
 import { getEditDeadline, isNightOpen } from '@tune-tracker/core/live-log/night-rules.ts';
 import { useMemo } from 'react';
 import { useApiClient } from '../../api/api-context.tsx';
 import { useNow } from '../../hooks/use-now.ts';
+import type { NightView } from './queue/night-view.ts';
 
 export interface NightPermissions {
   /** Null for a guest. */
@@ -16,12 +16,12 @@ export interface NightPermissions {
 }
 
 /** Which controls to offer. The server decides again for each mutation. */
-export function useNightPermissions(night: Night): NightPermissions {
+export function useNightPermissions({ night, rejectedStart }: NightView): NightPermissions {
   const { userId } = useApiClient();
   const now = useNow();
   const isOpen = isNightOpen(night, now);
   const isOpener = night.openedBy?.id === userId;
-  const canName = userId !== null && now <= getEditDeadline(night);
+  const canName = userId !== null && rejectedStart === undefined && now <= getEditDeadline(night);
   return useMemo(
     () => ({ userId, isOpen, isOpener, canName, canEdit: canName && (isOpen || isOpener) }),
     [userId, isOpen, isOpener, canName],

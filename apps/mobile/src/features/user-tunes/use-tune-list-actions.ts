@@ -3,6 +3,7 @@ import type { TuneSource, TuneStatus, UserTune } from '@tune-tracker/core/api/us
 import { randomUUID } from 'expo-crypto';
 import { useServerClock } from '../../api/api-context.tsx';
 import { playTapHaptic } from '../../components/haptics.ts';
+import { pickTuneSummary } from '../../mutation-queue/tune-summary.ts';
 import type { QueuedChange } from './queued-changes.ts';
 import { useUserTunes } from './user-tunes-provider.tsx';
 
@@ -13,11 +14,6 @@ interface TuneListActions {
   preferSetting: (tuneId: string, setting: Setting) => void;
   /** Undo: puts each tune back as it is in `tunes`, also after a removal. */
   restoreTunes: (tunes: UserTune[]) => void;
-}
-
-/** Callers pass larger objects, whose other fields must not reach the stored queue. */
-function pickSummary({ id, archiveTuneId, name, type, key }: TuneSummary): TuneSummary {
-  return { id, archiveTuneId, name, type, key };
 }
 
 /** For a signed-in user. Each change shows at once and is sent when there is a connection. */
@@ -31,7 +27,7 @@ export function useTuneListActions(): TuneListActions {
 
   function listRestoringChanges(tune: UserTune): QueuedChange[] {
     const { id, status, source, addedAt, preferredSettingId: settingId, key } = tune;
-    const addedTune = pickSummary(tune);
+    const addedTune = pickTuneSummary(tune);
     const statusChange = { ...createChange('setStatus', id), status, source, addedAt, addedTune };
     if (settingId === null) return [statusChange];
     return [statusChange, { ...createChange('setPreferredSetting', id), settingId, key }];
@@ -45,7 +41,7 @@ export function useTuneListActions(): TuneListActions {
           ...createChange('setStatus', tune.id),
           status,
           source,
-          addedTune: userTuneById.has(tune.id) ? undefined : pickSummary(tune),
+          addedTune: userTuneById.has(tune.id) ? undefined : pickTuneSummary(tune),
         })),
       );
     },

@@ -44,6 +44,7 @@ export const liveLog = {
   stopLogging: 'Stop logging',
   stopLoggingCaption: 'The night stays open for the others.',
   ended: 'This night ended at {{time}}',
+  notStarted: 'This night wasn’t started. {{reason}}',
   editableUntil: 'This night has ended. You can edit it until {{date}}.',
   viewNight: 'See the night',
   openLiveLog: 'Open the live log',
@@ -89,7 +90,9 @@ export const liveLog = {
     discard: 'Discard',
     discardNamed: 'Discard: {{name}}',
     discardFailed: 'Discard all that failed',
-    discarded: 'Discarded',
+    discarded_one: 'Discarded',
+    discarded_other: '{{count}} changes discarded',
+    logToNewNight: 'Log to a new night',
     allSynced: 'Everything is synced',
   },
 

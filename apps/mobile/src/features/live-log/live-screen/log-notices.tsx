@@ -1,4 +1,3 @@
-import type { Night } from '@tune-tracker/core/api/nights.ts';
 import { getClosingTime, getEditDeadline } from '@tune-tracker/core/live-log/night-rules.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
@@ -9,21 +8,27 @@ import { getLocalDate } from '../../../i18n/date-formatters.ts';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/tokens.ts';
 import { formatNightTime } from '../night-text.ts';
+import type { NightView } from '../queue/night-view.ts';
 import { SyncNotices } from '../sync/sync-notices.tsx';
 import type { NightPermissions } from '../use-night-permissions.ts';
 
 interface LogNoticesProps {
-  night: Night;
+  view: NightView;
   permissions: NightPermissions;
   isOffline: boolean;
 }
 
 export function LogNotices({
-  night,
+  view: { night, rejectedStart },
   permissions: { isOpen, canEdit },
   isOffline,
 }: LogNoticesProps): ReactElement {
   const { formatMessage, formatDate } = useLocalization();
+  const rejectedMessage =
+    rejectedStart &&
+    formatMessage('liveLog.notStarted', {
+      reason: formatMessage(`errors.${rejectedStart.errorCode}`),
+    });
   const closedMessage = canEdit
     ? formatMessage('liveLog.editableUntil', {
         date: formatDate(getLocalDate(getEditDeadline(night)), 'short'),
@@ -35,7 +40,7 @@ export function LogNotices({
       style={styles.container}
       contentContainerStyle={styles.notices}
     >
-      {!isOpen && <Notice tone="accent" icon={Moon} message={closedMessage} />}
+      {!isOpen && <Notice tone="accent" icon={Moon} message={rejectedMessage ?? closedMessage} />}
       {isOffline && !canEdit && (
         <Notice icon={CloudOff} message={formatMessage('common.offlineCached')} />
       )}

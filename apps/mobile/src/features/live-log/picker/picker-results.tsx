@@ -1,7 +1,8 @@
 import type { RepertoireTune } from '@tune-tracker/core/api/insights.ts';
 import { typedNameSchema } from '@tune-tracker/core/api/live-log-mutations.ts';
 import type { TuneSearchResult } from '@tune-tracker/core/api/tunes.ts';
-import { isGoodMatch, TuneSearchIndex } from '@tune-tracker/core/tunes/tune-search-index.ts';
+import { isGoodMatch } from '@tune-tracker/core/tunes/tune-ranking.ts';
+import { TuneSearchIndex } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, type ReactElement } from 'react';
@@ -46,6 +47,7 @@ export function PickerResults({ query, repertoire, target }: PickerResultsProps)
   const repertoireMatches = useRepertoireMatches(repertoire, query).filter(
     (match) => !search.results.some(({ id }) => id === match.id),
   );
+  const typedName = typedNameSchema.safeParse(query).data;
   return (
     <>
       <View>
@@ -57,13 +59,13 @@ export function PickerResults({ query, repertoire, target }: PickerResultsProps)
             onPress={() => target.onChoose({ tune })}
           />
         ))}
-        {typedNameSchema.safeParse(query).success && (
+        {typedName !== undefined && (
           <MenuRow
             icon={PenLine}
-            label={formatMessage('liveLog.picker.useTypedName', { name: query })}
+            label={formatMessage('liveLog.picker.useTypedName', { name: typedName })}
             caption={formatMessage('liveLog.picker.useTypedNameCaption')}
             trailing={search.isSearching && <Spinner />}
-            onPress={() => target.onChoose({ tune: null, typedName: query })}
+            onPress={() => target.onChoose({ tune: null, typedName })}
           />
         )}
       </View>

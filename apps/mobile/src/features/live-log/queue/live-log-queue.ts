@@ -10,6 +10,7 @@ import {
 import type { QueueDefinition, QueueItem } from '../../../mutation-queue/queue-definition.ts';
 
 export type LiveLogItem = QueueItem<LocalMutation, MutationResult>;
+export type FailedItem = Extract<LiveLogItem, { status: 'failed' }>;
 
 /** Maps the id that each acknowledged startNight proposed to the id that the server answered. */
 function getCanonicalNightIds(items: LiveLogItem[]): Map<string, string> {
@@ -41,16 +42,61 @@ function rewriteNightIds(items: LiveLogItem[]): LiveLogItem[] {
   });
 }
 
-/** Follows every pending mutation, even if the phone's clock has been set back. */
-export function getNextCreatedAt(items: LiveLogItem[], now: Date): string {
-  const previous = items.findLast(({ status }) => status === 'pending')?.mutation;
-  const earliestMs = previous === undefined ? 0 : Date.parse(previous.createdAt) + 1;
-  return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
+function getEntryId({ mutation }: LiveLogItem): string | undefined {
+  return 'entryId' in mutation ? mutation.entryId : undefined;
+}
+
+function isRemovalOfMissingEntry(item: LiveLogItem): boolean {
+  if (item.status !== 'failed' || item.mutation.type !== 'removeTune') return false;
+  return item.errorCode === 'ENTRY_NOT_FOUND' || item.errorCode === 'NIGHT_NOT_FOUND';
+}
+
+/** When the player has removed an entry that the server does not have, nothing is left to sync. */
+function dropCancelledEntries(items: LiveLogItem[]): LiveLogItem[] {
+  let keptItems: LiveLogItem[] = [];
+  for (const item of items) {
+    if (isRemovalOfMissingEntry(item)) {
+      keptItems = keptItems.filter(
+        (earlierItem) =>
+          earlierItem.status !== 'failed' || getEntryId(earlierItem) !== getEntryId(item),
+      );
+    } else {
+      keptItems.push(item);
+    }
+  }
+  return keptItems;
 }
 
 /** The pending and the failed items. */
 export function listUnsyncedItems(items: LiveLogItem[]): LiveLogItem[] {
   return items.filter(({ status }) => status !== 'acknowledged');
+}
+
+function isParentOrDependent(item: LiveLogItem, { mutation: parent }: LiveLogItem): boolean {
+  const { mutation } = item;
+  if (mutation.clientId === parent.clientId) return true;
+  if (parent.type === 'startNight')
+    return 'nightId' in mutation && mutation.nightId === parent.nightId;
+  return (
+    parent.type === 'addTune' &&
+    getEntryId(item) === parent.entryId &&
+    mutation.createdAt > parent.createdAt
+  );
+}
+
+/** Returns `parents` with the unsynced items that need the night or the entry that a parent creates. */
+export function listWithDependents(items: LiveLogItem[], parents: LiveLogItem[]): LiveLogItem[] {
+  return listUnsyncedItems(items).filter((item) =>
+    parents.some((parent) => isParentOrDependent(item, parent)),
+  );
+}
+
+export function isEntryRejectedAsClosed(item: LiveLogItem): boolean {
+  return (
+    item.status === 'failed' &&
+    item.errorCode === 'NIGHT_CLOSED' &&
+    item.mutation.type === 'addTune'
+  );
 }
 
 export function listClientIds(items: LiveLogItem[]): string[] {
@@ -66,5 +112,5 @@ export const LIVE_LOG_QUEUE: QueueDefinition<LocalMutation, MutationResult> = {
     const { tune, ...body } = mutation;
     return apiClient.sendRequest(postMutationEndpoint, { body });
   },
-  rewriteItems: rewriteNightIds,
+  rewriteItems: (items) => dropCancelledEntries(rewriteNightIds(items)),
 };

@@ -1,13 +1,13 @@
 import type { PublicUser } from '@tune-tracker/core/api/accounts.ts';
 import type { Night } from '@tune-tracker/core/api/nights.ts';
-import { DAY_END_HOUR } from '@tune-tracker/core/api/schedules.ts';
-import {
-  formatEpochDay,
-  getLocalEpochDay,
-  HOUR_MS,
-} from '@tune-tracker/core/calendar/epoch-day.ts';
 import { applyMutation } from '@tune-tracker/core/live-log/apply-mutation.ts';
-import { listUnsyncedItems, resolveNightId, type LiveLogItem } from './live-log-queue.ts';
+import { getEveningDate } from '@tune-tracker/core/live-log/night-rules.ts';
+import {
+  listUnsyncedItems,
+  resolveNightId,
+  type FailedItem,
+  type LiveLogItem,
+} from './live-log-queue.ts';
 
 /** The server's versions start at 1. */
 const PROVISIONAL_VERSION = 0;
@@ -16,11 +16,19 @@ export interface NightView {
   night: Night;
   /** The oldest pending or failed item of each entry that has one, by entry id. */
   unsyncedItemByEntryId: ReadonlyMap<string, LiveLogItem>;
+  /** Set when the server refused to start the night, which then exists only on this phone. */
+  rejectedStart?: FailedItem;
 }
 
 function getItemNightId(item: LiveLogItem): string | undefined {
   if (item.status === 'acknowledged') return item.result.night?.id;
   return 'nightId' in item.mutation ? item.mutation.nightId : undefined;
+}
+
+function findRejectedStart(nightItems: LiveLogItem[]): FailedItem | undefined {
+  return nightItems
+    .filter((item) => item.status === 'failed')
+    .find(({ mutation }) => mutation.type === 'startNight');
 }
 
 /** Stands in for the first snapshot of a night that this phone started. It uses the phone's zone. */
@@ -38,13 +46,11 @@ function createProvisionalNight(
   return {
     id: nightId,
     sessionId: start.sessionId,
-    date: formatEpochDay(
-      getLocalEpochDay(openedAt.getTime() - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes),
-    ),
+    date: getEveningDate(openedAt, utcOffsetMinutes),
     utcOffsetMinutes,
     openedBy: user,
     openedAt: start.createdAt,
-    closedAt: null,
+    closedAt: findRejectedStart(items) === undefined ? null : start.createdAt,
     version: PROVISIONAL_VERSION,
     sets: [],
   };
@@ -100,5 +106,9 @@ export function buildNightView({
   const night = nightItems
     .filter((item) => isApplied(item, baseNight))
     .reduce((current, { mutation }) => applyMutation(current, mutation, user), baseNight);
-  return { night, unsyncedItemByEntryId: indexUnsyncedItems(nightItems) };
+  return {
+    night,
+    unsyncedItemByEntryId: indexUnsyncedItems(nightItems),
+    rejectedStart: findRejectedStart(nightItems),
+  };
 }
