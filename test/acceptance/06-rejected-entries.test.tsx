@@ -57,12 +57,13 @@ describe('a night whose offline start is rejected', () => {
     expect(await phone.findByLabelText(/^Only tune, Logged by Seán/)).toBeOnTheScreen();
   });
 
-  test('is discarded together with its entries', async () => {
+  test('is discarded with its entries, which returns the player to the session', async () => {
     const phone = await startRejectedNight();
 
     await phone.press('Review');
     await phone.press('Discard: Start the night');
 
     expect(await phone.findByText('2 changes discarded')).toBeOnTheScreen();
+    expect(await phone.findByText('Start tonight')).toBeOnTheScreen();
   });
 });

@@ -22,6 +22,7 @@ import type { NightSheet } from './night-log/night-sheet.ts';
 import { NightSheets } from './night-log/night-sheets.tsx';
 import { SetList } from './night-log/set-list.tsx';
 import type { NightView } from './queue/night-view.ts';
+import { useGoBackWhenDiscarded } from './use-go-back-when-discarded.ts';
 import { useNightPermissions } from './use-night-permissions.ts';
 import { useNight } from './use-night.ts';
 
@@ -69,6 +70,7 @@ function LiveLog({ view }: { view: NightView }): ReactElement {
 
 export function LiveLogScreen({ route }: ScreenProps<'LiveLog'>): ReactElement {
   const { view, error, refetch } = useNight(route.params.nightId);
+  useGoBackWhenDiscarded(view?.night);
   return (
     <Screen>
       {view ? <LiveLog view={view} /> : <NightPlaceholder error={error} onRetry={refetch} />}

@@ -19,6 +19,7 @@ import { NightSheets } from './night-log/night-sheets.tsx';
 import { SetList } from './night-log/set-list.tsx';
 import type { NightView } from './queue/night-view.ts';
 import { SyncNotices } from './sync/sync-notices.tsx';
+import { useGoBackWhenDiscarded } from './use-go-back-when-discarded.ts';
 import { useNightPermissions } from './use-night-permissions.ts';
 import { useNight } from './use-night.ts';
 import { useShareNight } from './use-share-night.ts';
@@ -77,6 +78,7 @@ function NightDetail({ view, isRefetchError, onRefresh }: NightDetailProps): Rea
 
 export function NightDetailScreen({ route }: ScreenProps<'NightDetail'>): ReactElement {
   const { view, error, refetch } = useNight(route.params.nightId);
+  useGoBackWhenDiscarded(view?.night);
   return (
     <Screen>
       {view ? (

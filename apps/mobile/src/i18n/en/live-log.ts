@@ -44,7 +44,7 @@ export const liveLog = {
   stopLogging: 'Stop logging',
   stopLoggingCaption: 'The night stays open for the others.',
   ended: 'This night ended at {{time}}',
-  notStarted: 'This night wasn’t started. {{reason}}',
+  notStarted: 'This night wasn’t started.',
   editableUntil: 'This night has ended. You can edit it until {{date}}.',
   viewNight: 'See the night',
   openLiveLog: 'Open the live log',

@@ -52,7 +52,7 @@ export const liveLog: IrishStrings<typeof english> = {
   stopLogging: 'Éirigh as an mbreacadh',
   stopLoggingCaption: 'Fanfaidh an oíche ar oscailt do na daoine eile.',
   ended: 'Chríochnaigh an oíche seo ag {{time}}',
-  notStarted: 'Níor cuireadh tús leis an oíche seo. {{reason}}',
+  notStarted: 'Níor cuireadh tús leis an oíche seo.',
   editableUntil: 'Tá an oíche seo thart. Is féidir leat í a chur in eagar go dtí {{date}}.',
   viewNight: 'Féach ar an oíche',
   openLiveLog: 'Oscail an liosta beo',

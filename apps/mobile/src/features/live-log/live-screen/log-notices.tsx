@@ -1,4 +1,5 @@
 import { getClosingTime, getEditDeadline } from '@tune-tracker/core/live-log/night-rules.ts';
+import Ban from 'lucide-react-native/icons/ban';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
@@ -24,11 +25,6 @@ export function LogNotices({
   isOffline,
 }: LogNoticesProps): ReactElement {
   const { formatMessage, formatDate } = useLocalization();
-  const rejectedMessage =
-    rejectedStart &&
-    formatMessage('liveLog.notStarted', {
-      reason: formatMessage(`errors.${rejectedStart.errorCode}`),
-    });
   const closedMessage = canEdit
     ? formatMessage('liveLog.editableUntil', {
         date: formatDate(getLocalDate(getEditDeadline(night)), 'short'),
@@ -40,7 +36,13 @@ export function LogNotices({
       style={styles.container}
       contentContainerStyle={styles.notices}
     >
-      {!isOpen && <Notice tone="accent" icon={Moon} message={rejectedMessage ?? closedMessage} />}
+      {rejectedStart && (
+        <Notice
+          icon={Ban}
+          message={`${formatMessage('liveLog.notStarted')} ${formatMessage(`errors.${rejectedStart.errorCode}`)}`}
+        />
+      )}
+      {!isOpen && !rejectedStart && <Notice tone="accent" icon={Moon} message={closedMessage} />}
       {isOffline && !canEdit && (
         <Notice icon={CloudOff} message={formatMessage('common.offlineCached')} />
       )}

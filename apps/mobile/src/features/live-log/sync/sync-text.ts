@@ -12,7 +12,9 @@ export function formatMutation(localization: Localization, mutation: LocalMutati
 /** `item` is pending or failed. */
 export function formatSyncStatus({ formatMessage }: Localization, item: LiveLogItem): string {
   if (item.status !== 'failed') return formatMessage('liveLog.sync.pending');
-  return formatMessage('liveLog.sync.failed', {
-    reason: formatMessage(`errors.${item.errorCode}`),
-  });
+  // The server deletes no night, so a queued mutation lacks its night only after a rejected start.
+  const reason = formatMessage(
+    item.errorCode === 'NIGHT_NOT_FOUND' ? 'liveLog.notStarted' : `errors.${item.errorCode}`,
+  );
+  return formatMessage('liveLog.sync.failed', { reason });
 }
