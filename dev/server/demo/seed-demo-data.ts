@@ -114,8 +114,9 @@ export async function seedDemoData(database: Database, now: Date): Promise<void>
     for (const player of Object.values(DEMO_PLAYERS)) {
       await insertUser(transaction, { ...player, createdAt });
     }
-    for (const session of Object.values(DEMO_SESSIONS))
+    for (const session of Object.values(DEMO_SESSIONS)) {
       await insertSession(transaction, session, now);
+    }
     await insertTuneList(transaction, tunes, now);
     await insertNights(transaction, tunes, now);
   });

@@ -43,8 +43,9 @@ async function fetchJson(
   { params, query, body, signal, timeoutMs = REQUEST_TIMEOUT_MS }: RequestInput,
 ): Promise<{ statusCode: number; json: unknown }> {
   const headers: Record<string, string> = {};
-  if (authToken !== null && endpoint.access !== 'public')
+  if (authToken !== null && endpoint.access !== 'public') {
     headers.authorization = `Bearer ${authToken}`;
+  }
   if (body !== undefined) headers['content-type'] = 'application/json';
 
   const controller = new AbortController();

@@ -47,8 +47,9 @@ export function ApiProvider({
         serverClock,
         onReachabilityChange: setIsOnline,
         onApiError(error, { method }) {
-          if (error.statusCode === 401)
+          if (error.statusCode === 401) {
             reportExpiredAuthToken({ authToken, isWrite: method !== 'GET' });
+          }
           if (error.statusCode === 403) showErrorToast(error);
         },
       }),

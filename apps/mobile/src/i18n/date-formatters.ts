@@ -60,8 +60,9 @@ export function formatDuration(seconds: number): string {
 
 function getName<Name>(names: readonly Name[], index: number): Name {
   const name = names[index];
-  if (name === undefined)
+  if (name === undefined) {
     throw new RangeError(`No name at index=${index}, nameCount=${names.length}`);
+  }
   return name;
 }
 
@@ -92,8 +93,9 @@ export function createDateFormatters(formatMessage: FormatMessage): DateFormatte
     if (dayCount < 1) return formatMessage('dates.today');
     if (dayCount < 7) return formatMessage('dates.daysAgo', { count: dayCount });
     if (dayCount < 30) return formatMessage('dates.weeksAgo', { count: Math.floor(dayCount / 7) });
-    if (dayCount < 365)
+    if (dayCount < 365) {
       return formatMessage('dates.monthsAgo', { count: Math.floor(dayCount / 30) });
+    }
     return formatMessage('dates.yearsAgo', { count: Math.floor(dayCount / 365) });
   }
 

@@ -11,8 +11,9 @@ function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (statusCode === 413) return new ApiError('REQUEST_TOO_LARGE', message);
   if (statusCode === 429) return new ApiError('RATE_LIMITED', message);
-  if (statusCode < 500)
+  if (statusCode < 500) {
     return new ApiError('INVALID_REQUEST', message.slice(0, MESSAGE_MAX_LENGTH));
+  }
   if (isDatabaseUnavailableError(error)) {
     return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unavailable');
   }

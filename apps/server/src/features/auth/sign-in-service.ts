@@ -107,7 +107,8 @@ export async function redeemSignInCode(
     if (credentials.status === 'signedIn') await deleteSignInCode(transaction, emailHash);
     return credentials;
   });
-  if (result === null)
+  if (result === null) {
     throw new ApiError('SIGN_IN_CODE_INCORRECT', 'The sign-in code is incorrect');
+  }
   return result;
 }
