@@ -1,6 +1,9 @@
-const SEMITONES_PER_OCTAVE = 12;
+import {
+  MIDDLE_C_MIDI_PITCH,
+  SEMITONES_PER_OCTAVE,
+} from '@tune-tracker/core/notation/pitch-reader.ts';
+
 const STEPS_PER_OCTAVE = 7;
-const MIDDLE_C_MIDI_PITCH = 60;
 /** The middle line of the treble staff is the B above middle C. */
 const MIDDLE_LINE_STEP = 6;
 

@@ -2,6 +2,7 @@ import { extractIncipitSource, selectIncipitBars } from '@tune-tracker/core/nota
 import { breakLinesAtPhrases } from '@tune-tracker/core/notation/line-breaks.ts';
 import { estimateLineWidth } from '@tune-tracker/core/notation/line-width.ts';
 import { buildStaffLines } from '@tune-tracker/core/notation/staff-lines.ts';
+import { transposeLines } from '@tune-tracker/core/notation/transpose-lines.ts';
 import { readWrittenBars, type WrittenBar } from '@tune-tracker/core/notation/written-bars.ts';
 import {
   buildAbcDocument,
@@ -100,7 +101,8 @@ export function engraveSetting(
   const maxLineWidth = layout.staffWidth * MAX_STAFF_WIDTH_RATIO;
   let staffWidth = layout.staffWidth;
 
-  function breakLines(tune: TuneObject): TuneObject {
+  function prepareLines(tune: TuneObject): TuneObject {
+    tune.lines = transposeLines(tune.lines, layout.transpositionSemitones);
     if (hasSeveralVoices(tune)) return tune;
     const barsByLine = breakLinesAtPhrases(readWrittenBars(tune.lines), maxLineWidth);
     const estimatedWidth = Math.max(...barsByLine.map(estimateLineWidth));
@@ -111,8 +113,7 @@ export function engraveSetting(
   function drawSetting(): Engraving {
     return drawTune(notationDom, source, {
       staffwidth: staffWidth,
-      visualTranspose: layout.transpositionSemitones,
-      afterParsing: breakLines,
+      afterParsing: prepareLines,
     });
   }
 
