@@ -113,3 +113,19 @@ test('the user stays signed in when the deletion does not reach the server', asy
 
   expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
 });
+
+test('a deletion whose response was lost is completed on the phone after reconnecting', async () => {
+  const { server, phone } = await startWithListedTune();
+  await phone.setNetworkState('responsesLost');
+  await deleteAccount(phone);
+  await waitFor(async () =>
+    expect(await server.database.selectFrom('users').select('id').execute()).toEqual([]),
+  );
+  await phone.setNetworkState('offline');
+  await phone.findByText(errors.UNREACHABLE);
+
+  await phone.setNetworkState('online');
+
+  expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();
+  expect(phone.adapters.secureStorage.items.size).toBe(0);
+});

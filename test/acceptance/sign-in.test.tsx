@@ -82,7 +82,7 @@ test("keeps a player's second phone signed in when the first signs out", async (
 });
 
 test.each(['offline', 'unresponsive'] as const)(
-  'tells a guest that the server is unreachable when the network is %s',
+  'shows a toast and stays a guest when the network is %s',
   async (networkState) => {
     const phone = await renderApp(await startServer({ seed: 'none' }), { path: '/me' });
     await phone.press('Sign in');
@@ -92,5 +92,22 @@ test.each(['offline', 'unresponsive'] as const)(
     await phone.press('Send code');
 
     expect(await phone.findByText(errors.UNREACHABLE)).toBeOnTheScreen();
+    await phone.press('Close');
+    expect(await phone.findByText('Keep your tunes')).toBeOnTheScreen();
   },
 );
+
+test('clears an incorrect code, so that the next can be typed', async () => {
+  const server = await startServer({ seed: 'none' });
+  const phone = await renderApp(server, { path: '/me' });
+  await phone.press('Sign in');
+  await phone.enterText('Email address', AOIFE.email);
+  await phone.press('Send code');
+  await phone.findByText('Check your email');
+  const code = await server.getLastCode(AOIFE.email);
+
+  await phone.enterText('6-digit code', code === '000000' ? '000001' : '000000');
+
+  await phone.findByText(errors.SIGN_IN_CODE_INCORRECT);
+  expect(phone.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});

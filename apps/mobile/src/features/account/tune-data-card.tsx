@@ -42,8 +42,9 @@ function TuneLibraryRow(): ReactElement {
   const { status, isRefreshing, error, refresh } = useTuneLibraryStatus();
 
   function getSummary(): string {
-    if (status === null)
+    if (status === null) {
       return formatMessage(isRefreshing ? 'account.libraryRefreshing' : 'account.libraryEmpty');
+    }
     const megabytes = Math.max(status.sizeBytes / BYTES_PER_MEGABYTE, 0.1).toFixed(1);
     return joinCaption([
       formatMessage('common.tuneCount', { count: status.tuneCount }),
@@ -58,7 +59,7 @@ function TuneLibraryRow(): ReactElement {
       label={formatMessage('account.library')}
       caption={error ? `${getSummary()}\n${formatError(error)}` : getSummary()}
       trailing={isRefreshing ? <Spinner /> : <Icon icon={RotateCw} color="textSecondary" />}
-      onPress={refresh}
+      onPress={() => void refresh()}
     />
   );
 }
