@@ -21,5 +21,5 @@ export function MenuCard({ title, children }: MenuCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   untitled: { marginTop: SPACING.lg },
-  card: { paddingTop: 0, paddingBottom: 0 },
+  card: { padding: 0, paddingHorizontal: SPACING.lg },
 });

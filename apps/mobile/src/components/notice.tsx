@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme/theme-context.tsx';
-import { RADIUS, SPACING, TONES, type Tone } from '../theme/tokens.ts';
+import { RADIUS, TONES, type Tone } from '../theme/tokens.ts';
 import type { Action } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { TextButton } from './text-button.tsx';

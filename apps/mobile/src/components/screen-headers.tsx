@@ -3,13 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../i18n/localization-context.tsx';
-import { SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '../theme/tokens.ts';
+import { HEADER_MAX_FONT_SCALE, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '../theme/tokens.ts';
 import { Icon } from './icon.tsx';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
-
-/** Headers do not scroll, so their text grows less than the content's. */
-const HEADER_MAX_FONT_SCALE = 1.3;
 
 interface TabHeaderProps {
   title: string;

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { useTheme } from '../theme/theme-context.tsx';
 export function Screen({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLocalization } from '../i18n/localization-context.tsx';
 import { createThemedStyles } from '../theme/theme-context.tsx';
-import { RADIUS, SPACING } from '../theme/tokens.ts';
+import { HEADER_MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens.ts';
 import { IconButton } from './icon-button.tsx';
 import { Icon } from './icon.tsx';
 import { TextInput, type TextInputProps } from './text-input.tsx';
@@ -28,6 +28,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         style={[styles.input, style]}
         {...props}
       />

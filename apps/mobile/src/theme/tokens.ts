@@ -55,6 +55,8 @@ export const ICON_SIZE = { small: 16, regular: 20, large: 24 } as const;
 export const ANIMATION_DURATION_MS = 220;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers and search fields do not scroll, so their text grows less than the content's. */
+export const HEADER_MAX_FONT_SCALE = 1.3;
 
 /** Each weight is its own font family, so styles never set `fontWeight`. */
 export const TYPOGRAPHY = {

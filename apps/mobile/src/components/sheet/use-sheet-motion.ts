@@ -33,7 +33,7 @@ function createSlide(
   return Animated.timing(translateY, {
     toValue,
     duration,
-    easing: Easing.out(Easing.cubic),
+    easing: Easing.out(Easing.poly(3)),
     useNativeDriver: true,
   });
 }

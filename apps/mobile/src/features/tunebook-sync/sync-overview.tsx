@@ -14,6 +14,7 @@ import { ScrollContent } from '../../components/scroll-content.tsx';
 import { StaleDataNotice } from '../../components/stale-data-notice.tsx';
 import { TextButton } from '../../components/text-button.tsx';
 import { Text } from '../../components/text.tsx';
+import { useRevealFocusedInput } from '../../components/use-reveal-focused-input.ts';
 import { formatLocalTime, getLocalDate } from '../../i18n/date-formatters.ts';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { SPACING } from '../../theme/tokens.ts';
@@ -92,13 +93,14 @@ export function SyncOverview({
   isFormRequested,
   onRequestForm,
 }: SyncOverviewProps): ReactElement {
+  const scrollRef = useRevealFocusedInput();
   const isRunning = sync !== null && isSyncRunning(sync);
   const notice = <ConnectionNotice isRunning={isRunning} isRefetchError={isRefetchError} />;
   const lastSyncTime = lastSyncAt !== null && <LastSyncTime lastSyncAt={new Date(lastSyncAt)} />;
 
   if (sync === null || (isFormRequested && !isRunning)) {
     return (
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {notice}
         <Introduction />
         <View style={styles.form}>{memberForm}</View>

@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   chips: {
-    flexGrow: 1,
+    // With flexGrow, Yoga would stretch these controls over the whole landscape header.
+    marginLeft: 'auto',
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',

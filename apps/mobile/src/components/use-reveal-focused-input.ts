@@ -1,13 +1,16 @@
-import { useEffect, type ComponentRef, type RefObject } from 'react';
+import { useEffect, useRef, type ComponentRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView } from 'react-native';
 
 /** Keeps the input's label in view. */
 const LABEL_HEIGHT = 48;
 
-/** Scrolls to the focused input when the keyboard opens, which can otherwise cover a low field. */
-export function useRevealFocusedInput(
-  scrollRef: RefObject<ComponentRef<typeof ScrollView> | null>,
-): void {
+/**
+ * Returns the ref for a form's ScrollView, which then scrolls to its focused input when the
+ * keyboard opens. On a small phone, or with large text, the keyboard would otherwise cover it.
+ */
+export function useRevealFocusedInput(): RefObject<ComponentRef<typeof ScrollView> | null> {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const content = scrollRef.current?.getInnerViewRef();
@@ -18,5 +21,7 @@ export function useRevealFocusedInput(
       });
     });
     return () => subscription.remove();
-  }, [scrollRef]);
+  }, []);
+
+  return scrollRef;
 }
