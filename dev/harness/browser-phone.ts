@@ -1,27 +1,17 @@
 import type { Language } from '@tune-tracker/core/api/accounts.ts';
 import type { Page } from 'playwright-core';
-import type { SimulatedDevice } from '../preview/simulated-device.ts';
+import { createSimulatedDevice, type SimulatedDevice } from '../preview/simulated-device.ts';
 import { MemoryStorage } from './memory-storage.ts';
-import { startNetworkProxy, type NetworkState } from './network-proxy.ts';
+import { startNetworkProxy } from './network-proxy.ts';
 import { openPhonePage, type PhoneWidth } from './phone-page.ts';
 import { interceptRequests, type RequestInterceptor } from './request-interceptor.ts';
+import { TUNE_ROW_NAME, type ScenePhone } from './scene-phone.ts';
 import type { SignedInUser } from './server-client.ts';
 import type { Preview } from './start-preview.ts';
 import { storeCredentials } from './store-credentials.ts';
 
-const DOOLIN = { lat: 53.016, lng: -9.378 };
-
-export interface BrowserPhone extends RequestInterceptor {
+export interface BrowserPhone extends ScenePhone, RequestInterceptor {
   page: Page;
-  /** Starts the app at the deep link `path`, signed in as `user` or else as a guest. */
-  launchApp: (path: string, user?: SignedInUser) => Promise<void>;
-  /** Sets permissions, position or microphone audio, before or after the launch. */
-  updateDevice: (changes: Partial<SimulatedDevice>) => Promise<void>;
-  /** Call it after the launch, which needs the network to load the page. */
-  setNetworkState: (state: NetworkState) => Promise<void>;
-  press: (name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) => Promise<void>;
-  enterText: (label: string | RegExp, text: string) => Promise<void>;
-  waitForText: (text: string | RegExp) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -38,13 +28,7 @@ export async function openBrowserPhone(
 ): Promise<BrowserPhone> {
   const proxy = await startNetworkProxy(serverUrl);
   const page = await openPhonePage(preview.browser, language, width);
-  const device: SimulatedDevice = {
-    apiUrl: proxy.url,
-    microphonePermission: 'granted',
-    locationPermission: 'granted',
-    promptAnswer: 'granted',
-    positionResult: { status: 'found', coordinates: DOOLIN },
-  };
+  const device = createSimulatedDevice(proxy.url);
 
   async function updateDevice(changes: Partial<SimulatedDevice>): Promise<void> {
     Object.assign(device, changes);
@@ -80,15 +64,34 @@ export async function openBrowserPhone(
       proxy.setState(state);
       await page.context().setOffline(state === 'offline');
     },
-    // A sheet or a pushed screen follows what it covers in the document, so the last match is on top.
-    press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
+    async rotateToLandscape() {
+      const portrait = page.viewportSize();
+      if (portrait === null) throw new Error('Cannot rotate the page: viewportSize=null');
+      await page.setViewportSize({ width: portrait.height, height: portrait.width });
+    },
+    press: (name, role = 'button', matchIndex = -1) =>
+      page.getByRole(role, { name, exact: true }).nth(matchIndex).click(),
     enterText: (label, text) =>
       page
         .getByLabel(label, { exact: true })
         .and(page.locator('input, textarea'))
         .last()
         .fill(text),
+    scrollToText: (text) =>
+      page
+        .getByText(text, { exact: true })
+        .last()
+        .evaluate((element) => element.parentElement?.scrollIntoView()),
+    async scrollList(name, offset) {
+      await page.getByRole('button', { name }).first().hover();
+      await page.mouse.wheel(0, offset);
+    },
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    waitForControl: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).last().waitFor(),
+    waitForOpeningBars: () =>
+      page.getByRole('button', { name: TUNE_ROW_NAME }).locator('svg').first().waitFor(),
+    waitForSheetToClose: () => page.getByRole('dialog').waitFor({ state: 'detached' }),
     async close() {
       await page.context().close();
       proxy.close();

@@ -1,15 +1,16 @@
 import { SERVER_TIME_HEADER } from '@tune-tracker/core/api/common.ts';
 import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
-import { ApiError, type ErrorCode } from '@tune-tracker/core/api/errors.ts';
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { Page, Request, Route } from 'playwright-core';
+import type { ScenePhone } from './scene-phone.ts';
 
-export interface RequestInterceptor {
-  /** Answers each request to `endpoint` with the error `code`, by default INTERNAL_ERROR. */
-  failEndpoint: (endpoint: Endpoint, code?: ErrorCode) => Promise<void>;
-  /** Leaves each request to `endpoint` without a response. */
-  hangEndpoint: (endpoint: Endpoint) => Promise<void>;
+export interface RequestInterceptor extends Pick<ScenePhone, 'failEndpoint' | 'hangEndpoint'> {
   /** Counts the API requests in flight, except those that hangEndpoint holds. */
   getPendingRequestCount: () => number;
+}
+
+export function hasEndpointPath({ pathname }: URL, { path }: Endpoint): boolean {
+  return new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`).test(pathname);
 }
 
 /** Without these, the app takes a response for a captive portal's. */
@@ -32,9 +33,8 @@ export function interceptRequests(page: Page, apiUrl: string): RequestIntercepto
     endpoint: Endpoint,
     handleRoute: (route: Route) => unknown,
   ): Promise<void> {
-    const pathPattern = new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`);
     await page.route(
-      (url) => url.origin === apiUrl && pathPattern.test(url.pathname),
+      (url) => url.origin === apiUrl && hasEndpointPath(url, endpoint),
       (route, request) =>
         request.method() === endpoint.method ? handleRoute(route) : route.fallback(),
     );

@@ -17,13 +17,15 @@ export interface ServerClient {
     input: EndpointInput<Definition>,
     user?: SignedInUser,
   ) => Promise<EndpointResponse<Definition>>;
+  /** The sign-in code that the server last sent to `email`. */
+  getLastCode: (email: string) => Promise<string | undefined>;
   /** Signs in to the account of `email`, and creates it first if it does not exist. */
   signInUser: (account?: { email?: string; displayName?: string }) => Promise<SignedInUser>;
 }
 
 export function createServerClient(
   serverUrl: string,
-  getLastCode: (email: string) => Promise<string | undefined>,
+  getLastCode: ServerClient['getLastCode'],
 ): ServerClient {
   const callEndpoint: ServerClient['callEndpoint'] = (endpoint, input, user) => {
     const account = { userId: user?.id ?? null, authToken: user?.authToken ?? null };
@@ -39,5 +41,5 @@ export function createServerClient(
     return { ...result.user, email, authToken: result.authToken };
   };
 
-  return { callEndpoint, signInUser };
+  return { callEndpoint, getLastCode, signInUser };
 }

@@ -18,6 +18,8 @@ export interface SimulatedDevice {
   positionResult: PositionResult;
   /** Played in a loop, from its start, into each microphone stream. */
   audio?: SimulatedAudio;
+  /** Makes a microphone stream fail to start, as during a call. */
+  isMicrophoneBusy?: boolean;
   /** Makes the map throw when it renders, which leads to the crash screen. */
   hasMapFailure?: boolean;
 }

@@ -2,8 +2,9 @@ import { runCommand } from '@tune-tracker/server/cli/run-command.ts';
 import { startPreview, type Preview } from '../harness/start-preview.ts';
 import { dropTemplates } from '../harness/temporary-server.ts';
 import { captureScene, getVariantName, type SceneVariant } from './capture-scene.ts';
+import { listSceneFileNames, loadScenes } from './load-scenes.ts';
 import { parseOptions, type CaptureOptions } from './parse-options.ts';
-import { listSceneFileNames, loadScenes, type NamedScene } from './scene.ts';
+import type { NamedScene } from './scene.ts';
 
 function reportFailure(name: string, error: unknown): void {
   console.error(`FAILED ${name}:`, error instanceof Error ? error.stack : error);

@@ -35,19 +35,29 @@ for (const name of SHARED_MODULE_NAMES) {
 
 const reactNative = require('react-native');
 
+function createDefaultExport(getValue: () => object) {
+  return Object.defineProperty({ __esModule: true }, 'default', { get: getValue });
+}
+
+interface PhoneModules {
+  system: FakeSystem;
+  asyncStorage: MemoryStorage;
+}
+
 /**
  * Evaluates the app in a new module registry, as a new process would, so that no module-level state
  * passes between two phones or survives a restart.
  */
-export function loadApp(system: FakeSystem, asyncStorage: MemoryStorage): typeof App {
+export function loadApp(phone: PhoneModules): typeof App {
+  // Each export reads `phone` when it is used, so that loadCachedApp can replace its fields.
   const phoneModules = {
     // A Proxy, because spreading react-native would evaluate all of its lazy exports.
     'react-native': new Proxy(reactNative, {
-      get: (target, name) => Reflect.get(system.reactNativeModules, name) ?? target[name],
+      get: (target, name) => Reflect.get(phone.system.reactNativeModules, name) ?? target[name],
     }),
-    '@react-native-async-storage/async-storage': asyncStorage,
-    '@react-native-community/netinfo': system.netInfo,
-    'expo-localization': system.localization,
+    '@react-native-async-storage/async-storage': createDefaultExport(() => phone.asyncStorage),
+    '@react-native-community/netinfo': createDefaultExport(() => phone.system.netInfo),
+    'expo-localization': { useLocales: () => phone.system.getLocales() },
   };
   for (const [name, moduleExports] of Object.entries(phoneModules)) {
     jest.doMock(name, () => moduleExports);
@@ -59,4 +69,14 @@ export function loadApp(system: FakeSystem, asyncStorage: MemoryStorage): typeof
   });
   Object.keys(phoneModules).forEach((name) => jest.dontMock(name));
   return appComponent;
+}
+
+const cachedAppPhone = {};
+let cachedApp: typeof App | undefined;
+
+/** Evaluates the app once per test file, for a file with many tests that each have one phone. */
+export function loadCachedApp(phone: PhoneModules): typeof App {
+  const currentPhone = Object.assign(cachedAppPhone, phone);
+  cachedApp ??= loadApp(currentPhone);
+  return cachedApp;
 }

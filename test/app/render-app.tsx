@@ -20,6 +20,8 @@ export interface RenderAppOptions {
   languageTag?: string;
   /** Runs before the app starts, to set permission states or a position. */
   configureAdapters?: (adapters: FakeAdapters) => void;
+  /** By default, each launch evaluates the app's modules again. */
+  loadApp?: typeof loadApp;
 }
 
 type Role = Parameters<ReturnType<typeof within>['findByRole']>[0];
@@ -41,7 +43,7 @@ export async function renderApp(server: AppTestServer, options: RenderAppOptions
 
   async function launchApp(path: string | undefined) {
     system.initialUrl = path === undefined ? null : getDeepLinkUrl(path);
-    const App = loadApp(system, asyncStorage);
+    const App = (options.loadApp ?? loadApp)({ system, asyncStorage });
     await phoneScreen.setContent(<App adapters={adapters} apiUrl={proxy.url} />);
   }
 

@@ -9,6 +9,7 @@ import {
   type TemporaryServer,
   type TemporaryServerOptions,
 } from '../../dev/harness/temporary-server.ts';
+import type { ArchiveFault } from '../../dev/server/fakes/archive/fake-archive-server.ts';
 
 const serversByUrl = new Map<string, TemporaryServer>();
 
@@ -23,6 +24,8 @@ const commands = {
     serversByUrl.delete(url);
   },
   getLastCode: (url: string, email: string) => serversByUrl.get(url)!.mailer.getLastCode(email),
+  setArchiveFault: (url: string, fault: ArchiveFault, urlPattern?: RegExp) =>
+    serversByUrl.get(url)!.archive.setFault(fault, urlPattern),
   setNow: (url: string, now: string) => serversByUrl.get(url)!.clock.setNow(now),
 };
 

@@ -4,6 +4,7 @@ import { afterAll, jest } from '@jest/globals';
 import { createDatabase } from '@tune-tracker/server/database/connection.ts';
 import { createServerClient } from '../../dev/harness/server-client.ts';
 import type { TemporaryServerOptions } from '../../dev/harness/temporary-server.ts';
+import type { ArchiveFault } from '../../dev/server/fakes/archive/fake-archive-server.ts';
 import { registerCleanup } from './cleanup.ts';
 import type { ServerCommands } from './server-process.ts';
 
@@ -20,7 +21,10 @@ async function sendCommand<Name extends keyof ServerCommands>(
   name: Name,
   ...commandArguments: Parameters<ServerCommands[Name]>
 ): Promise<Awaited<ReturnType<ServerCommands[Name]>>> {
-  serverProcess ??= fork(require.resolve('./server-process.ts'), { execArgv: [] });
+  serverProcess ??= fork(require.resolve('./server-process.ts'), {
+    execArgv: [],
+    serialization: 'advanced',
+  });
   const id = (commandCount += 1);
   const replies = on(serverProcess, 'message', { close: ['exit'] });
   serverProcess.send({ id, name, commandArguments });
@@ -74,7 +78,10 @@ export async function startServer(options: Partial<TemporaryServerOptions> = {})
     ...createServerClient(url, getLastCode),
     url,
     database,
-    getLastCode,
+    archive: {
+      setFault: (fault: ArchiveFault, urlPattern?: RegExp) =>
+        sendCommand('setArchiveFault', url, fault, urlPattern),
+    },
     /** Sets the clocks of the server and the phones. Follow it with setPhoneTime for a skew. */
     async setTime(now: string) {
       await sendCommand('setNow', url, now);

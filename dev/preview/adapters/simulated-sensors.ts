@@ -32,6 +32,10 @@ export function createSimulatedMicrophone(device: SimulatedDevice): Microphone {
   return {
     ...createSimulatedPermission(device, 'microphonePermission'),
     startStream({ onBuffer }) {
+      if (device.isMicrophoneBusy) {
+        return Promise.reject(new Error('Cannot start the stream: isMicrophoneBusy=true'));
+      }
+
       let offset = 0;
       let isStopped = false;
       const interval = setInterval(() => {

@@ -20,7 +20,7 @@ async function submitEmail({ phone, formatMessage }: SceneContext, email: string
 async function reachCodeStep(context: SceneContext): Promise<string> {
   await submitEmail(context, NEW_EMAIL);
   await context.phone.waitForText(context.formatMessage('signIn.codeTitle'));
-  return context.server.mailer.getLastCode(NEW_EMAIL) ?? '';
+  return (await context.server.getLastCode(NEW_EMAIL)) ?? '';
 }
 
 export const scenes: Scenes = {
@@ -56,6 +56,35 @@ export const scenes: Scenes = {
     await openMe(context);
     await context.phone.press(context.formatMessage('account.export.title'));
     await context.phone.waitForText(context.formatMessage('account.export.abcFile'));
+  },
+  async 'export-empty'({ phone, server, formatMessage }) {
+    await phone.launchApp('/me', await server.signInUser());
+    await phone.press(formatMessage('account.export.title'));
+    await phone.press(formatMessage('account.export.tunesCsv'));
+    await phone.waitForText(formatMessage('account.export.empty'));
+  },
+  async 'me-offline'(context) {
+    const { phone, formatMessage } = context;
+    await openMe(context);
+    await phone.waitForText(/\d MB/);
+    await phone.setNetworkState('offline');
+    await phone.press(formatMessage('account.library'));
+    await phone.waitForText(formatMessage('errors.UNREACHABLE'));
+  },
+  async 'sign-out-pending'({ phone, server, formatMessage }) {
+    await phone.launchApp(`/tunes/${getDemoTuneId('The Kesh')}`, await server.signInUser());
+    await phone.waitForText(formatMessage('tunes.viewSource'));
+    await phone.setNetworkState('offline');
+    await phone.press(formatMessage('music.status.learning'), 'radio');
+    await phone.press(formatMessage('common.tabs.me'), 'tab');
+    await phone.press(formatMessage('account.signOut'));
+    await phone.waitForText(formatMessage('account.signOutPending', { count: 1 }));
+  },
+  async crash({ phone, formatMessage }) {
+    await phone.updateDevice({ hasMapFailure: true });
+    await phone.launchApp('/sessions');
+    await phone.press(formatMessage('sessions.view.map'), 'tab');
+    await phone.waitForText(formatMessage('common.crashMessage'));
   },
   async delete(context) {
     await openMe(context);

@@ -14,9 +14,7 @@ async function launchAsDemoPlayer({ phone, server }: SceneContext, path: string)
 }
 
 async function scrollToStatistics({ phone, formatMessage }: SceneContext): Promise<void> {
-  await phone.page
-    .getByRole('heading', { name: formatMessage('insights.atYourSessions') })
-    .evaluate((heading) => heading.parentElement?.scrollIntoView());
+  await phone.scrollToText(formatMessage('insights.atYourSessions'));
 }
 
 async function openLearnNext(context: SceneContext, query = ''): Promise<void> {
@@ -45,6 +43,11 @@ export const scenes: Scenes = {
   'learn-next': openLearnNext,
   'learn-next-session': (context) =>
     openLearnNext(context, `?sessionId=${DEMO_SESSIONS.anchor.id}`),
+  async 'learn-next-session-sheet'(context) {
+    await openLearnNext(context);
+    await context.phone.press(context.formatMessage('insights.learnNext.allSessions'));
+    await context.phone.waitForText(context.formatMessage('insights.learnNext.chooseSession'));
+  },
   async 'learn-next-offline'(context) {
     await openLearnNext(context);
     await context.phone.setNetworkState('offline');

@@ -73,7 +73,7 @@ async function joinTonight(context: SceneContext): Promise<void> {
   const { phone, server, formatMessage } = context;
   await waitUntilMatchable(context, TUNE_NAME, TUNE_SOURCE);
   await phone.launchApp('/tunes', await server.signInUser({ email: DEMO_PLAYER.email }));
-  await phone.page.getByRole('button', { name: / · / }).locator('svg').first().waitFor();
+  await phone.waitForOpeningBars();
   await phone.press(formatMessage('common.tabs.sessions'), 'tab');
   await phone.press(new RegExp(DEMO_SESSIONS.anchor.name));
   await phone.press(new RegExp(formatMessage('liveLog.joinTonight')));
@@ -199,5 +199,18 @@ export const scenes: Scenes = {
     }
     await phone.press(formatMessage('listen.recent.title'));
     await phone.waitForText(TUNE_NAME);
+  },
+  async 'recent-clear'(context) {
+    const { phone, formatMessage } = context;
+    await matchAsGuest(context);
+    await phone.press(formatMessage('listen.recent.title'));
+    await phone.press(formatMessage('listen.recent.clear'));
+    await phone.waitForText(formatMessage('listen.recent.clearMessage'));
+  },
+  async 'microphone-busy'({ phone, formatMessage }) {
+    await phone.updateDevice({ isMicrophoneBusy: true });
+    await phone.launchApp('/listen');
+    await phone.press(formatMessage('listen.start'));
+    await phone.waitForText(formatMessage('listen.microphoneUnavailable.title'));
   },
 };

@@ -6,7 +6,7 @@ import { logDemoTune } from '../../harness/night-client.ts';
 import type { SignedInUser } from '../../harness/server-client.ts';
 import { DEMO_PLAYERS } from '../../server/demo/demo-players.ts';
 import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
-import type { SceneContext } from '../scene.ts';
+import { SCENE_TIME, type SceneContext } from '../scene.ts';
 
 const params = { sessionId: DEMO_SESSIONS.anchor.id };
 
@@ -31,7 +31,7 @@ export async function launchLiveLog(
   await logDemoTune(server, opener, { ...target, name: null });
   await logDemoTune(server, coLogger, { ...target, name: 'The Silver Spear' });
   for (const { id: userId } of [DEMO_PLAYERS.maire, DEMO_PLAYERS.tomas]) {
-    const renewedAt = new Date(server.clock.getNow().getTime() + HOUR_MS);
+    const renewedAt = new Date(Date.parse(SCENE_TIME) + HOUR_MS);
     await insertPresence(
       server.database,
       { socketId: randomUUID(), nightId: night.id, userId },
@@ -55,8 +55,8 @@ export async function logTuneByName(context: SceneContext, name: string): Promis
   const { phone, formatMessage } = context;
   await openPicker(context);
   await phone.enterText(formatMessage('liveLog.picker.search'), name);
-  await phone.page.getByRole('dialog').getByText(name, { exact: true }).click();
-  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await phone.press(new RegExp(`^${name}`), 'button', 0);
+  await phone.waitForSheetToClose();
 }
 
 /** The path of Night detail for the Anchor's last closed night. */

@@ -1,3 +1,4 @@
+import { postMutationEndpoint } from '@tune-tracker/core/api/live-log-mutations.ts';
 import { getNightEndpoint } from '@tune-tracker/core/api/nights.ts';
 import { postMutation } from '../../harness/night-client.ts';
 import { DEMO_PLAYERS } from '../../server/demo/demo-players.ts';
@@ -77,7 +78,7 @@ export const scenes: Scenes = {
     await openPicker(context);
     await phone.enterText(formatMessage('liveLog.picker.search'), LONG_TYPED_NAME);
     await phone.press(new RegExp(LONG_TYPED_NAME));
-    await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+    await phone.waitForSheetToClose();
   },
   async 'entry-actions'(context) {
     await launchLiveLog(context, 'coLogger');
@@ -88,6 +89,39 @@ export const scenes: Scenes = {
     await launchLiveLog(context);
     await context.phone.press(context.formatMessage('common.moreActions'));
     await context.phone.waitForText(context.formatMessage('liveLog.endNight'));
+  },
+  async 'set-actions'(context) {
+    const { phone, formatMessage } = context;
+    await launchLiveLog(context);
+    await phone.press(new RegExp(`^${formatMessage('liveLog.setTitle', { number: 4 })}`));
+    await phone.waitForText(formatMessage('liveLog.addToThisSet'));
+  },
+  async 'name-tune'(context) {
+    await launchLiveLog(context);
+    await context.phone.press(new RegExp(context.formatMessage('liveLog.nameIt')));
+    await context.phone.waitForText(context.formatMessage('liveLog.picker.nameTitle'));
+  },
+  async 'end-night'(context) {
+    const { phone, formatMessage } = context;
+    await launchLiveLog(context);
+    await phone.press(formatMessage('common.moreActions'));
+    await phone.press(formatMessage('liveLog.endNight'));
+    await phone.waitForText(formatMessage('liveLog.endNightMessage'));
+  },
+  async 'closed-editable'(context) {
+    const { phone, server, formatMessage } = context;
+    const { nightId, opener } = await launchLiveLog(context);
+    await postMutation(server, opener, { type: 'endNight', nightId });
+    const date = context.formatDate('2027-01-14', 'short');
+    await phone.waitForText(formatMessage('liveLog.editableUntil', { date }));
+  },
+  async 'sign-in-expired'(context) {
+    const { phone, formatMessage } = context;
+    await launchLiveLog(context);
+    await phone.failEndpoint(postMutationEndpoint, 'UNAUTHENTICATED');
+    await openPicker(context);
+    await phone.press(formatMessage('music.unknownTune'));
+    await phone.waitForText(formatMessage('signIn.expiredReason'));
   },
   rejected: launchRejectedEntry,
   async unsynced(context) {
@@ -112,11 +146,29 @@ export const scenes: Scenes = {
   async 'night-loading'(context) {
     await context.phone.hangEndpoint(getNightEndpoint);
     await context.phone.launchApp(await getLastNightPath(context));
-    await context.phone.page.getByRole('progressbar').last().waitFor();
+    await context.phone.waitForControl(context.formatMessage('common.loading'), 'progressbar');
   },
   async 'night-error'(context) {
     await context.phone.failEndpoint(getNightEndpoint);
     await context.phone.launchApp(await getLastNightPath(context));
     await context.phone.waitForText(context.formatMessage('common.loadFailed'));
+  },
+  async 'night-offline'(context) {
+    const { phone, formatMessage } = context;
+    await phone.launchApp(await getLastNightPath(context));
+    await phone.waitForControl(DEMO_SESSIONS.anchor.name);
+    await phone.setNetworkState('offline');
+    await phone.waitForText(formatMessage('common.offlineCached'));
+  },
+  async 'night-not-found'({ phone, formatMessage }) {
+    await phone.launchApp('/nights/malformed');
+    await phone.waitForText(formatMessage('common.notFound'));
+  },
+  async 'night-refresh-failed'(context) {
+    const { phone, formatMessage } = context;
+    await launchRejectedEntry(context);
+    await phone.failEndpoint(getNightEndpoint);
+    await phone.press(formatMessage('liveLog.viewNight'));
+    await phone.waitForText(formatMessage('common.refreshFailed'));
   },
 };

@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { getTuneEndpoint } from '@tune-tracker/core/api/tunes.ts';
 import { getDemoTuneId } from '../../server/demo/seed-demo-catalog.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
+
+const UNSAVED_SETTING_PATH = `/tunes/${randomUUID()}/settings/${randomUUID()}`;
 
 async function openTune({ phone }: SceneContext, name: string): Promise<void> {
   await phone.launchApp(`/tunes/${getDemoTuneId(name)}`);
@@ -9,19 +13,13 @@ async function openFullScreen(context: SceneContext, name: string): Promise<void
   const { phone, formatMessage } = context;
   await openTune(context, name);
   await phone.press(formatMessage('notation.fullScreen'));
-  await phone.page.getByLabel(formatMessage('notation.larger')).waitFor();
+  await phone.waitForControl(formatMessage('notation.larger'));
 }
 
 async function pauseInSecondBar({ phone, formatMessage }: SceneContext): Promise<void> {
   await phone.press(formatMessage('notation.play'));
-  await phone.page.getByLabel(formatMessage('notation.playFromHere')).nth(1).click();
+  await phone.press(formatMessage('notation.playFromHere'), 'button', 1);
   await phone.press(formatMessage('notation.pause'));
-}
-
-async function rotateToLandscape({ phone }: SceneContext): Promise<void> {
-  const portrait = phone.page.viewportSize();
-  if (portrait === null) throw new Error('The page has no viewport');
-  await phone.page.setViewportSize({ width: portrait.height, height: portrait.width });
 }
 
 async function updateSettings(
@@ -80,7 +78,17 @@ export const scenes: Scenes = {
   },
   async 'full-screen-landscape'(context) {
     await openFullScreen(context, 'The Kesh');
-    await rotateToLandscape(context);
+    await context.phone.rotateToLandscape();
     await pauseInSecondBar(context);
+  },
+  async 'full-screen-loading'({ phone, formatMessage }) {
+    await phone.hangEndpoint(getTuneEndpoint);
+    await phone.launchApp(UNSAVED_SETTING_PATH);
+    await phone.waitForControl(formatMessage('common.loading'), 'progressbar');
+  },
+  async 'full-screen-error'({ phone, formatMessage }) {
+    await phone.failEndpoint(getTuneEndpoint);
+    await phone.launchApp(UNSAVED_SETTING_PATH);
+    await phone.waitForText(formatMessage('common.loadFailed'));
   },
 };

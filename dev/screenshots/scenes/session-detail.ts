@@ -60,6 +60,11 @@ export const scenes: Scenes = {
     await context.phone.press(context.formatMessage('sessions.detail.dates'));
     await context.phone.waitForText(context.formatMessage('sessions.upcoming.reinstate'));
   },
+  async leave(context) {
+    await openSession(context);
+    await context.phone.press(context.formatMessage('sessions.detail.leave'));
+    await context.phone.waitForText(context.formatMessage('sessions.detail.leaveMessage'));
+  },
   async offline(context) {
     await openSession(context);
     await context.phone.setNetworkState('offline');
@@ -68,7 +73,7 @@ export const scenes: Scenes = {
   async loading({ phone, formatMessage }) {
     await phone.hangEndpoint(getSessionEndpoint);
     await phone.launchApp(`/sessions/${boston.id}`);
-    await phone.page.getByRole('button', { name: formatMessage('common.back') }).waitFor();
+    await phone.waitForControl(formatMessage('common.back'));
   },
   async error({ phone, formatMessage }) {
     await phone.failEndpoint(getSessionEndpoint);

@@ -55,12 +55,27 @@ export const scenes: Scenes = {
     await phone.press(/Kilfenora/);
     await phone.enterText(formatMessage('sessionEdit.pin.name'), 'The Barn');
   },
+  async 'pin-invalid'(context) {
+    const { phone, formatMessage } = context;
+    await searchVenues(context, '');
+    await phone.press(formatMessage('sessionEdit.venue.enterByHand'));
+    await phone.press(formatMessage('sessionEdit.pin.confirm'));
+    await phone.waitForText(formatMessage('sessionEdit.pin.error'));
+  },
+  async 'note-invalid'(context) {
+    const { phone, formatMessage } = context;
+    await openForm(context, DEMO_SESSIONS.anchor.id);
+    await pressSelectField(context, formatMessage('sessionEdit.frequency.label'));
+    await phone.press(formatMessage('sessionEdit.frequency.other'), 'radio');
+    await phone.press(formatMessage('sessionEdit.save'));
+    await phone.waitForText(formatMessage('sessionEdit.note.error'));
+  },
   async conflict(context) {
     const { phone, formatMessage } = context;
     await fillForm(context, 'monthly_weeks');
     await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week2'), 'checkbox');
     await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week4'), 'checkbox');
-    await phone.page.getByText(formatMessage('sessionEdit.startTime')).scrollIntoViewIfNeeded();
+    await phone.scrollToText(formatMessage('sessionEdit.weekdays.label'));
     await phone.waitForText(formatMessage('sessionEdit.venue.openConflict'));
   },
   async fortnightly(context) {

@@ -25,8 +25,7 @@ export const scenes: Scenes = {
   },
   async 'list-later'(context) {
     await openSessions(context);
-    await context.phone.page.getByText(DEMO_SESSIONS.lateSession.name).hover();
-    await context.phone.page.mouse.wheel(0, 2000);
+    await context.phone.scrollList(new RegExp(DEMO_SESSIONS.lateSession.name), 2000);
     await context.phone.waitForText(DEMO_SESSIONS.pier.note);
   },
   async loading({ phone, formatMessage }) {

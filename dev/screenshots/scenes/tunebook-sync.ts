@@ -50,6 +50,11 @@ export const scenes: Scenes = {
     await phone.launchApp(PATH);
     await phone.waitForText(formatMessage('tunebookSync.introTitle'));
   },
+  async 'form-invalid'({ phone, formatMessage }) {
+    await phone.launchApp(PATH);
+    await phone.press(formatMessage('tunebookSync.findTunebook'));
+    await phone.waitForText(formatMessage('tunebookSync.memberIdInvalid'));
+  },
   async loading({ phone, server, formatMessage }) {
     await phone.hangEndpoint(getSyncStateEndpoint);
     await phone.launchApp(PATH, await server.signInUser());
@@ -117,11 +122,7 @@ export const scenes: Scenes = {
     await launchAndFind(context, DEMO_MEMBER_ID);
     await phone.press(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.syncAgain'));
-    await phone.page
-      .getByRole('button', { name: /major|mór/ })
-      .locator('svg')
-      .first()
-      .waitFor();
+    await phone.waitForOpeningBars();
   },
   async 'over-limit'(context) {
     await launchWithSync(context, { phase: 'done', addedCount: 2000, remainingCount: 116 });

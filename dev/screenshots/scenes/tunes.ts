@@ -3,6 +3,7 @@ import { getTuneEndpoint, searchArchiveEndpoint } from '@tune-tracker/core/api/t
 import { listUserTunesEndpoint } from '@tune-tracker/core/api/user-tunes.ts';
 import type { Database } from '@tune-tracker/server/database/connection.ts';
 import { sql } from 'kysely';
+import { TUNE_ROW_NAME } from '../../harness/scene-phone.ts';
 import { DEMO_PLAYER } from '../../server/demo/demo-players.ts';
 import { getDemoTuneId } from '../../server/demo/seed-demo-catalog.ts';
 import type { SceneContext, Scenes } from '../scene.ts';
@@ -14,14 +15,9 @@ async function launchAsDemoPlayer({ phone, server }: SceneContext, path: string)
   await phone.launchApp(path, await server.signInUser({ email: DEMO_PLAYER.email }));
 }
 
-/** Opening bars come from the offline library, so it is saved once a row has a drawing. */
-async function waitForLibrary({ phone }: SceneContext): Promise<void> {
-  await phone.page.getByRole('button', { name: / · / }).locator('svg').first().waitFor();
-}
-
 async function openList(context: SceneContext): Promise<void> {
   await launchAsDemoPlayer(context, '/tunes');
-  await waitForLibrary(context);
+  await context.phone.waitForOpeningBars();
 }
 
 /** Multiplies the user's list to about 2,000 tunes, with long names. */
@@ -53,14 +49,25 @@ async function selectTwoTunes(context: SceneContext): Promise<void> {
   const { phone, formatMessage } = context;
   await openList(context);
   await phone.press(formatMessage('tunes.selectTunes'));
-  await phone.page.getByRole('checkbox').nth(0).click();
-  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.press(TUNE_ROW_NAME, 'checkbox', 0);
+  await phone.press(TUNE_ROW_NAME, 'checkbox', 1);
   await phone.waitForText(formatMessage('tunes.selectedCount', { selectedCount: 2 }));
 }
 
 async function openKesh(context: SceneContext): Promise<void> {
   await launchAsDemoPlayer(context, `/tunes/${KESH_ID}`);
   await context.phone.waitForText(context.formatMessage('tunes.viewSource'));
+}
+
+async function openTuneWithLongNames(context: SceneContext): Promise<void> {
+  const name = 'The Night We Had the Goats and the Piper Fell Asleep in the Rushes';
+  const aliases = ['An Oíche a Bhí na Gabhair Againn', 'The Goats', 'The Sleeping Piper', 'Rushes'];
+  await context.server.database
+    .updateTable('tunes')
+    .set({ name, aliases })
+    .where('id', '=', KESH_ID)
+    .execute();
+  await openKesh(context);
 }
 
 const listScenes: Scenes = {
@@ -74,9 +81,8 @@ const listScenes: Scenes = {
     const user = await server.signInUser({ email: DEMO_PLAYER.email });
     await copyUserTunes(server.database, user.id);
     await phone.launchApp('/tunes', user);
-    await waitForLibrary(context);
-    await phone.page.getByRole('button', { name: / · / }).first().hover();
-    await phone.page.mouse.wheel(0, LONG_SCROLL_OFFSET);
+    await context.phone.waitForOpeningBars();
+    await phone.scrollList(TUNE_ROW_NAME, LONG_SCROLL_OFFSET);
     await phone.waitForText('as played by');
   },
   async 'list-guest'({ phone, formatMessage }) {
@@ -118,6 +124,12 @@ const listScenes: Scenes = {
     await phone.press(formatMessage('tunes.keyFilter'));
     await phone.waitForText(formatMessage('tunes.allKeys'));
   },
+  async 'list-sort'(context) {
+    const { phone, formatMessage } = context;
+    await openList(context);
+    await phone.press(new RegExp(`^${formatMessage('tunes.sortTitle')}`));
+    await phone.waitForText(formatMessage('tunes.sortOrder.added'));
+  },
   'list-selection': selectTwoTunes,
   async 'list-selection-menu'(context) {
     await selectTwoTunes(context);
@@ -134,7 +146,7 @@ const searchScenes: Scenes = {
   async 'search-popular'(context) {
     await context.phone.launchApp('/tunes');
     await context.phone.press(context.formatMessage('common.search'));
-    await waitForLibrary(context);
+    await context.phone.waitForOpeningBars();
   },
   async 'search-archive'(context) {
     await openSearch(context, 'lighthouse');
@@ -158,29 +170,29 @@ const detailScenes: Scenes = {
   async 'detail-statistics'(context) {
     await openKesh(context);
     await context.phone.waitForText(context.formatMessage('insights.wherePlayed'));
-    await context.phone.page
-      .getByText(context.formatMessage('tunes.sourceCredit'))
-      .scrollIntoViewIfNeeded();
+    await context.phone.scrollToText(context.formatMessage('tunes.sourceCredit'));
   },
   async 'detail-guest-sign-in'({ phone, formatMessage }) {
     await phone.launchApp(`/tunes/${KESH_ID}`);
     await phone.press(formatMessage('music.status.learning'), 'radio');
     await phone.waitForText(formatMessage('signIn.sendCode'));
   },
-  async 'detail-long-names'(context) {
-    const name = 'The Night We Had the Goats and the Piper Fell Asleep in the Rushes';
-    const aliases = [
-      'An Oíche a Bhí na Gabhair Againn',
-      'The Goats',
-      'The Sleeping Piper',
-      'Rushes',
-    ];
-    await context.server.database
-      .updateTable('tunes')
-      .set({ name, aliases })
-      .where('id', '=', KESH_ID)
-      .execute();
-    await openKesh(context);
+  'detail-long-names': openTuneWithLongNames,
+  async 'detail-aliases'(context) {
+    await openTuneWithLongNames(context);
+    await context.phone.press(/The Goats/);
+    await context.phone.waitForText('The Sleeping Piper');
+  },
+  async 'detail-removed'(context) {
+    const { phone, formatMessage } = context;
+    await openList(context);
+    await phone.press(TUNE_ROW_NAME, 'button', 0);
+    await phone.press(formatMessage('music.status.none'), 'radio');
+    await phone.waitForControl(formatMessage('common.undo'));
+  },
+  async 'detail-not-found'({ phone, formatMessage }) {
+    await phone.launchApp('/tunes/malformed');
+    await phone.waitForText(formatMessage('common.notFound'));
   },
   async 'detail-without-notation'(context) {
     await context.server.database.deleteFrom('settings').where('tuneId', '=', KESH_ID).execute();
@@ -189,15 +201,15 @@ const detailScenes: Scenes = {
   async 'detail-offline'(context) {
     await openList(context);
     await context.phone.setNetworkState('offline');
-    await context.phone.page.getByRole('button', { name: / · / }).first().click();
+    await context.phone.press(TUNE_ROW_NAME, 'button', 0);
     await context.phone.press(context.formatMessage('music.status.learning'), 'radio');
     await context.phone.waitForText(context.formatMessage('tunes.changesQueued'));
   },
-  async 'detail-loading'({ phone }) {
+  async 'detail-loading'({ phone, formatMessage }) {
     await phone.hangEndpoint(downloadLibraryTunesEndpoint);
     await phone.hangEndpoint(getTuneEndpoint);
     await phone.launchApp(`/tunes/${KESH_ID}`);
-    await phone.page.getByRole('progressbar').last().waitFor();
+    await phone.waitForControl(formatMessage('common.loading'), 'progressbar');
   },
   async 'detail-error'({ phone, formatMessage }) {
     await phone.failEndpoint(downloadLibraryTunesEndpoint);

@@ -7,7 +7,7 @@ type Listener = (...values: never[]) => unknown;
 export class FakeSystem {
   initialUrl: string | null = null;
   languageTag = 'en-IE';
-  timeZone = 'Europe/Dublin';
+
   /** The URLs that the app passed to `Linking.openURL`. */
   readonly openedUrls: string[] = [];
   /** The number of `Linking.openSettings` calls. */
@@ -41,14 +41,9 @@ export class FakeSystem {
     },
   };
 
-  readonly localization = {
-    getLocales: () => [
-      { languageTag: this.languageTag, languageCode: this.languageTag.slice(0, 2) },
-    ],
-    getCalendars: () => [{ timeZone: this.timeZone, uses24hourClock: true, firstWeekday: 2 }],
-    useLocales: (): object[] => this.localization.getLocales(),
-    useCalendars: (): object[] => this.localization.getCalendars(),
-  };
+  getLocales() {
+    return [{ languageTag: this.languageTag, languageCode: this.languageTag.slice(0, 2) }];
+  }
 
   setConnected(isConnected: boolean) {
     if (isConnected === this.#isConnected) return;

@@ -14,14 +14,15 @@ module.exports = class NativeEnvironment extends ExpoNativeEnvironment {
       const startTimer = this.global[name];
       this.global[name] = (...timerArguments) => {
         const timer = startTimer(...timerArguments);
-        this.#timers.add(timer);
+        // A finished timer would otherwise keep its app in memory.
+        this.#timers.add(new WeakRef(timer));
         return timer;
       };
     }
   }
 
   async teardown() {
-    this.#timers.forEach(clearTimeout);
+    this.#timers.forEach((timer) => clearTimeout(timer.deref()));
     await super.teardown();
   }
 };

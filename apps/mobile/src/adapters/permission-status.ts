@@ -1,5 +1,3 @@
-import type { PermissionResponse } from 'expo';
-
 /**
  * - `undetermined`: the system has not asked yet.
  * - `denied`: refused, but another request shows the prompt again (Android only).
@@ -12,9 +10,4 @@ export interface PermissionAdapter {
   getPermissionStatus: () => Promise<PermissionStatus>;
   /** Shows the system prompt unless the status is `granted` or `blocked`. */
   requestPermission: () => Promise<PermissionStatus>;
-}
-
-export function convertPermissionResponse(response: PermissionResponse): PermissionStatus {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? response.status : 'blocked';
 }

@@ -6,7 +6,7 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import { convertPermissionResponse } from '../permission-status.ts';
+import { convertPermissionResponse } from '../native-permission.ts';
 import type { DeviceLocation, PositionResult } from './device-location.ts';
 
 export const POSITION_TIMEOUT_MS = 10_000;

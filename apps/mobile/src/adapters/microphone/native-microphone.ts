@@ -3,7 +3,7 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { convertPermissionResponse } from '../permission-status.ts';
+import { convertPermissionResponse } from '../native-permission.ts';
 import type { Microphone, MicrophoneStream, MicrophoneStreamOptions } from './microphone.ts';
 
 async function startStream(options: MicrophoneStreamOptions): Promise<MicrophoneStream> {

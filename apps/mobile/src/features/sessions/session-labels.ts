@@ -5,26 +5,30 @@ import type { SessionTiming } from './session-timing.ts';
 
 const MIN_WHOLE_DISTANCE_KM = 5;
 
-/** "GMT", "GMT−5", "GMT+5:30". */
+/** "", "−5", "+5:30". */
 function formatUtcOffset(offsetMinutes: number): string {
-  if (offsetMinutes === 0) return 'GMT';
+  if (offsetMinutes === 0) return '';
   const hours = Math.floor(Math.abs(offsetMinutes) / 60);
   const minutes = Math.abs(offsetMinutes) % 60;
-  return `GMT${offsetMinutes > 0 ? '+' : '−'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
+  return `${offsetMinutes > 0 ? '+' : '−'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
 /** The time at the venue, with its offset when that differs from the phone's. */
-function formatStartTime({ localTime, startsAt, utcOffsetMinutes }: SessionTiming): string {
+function formatStartTime(
+  { formatMessage }: Localization,
+  { localTime, startsAt, utcOffsetMinutes }: SessionTiming,
+): string {
   const phoneOffsetMinutes = -new Date(startsAt).getTimezoneOffset();
   if (utcOffsetMinutes === phoneOffsetMinutes) return localTime;
-  return `${localTime} ${formatUtcOffset(utcOffsetMinutes)}`;
+  const offset = formatUtcOffset(utcOffsetMinutes);
+  return formatMessage('sessions.timeWithOffset', { time: localTime, offset });
 }
 
 /** For a badge or pin: "On now", "Thu 21:30" or "Thu 21 Jan, 21:30". */
 export function formatShortTiming(localization: Localization, timing: SessionTiming): string {
   const { formatMessage, formatDate, formatWeekday } = localization;
   if (timing.isInProgress) return formatMessage('sessions.onNow');
-  const time = formatStartTime(timing);
+  const time = formatStartTime(localization, timing);
   if (!timing.isWithinWeek) return `${formatDate(timing.date, 'short')}, ${time}`;
   return `${formatWeekday(new Date(timing.date).getUTCDay(), 'short')} ${time}`;
 }
@@ -32,7 +36,7 @@ export function formatShortTiming(localization: Localization, timing: SessionTim
 /** "Next: today at 21:30". */
 export function formatNextTiming(localization: Localization, timing: SessionTiming): string {
   const { formatMessage, formatDate } = localization;
-  const time = formatStartTime(timing);
+  const time = formatStartTime(localization, timing);
   if (timing.daysAway === 0) return formatMessage('sessions.next.today', { time });
   if (timing.daysAway === 1) return formatMessage('sessions.next.tomorrow', { time });
   return formatMessage('sessions.next.later', { date: formatDate(timing.date, 'short'), time });

@@ -69,6 +69,7 @@ export const sessions = {
     noResultsHint: 'Check the spelling, or try the nearest town.',
     credits: '© OpenStreetMap contributors (ODbL)\nTown data adapted from GeoNames (CC BY 4.0)',
   },
+  timeWithOffset: '{{time}} GMT{{offset}}',
   onNow: 'On now',
   archived: 'Archived',
   cancelledDates: 'Cancelled: {{dates}}',

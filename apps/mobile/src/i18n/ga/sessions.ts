@@ -65,6 +65,7 @@ export const sessions: IrishStrings<typeof english> = {
     credits:
       '© rannpháirtithe OpenStreetMap (ODbL)\nSonraí bailte bunaithe ar GeoNames (CC BY 4.0)',
   },
+  timeWithOffset: '{{time}} GMT{{offset}}',
   onNow: 'Ar siúl anois',
   archived: 'Sa chartlann',
   cancelledDates: 'Ar ceal: {{dates}}',

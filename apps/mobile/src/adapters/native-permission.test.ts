@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { PermissionStatus } from 'expo';
-import { convertPermissionResponse } from './permission-status.ts';
+import { convertPermissionResponse } from './native-permission.ts';
 
 test.each([
   { status: PermissionStatus.UNDETERMINED, canAskAgain: true, expected: 'undetermined' },
