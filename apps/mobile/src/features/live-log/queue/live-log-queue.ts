@@ -75,8 +75,9 @@ export function listUnsyncedItems(items: LiveLogItem[]): LiveLogItem[] {
 function isParentOrDependent(item: LiveLogItem, { mutation: parent }: LiveLogItem): boolean {
   const { mutation } = item;
   if (mutation.clientId === parent.clientId) return true;
-  if (parent.type === 'startNight')
+  if (parent.type === 'startNight') {
     return 'nightId' in mutation && mutation.nightId === parent.nightId;
+  }
   return (
     parent.type === 'addTune' &&
     getEntryId(item) === parent.entryId &&
