@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon';
-import { DAY_END_HOUR, type Schedule } from '../api/schedules.ts';
-import { formatEpochDay, getLocalEpochDay, HOUR_MS } from '../calendar/epoch-day.ts';
+import type { Schedule } from '../api/schedules.ts';
+import { getEveningDate } from '../live-log/night-rules.ts';
 import { getNextOccurrence } from './occurrences.ts';
 
 /**
@@ -12,7 +12,5 @@ export function getNightDate(schedule: Schedule, openedAt: Date): string {
   if (occurrence?.isInProgress) return occurrence.date;
 
   const utcOffsetMinutes = IANAZone.create(schedule.timezone).offset(openedAt.getTime());
-  return formatEpochDay(
-    getLocalEpochDay(openedAt.getTime() - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes),
-  );
+  return getEveningDate(openedAt, utcOffsetMinutes);
 }

@@ -3,11 +3,15 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import type { EndpointResponse } from '@tune-tracker/core/api/endpoint.ts';
 import { listNightsEndpoint, type NightSummary } from '@tune-tracker/core/api/nights.ts';
 import { useApiClient } from '../../api/api-context.tsx';
+import { CURSOR_PAGING_OPTIONS } from '../../api/cursor-paging.ts';
 import { getQueryKey } from '../../api/queries.ts';
 
-function flattenPages({ pages }: InfiniteData<{ nights: NightSummary[] }>): NightSummary[] {
+function flattenPages({
+  pages,
+}: InfiniteData<EndpointResponse<typeof listNightsEndpoint>>): NightSummary[] {
   return pages.flatMap(({ nights }) => nights);
 }
 
@@ -17,14 +21,9 @@ export function useSessionNights(sessionId: string): UseInfiniteQueryResult<Nigh
   const params = { sessionId };
   return useInfiniteQuery({
     queryKey: getQueryKey(apiClient, listNightsEndpoint, { params }),
-    queryFn: ({ pageParam, signal }: { pageParam: string | null; signal: AbortSignal }) =>
-      apiClient.sendRequest(listNightsEndpoint, {
-        params,
-        query: { cursor: pageParam ?? undefined },
-        signal,
-      }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    queryFn: ({ pageParam: query, signal }) =>
+      apiClient.sendRequest(listNightsEndpoint, { params, query, signal }),
+    ...CURSOR_PAGING_OPTIONS,
     select: flattenPages,
   });
 }

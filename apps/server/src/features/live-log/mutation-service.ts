@@ -6,9 +6,10 @@ import type {
 } from '@tune-tracker/core/api/live-log-mutations.ts';
 import type { Database } from '../../database/connection.ts';
 import { runTransactionAsUser } from '../../database/transactions.ts';
+import { lockSession } from '../sessions/session-repository.ts';
 import type { MutationContext } from './mutation-context.ts';
 import { applyNightMutation } from './night-mutations.ts';
-import { closeStaleNights, lockNight, lockSession } from './night-repository.ts';
+import { closeStaleNights, lockNight } from './night-repository.ts';
 import {
   findMutationResult,
   insertMutationResult,

@@ -31,26 +31,6 @@ export async function lockNight(
   return { night, storedResult };
 }
 
-/** Serializes Start, Join and Leave. It is advisory, since only the creator could lock the row. */
-export async function lockSession(
-  transaction: DatabaseTransaction,
-  sessionId: string,
-): Promise<void> {
-  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${sessionId}, 0))`.execute(transaction);
-}
-
-export async function isRegular(
-  database: Database,
-  regular: { sessionId: string; userId: string },
-): Promise<boolean> {
-  const row = await database
-    .selectFrom('regulars')
-    .select('userId')
-    .where((builder) => builder.and(regular))
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
 export async function insertNight(
   transaction: DatabaseTransaction,
   night: Insertable<LiveLogTables['nights']>,

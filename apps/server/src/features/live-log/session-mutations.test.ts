@@ -6,7 +6,7 @@ import {
   getTimeAfterStart,
 } from '../../../../../test/support/live-log-fixture.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
-import { isRegular } from './night-repository.ts';
+import { isRegular } from '../sessions/regular-repository.ts';
 
 const testServer = await setUpTestServer();
 const { database, clock, sendRequest } = testServer;

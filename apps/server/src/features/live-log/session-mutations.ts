@@ -2,10 +2,10 @@ import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { MutationResult, SessionMutation } from '@tune-tracker/core/api/live-log-mutations.ts';
 import { getEditDeadline } from '@tune-tracker/core/live-log/night-rules.ts';
 import { getNightDate } from '@tune-tracker/core/schedule/night-date.ts';
-import { deleteRegular, insertRegular } from '../sessions/regular-repository.ts';
+import { deleteRegular, insertRegular, isRegular } from '../sessions/regular-repository.ts';
 import { getSessionRow, type SessionRow } from '../sessions/session-repository.ts';
 import type { MutationContext } from './mutation-context.ts';
-import { findNightToJoin, insertNight, isRegular } from './night-repository.ts';
+import { findNightToJoin, insertNight } from './night-repository.ts';
 
 async function startNight(
   { transaction, userId, createdAt, now }: MutationContext,

@@ -31,6 +31,15 @@ export async function deleteRegular(
     .execute();
 }
 
+export async function isRegular(database: Database, regular: RegularKey): Promise<boolean> {
+  const row = await database
+    .selectFrom('regulars')
+    .select('userId')
+    .where((builder) => builder.and(regular))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function listRegulars(
   database: Database,
   sessionId: string,

@@ -54,6 +54,14 @@ export function insertSession(
     .executeTakeFirst();
 }
 
+/** Serializes Start, Join and Leave. It is advisory, since only the creator could lock the row. */
+export async function lockSession(
+  transaction: DatabaseTransaction,
+  sessionId: string,
+): Promise<void> {
+  await sql`select pg_advisory_xact_lock(uuid_hash_extended(${sessionId}, 0))`.execute(transaction);
+}
+
 /** Locks the row for an update by its creator. Throws SESSION_NOT_FOUND or FORBIDDEN. */
 export async function lockOwnSession(
   transaction: DatabaseTransaction,

@@ -2,6 +2,7 @@ import type { UserTune } from '@tune-tracker/core/api/user-tunes.ts';
 import { sql, type Selectable } from 'kysely';
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import type { UserTuneTables } from '../../database/tables/user-tune-tables.ts';
+import { formatTimestamp } from '../../database/timestamps.ts';
 
 export type UserTuneRow = Selectable<UserTuneTables['userTunes']>;
 export type UserTuneRemoval = UserTuneTables['userTuneRemovals'];
@@ -33,9 +34,7 @@ const DISPLAYED_KEY = sql<string | null>`
   coalesce((select key from settings where id = preferred_setting_id), tunes.key)
 `;
 /** Parsing and formatting thousands of Dates in Node.js takes longer than the query. */
-const ADDED_AT_TEXT = sql<string>`
-  to_char(added_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-`;
+const ADDED_AT_TEXT = formatTimestamp('addedAt');
 
 /** Returns the whole list, or only its tunes among `tuneIds`. */
 export function listUserTunes(
