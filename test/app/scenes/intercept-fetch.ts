@@ -30,14 +30,14 @@ function listDataTexts(value: unknown, fieldName = ''): string[] {
   return Object.entries(value ?? {}).flatMap(([name, field]) => listDataTexts(field, name));
 }
 
+function createResponse(status: number, headers: Headers | Map<string, string>, body: unknown) {
+  return { ok: status < 300, status, headers, json: async () => body };
+}
+
 function createErrorResponse(code: ErrorCode) {
   const { statusCode, message } = new ApiError(code, 'Simulated failure');
-  return {
-    ok: false,
-    status: statusCode,
-    headers: new Map([[SERVER_TIME_HEADER, String(Date.now())]]),
-    json: async () => ({ code, message }),
-  };
+  const headers = new Map([[SERVER_TIME_HEADER, String(Date.now())]]);
+  return createResponse(statusCode, headers, { code, message });
 }
 
 function rejectOnAbort(signal: AbortSignal) {
@@ -52,6 +52,16 @@ export function interceptFetch(serverUrl: string, onDataText: (text: string) => 
   const handlerByEndpoint = new Map<Endpoint, (signal: AbortSignal) => unknown>();
   const originalFetch = globalThis.fetch;
   let pendingRequestCount = 0;
+  let isOffline = false;
+
+  async function forwardRequest(url: string, options: RequestInit) {
+    const response = await originalFetch(url, options);
+    const body = await response.json();
+    // A response that passed the proxy before it closed would put the app online again.
+    if (isOffline) throw new Error('Response dropped: isOffline=true');
+    listDataTexts(body).forEach(onDataText);
+    return createResponse(response.status, response.headers, body);
+  }
 
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
     if (url.startsWith(`${serverUrl}/`)) return originalFetch(url, options);
@@ -62,14 +72,13 @@ export function interceptFetch(serverUrl: string, onDataText: (text: string) => 
     }
 
     pendingRequestCount += 1;
-    const response = await originalFetch(url, options).finally(() => (pendingRequestCount -= 1));
-    listDataTexts(await response.clone().json()).forEach(onDataText);
-    return response;
+    return forwardRequest(url, options).finally(() => (pendingRequestCount -= 1));
   });
   registerCleanup(() => fetchSpy.mockRestore());
 
   return {
     getPendingRequestCount: () => pendingRequestCount,
+    setIsOffline: (value: boolean) => void (isOffline = value),
     async failEndpoint(endpoint: Endpoint, code: ErrorCode = 'INTERNAL_ERROR') {
       handlerByEndpoint.set(endpoint, () => createErrorResponse(code));
     },

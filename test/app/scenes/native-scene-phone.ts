@@ -43,7 +43,7 @@ export function createNativeScenePhone(
   server: AppTestServer,
   audit: ScreenAudit,
 ): NativeScenePhone {
-  const { getPendingRequestCount, ...endpointFaults } = interceptFetch(server.url, audit.allowData);
+  const interceptor = interceptFetch(server.url, audit.allowData);
   const device = createSimulatedDevice(server.url);
   let phone: Phone;
 
@@ -74,8 +74,10 @@ export function createNativeScenePhone(
   }
 
   return {
-    ...endpointFaults,
-    recordLoadedScreen: () => waitAndRecord(() => expect(getPendingRequestCount()).toBe(0)),
+    failEndpoint: interceptor.failEndpoint,
+    hangEndpoint: interceptor.hangEndpoint,
+    recordLoadedScreen: () =>
+      waitAndRecord(() => expect(interceptor.getPendingRequestCount()).toBe(0)),
     async launchApp(path, user) {
       audit.allowData(user?.displayName ?? '');
       phone = await renderApp(server, {
@@ -95,7 +97,10 @@ export function createNativeScenePhone(
       Object.assign(device, changes);
       if (changes.hasMapFailure) suppressErrorLog();
     },
-    setNetworkState: (state) => phone.setNetworkState(state),
+    setNetworkState(state) {
+      interceptor.setIsOffline(state === 'offline');
+      return phone.setNetworkState(state);
+    },
     rotateToLandscape,
     async press(name, role, matchIndex) {
       await fireEvent.press(await findControl(name, role, matchIndex));
