@@ -5,7 +5,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, jest, test } from '@jest/globals';
 import { QueryClient } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
 import {
   QUERY_CACHE_KEY,
   QUERY_CACHE_VERSION,

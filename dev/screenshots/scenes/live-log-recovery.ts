@@ -1,7 +1,6 @@
-import { postMutation } from '../../harness/night-client.ts';
 import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
-import { SCENE_TIME, type SceneContext, type Scenes } from '../scene.ts';
-import { launchLiveLog, openPicker } from './live-log-setup.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+import { launchRejectedEntry } from './live-log-setup.ts';
 
 async function launchRejectedStart({ phone, server, formatMessage }: SceneContext): Promise<void> {
   const sessionId = DEMO_SESSIONS.sundayTunes.id;
@@ -22,14 +21,8 @@ async function launchRejectedStart({ phone, server, formatMessage }: SceneContex
 
 export const scenes: Scenes = {
   async 'late-entry'(context) {
-    const { phone, server, formatMessage } = context;
-    const { nightId, opener } = await launchLiveLog(context, 'coLogger');
-    await openPicker(context);
-    await phone.setNetworkState('offline');
-    await postMutation(server, opener, { type: 'endNight', nightId, createdAt: SCENE_TIME });
-    await phone.press(formatMessage('music.unknownTune'));
-    await phone.setNetworkState('online');
-    await phone.waitForText(formatMessage('liveLog.viewNight'));
+    const { phone, formatMessage } = context;
+    await launchRejectedEntry(context);
     await phone.press(new RegExp(formatMessage('errors.NIGHT_CLOSED')));
     await phone.waitForText(formatMessage('liveLog.sync.logToNewNight'));
   },

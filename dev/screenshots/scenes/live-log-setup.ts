@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getOpenNightEndpoint, listNightsEndpoint } from '@tune-tracker/core/api/nights.ts';
 import { HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { insertPresence } from '@tune-tracker/server/features/live-log/presence-repository.ts';
-import { logDemoTune } from '../../harness/night-client.ts';
+import { logDemoTune, postMutation } from '../../harness/night-client.ts';
 import type { SignedInUser } from '../../harness/server-client.ts';
 import { DEMO_PLAYERS } from '../../server/demo/demo-players.ts';
 import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
@@ -57,6 +57,19 @@ export async function logTuneByName(context: SceneContext, name: string): Promis
   await phone.enterText(formatMessage('liveLog.picker.search'), name);
   await phone.press(new RegExp(`^${name}`), 'button', 0);
   await phone.waitForSheetToClose();
+}
+
+/** Logs a tune offline while the opener ends the night, so that the server rejects it. */
+export async function launchRejectedEntry(context: SceneContext): Promise<void> {
+  const { phone, server, formatMessage } = context;
+  const { nightId, opener } = await launchLiveLog(context, 'coLogger');
+  await openPicker(context);
+  await phone.setNetworkState('offline');
+  await postMutation(server, opener, { type: 'endNight', nightId, createdAt: SCENE_TIME });
+  await phone.press(formatMessage('music.unknownTune'));
+  await phone.setNetworkState('online');
+  await phone.waitForText(formatMessage('liveLog.sync.failedCount', { count: 1 }));
+  await phone.waitForText(formatMessage('liveLog.viewNight'));
 }
 
 /** The path of Night detail for the Anchor's last closed night. */

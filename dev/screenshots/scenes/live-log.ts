@@ -3,22 +3,16 @@ import { getNightEndpoint } from '@tune-tracker/core/api/nights.ts';
 import { postMutation } from '../../harness/night-client.ts';
 import { DEMO_PLAYERS } from '../../server/demo/demo-players.ts';
 import { DEMO_SESSIONS } from '../../server/demo/demo-sessions.ts';
-import { SCENE_TIME, type SceneContext, type Scenes } from '../scene.ts';
-import { getLastNightPath, launchLiveLog, logTuneByName, openPicker } from './live-log-setup.ts';
+import type { SceneContext, Scenes } from '../scene.ts';
+import {
+  getLastNightPath,
+  launchLiveLog,
+  launchRejectedEntry,
+  logTuneByName,
+  openPicker,
+} from './live-log-setup.ts';
 
 const LONG_TYPED_NAME = 'The one Paddy got from the fiddler in Kilfenora last summer';
-
-async function launchRejectedEntry(context: SceneContext): Promise<void> {
-  const { phone, server, formatMessage } = context;
-  const { nightId, opener } = await launchLiveLog(context, 'coLogger');
-  await openPicker(context);
-  await phone.setNetworkState('offline');
-  await postMutation(server, opener, { type: 'endNight', nightId, createdAt: SCENE_TIME });
-  await phone.press(formatMessage('music.unknownTune'));
-  await phone.setNetworkState('online');
-  await phone.waitForText(formatMessage('liveLog.sync.failedCount', { count: 1 }));
-  await phone.waitForText(formatMessage('liveLog.viewNight'));
-}
 
 async function pressStartAsNewPlayer({
   phone,
