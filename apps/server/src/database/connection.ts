@@ -34,8 +34,8 @@ export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Da
     query_timeout: queryTimeoutMs,
     // Only in pipeline mode does pg close the connection of a query that timed out.
     pipeline: true,
-    // Both settings suit short indexed queries on data in memory or on an SSD.
-    options: '-c jit=off -c random_page_cost=1.1',
+    // Compiling a query takes longer than running any of ours.
+    options: '-c jit=off',
     types: typeParsers,
   });
   // An "error" event without a listener would end the process.

@@ -8,7 +8,7 @@ const MAX_PREPARED_PARAMETER_COUNT = 32;
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   function runQuery(text: string, values: unknown[]) {
     const isPrepared = values.length > 0 && values.length <= MAX_PREPARED_PARAMETER_COUNT;
-    return client.query({ text, values, name: isPrepared ? hash('sha1', text) : undefined });
+    return client.query(isPrepared ? { text, name: hash('sha1', text) } : text, values);
   }
   return {
     // The omitted overload takes a cursor, which the dialect is not configured to create.

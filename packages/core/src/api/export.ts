@@ -4,7 +4,7 @@ import { cursorQuerySchema, nextCursorSchema } from './cursor.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { settingSchema, tuneSummarySchema } from './tunes.ts';
 
-export const EXPORT_PAGE_SIZE = 250;
+export const EXPORT_PAGE_SIZE = 150;
 
 const ownEntrySchema = z.object({
   date: dateSchema,

@@ -62,8 +62,15 @@ export async function listOwnSettings(
   userId: string,
   cursor: string | undefined,
 ): Promise<ExportPage<OwnSetting>> {
-  let query = transaction
+  // Sorting before the joins lets PostgreSQL stop at the end of the page.
+  const sortedUserTunes = transaction
     .selectFrom('userTunes')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('addedAt')
+    .orderBy('tuneId');
+  let query = transaction
+    .selectFrom(sortedUserTunes.as('userTunes'))
     .innerJoin('tunes', 'tunes.id', 'userTunes.tuneId')
     .innerJoinLateral(
       (expression) =>
@@ -79,7 +86,6 @@ export async function listOwnSettings(
     )
     .select(['userTunes.tuneId', 'addedAt', 'archiveTuneId', 'name', 'type'])
     .selectAll('setting')
-    .where('userId', '=', userId)
     .orderBy('addedAt')
     .orderBy('userTunes.tuneId')
     .limit(EXPORT_PAGE_SIZE + 1);

@@ -12,6 +12,9 @@ const SETTING_COUNT = sql<number>`
   (select count(*) from settings where settings.tune_id = user_tunes.tune_id)
 `.as('settingCount');
 
+/** Shared equally among the user's sessions. */
+const MAX_SESSION_TOTAL_ROW_COUNT = 6000;
+
 export interface TuneRevision {
   tuneId: string;
   revision: number;
@@ -57,7 +60,7 @@ export function listOwnTunes(
 
 /**
  * Returns the tunes most played at the user's sessions that are not in the user's list. It reads
- * only each session's top `tuneCount`, so its cost does not grow with a session's history.
+ * only the top rows of each session, so its cost does not grow with a session's history.
  */
 export function listSessionTunes(
   transaction: DatabaseTransaction,
@@ -69,7 +72,8 @@ export function listSessionTunes(
     from regulars cross join lateral (
       select tune_id, play_count from session_tune_totals
       where session_id = regulars.session_id
-      order by play_count desc, last_played_date desc, tune_id limit ${tuneCount}
+      order by play_count desc, last_played_date desc, tune_id
+      limit ${MAX_SESSION_TOTAL_ROW_COUNT} / greatest((select count(*) from regulars where user_id = ${userId}), 1)
     ) as totals
     where user_id = ${userId}
     group by tune_id

@@ -4,6 +4,9 @@ import type { SearchableTune } from '@tune-tracker/core/tunes/tune-search-index.
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 
+/** Keeps the cost of a broad search independent of a session's history. */
+const RANKED_TUNES_PER_SESSION = 100;
+
 export type SearchedTune = TuneSummary & SearchableTune;
 
 interface ChangedTune extends SearchedTune {
@@ -31,7 +34,7 @@ export function listChangedTunes(
     .execute();
 }
 
-/** Covers `tuneIds`, or else every tune that the user lists or their sessions play. */
+/** Covers `tuneIds`, or else the user's list and the most played tunes of each of their sessions. */
 export async function getSearchRanking(
   transaction: DatabaseTransaction,
   userId: string,
@@ -48,8 +51,12 @@ export async function getSearchRanking(
       (
         select json_agg(json_build_array(tune_id, play_count)) from (
           select tune_id, sum(play_count) as play_count
-          from regulars join session_tune_totals using (session_id)
-          where user_id = ${userId} and ${tuneFilter}
+          from regulars cross join lateral (
+            select tune_id, play_count from session_tune_totals
+            where session_id = regulars.session_id and ${tuneFilter}
+            order by play_count desc limit ${RANKED_TUNES_PER_SESSION}
+          ) as session_totals
+          where user_id = ${userId}
           group by tune_id
         ) as totals
       ) as "playCounts"
