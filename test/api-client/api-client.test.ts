@@ -85,6 +85,19 @@ test('a request that its caller aborts does not report the phone as offline', as
   expect(onReachabilityChange).not.toHaveBeenCalled();
 });
 
+test('a late response does not override the failure of a later request', async () => {
+  const onReachabilityChange = jest.fn();
+  const client = await createClientFor(() => undefined, { onReachabilityChange });
+  const earlierRequest = client.sendRequest(getHealthEndpoint, {});
+  const [, response] = await once(server, 'request');
+  await client.sendRequest(getHealthEndpoint, { timeoutMs: 1 }).catch(() => undefined);
+
+  sendJson(response, 200, { status: 'ok' });
+  await earlierRequest;
+
+  expect(onReachabilityChange.mock.calls).toEqual([[false]]);
+});
+
 test('a response corrects a phone clock that is hours slow', async () => {
   const serverClock = createServerClock(0);
   const client = await createClientFor(

@@ -74,21 +74,31 @@ async function fetchJson(
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { apiUrl, userId, authToken, onReachabilityChange, onApiError } = options;
+  let requestCount = 0;
+  let lastReportedIndex = 0;
+
+  /** An earlier request that settles late says nothing about the network as it is now. */
+  function reportReachability(requestIndex: number, isReachable: boolean): void {
+    if (requestIndex < lastReportedIndex) return;
+    lastReportedIndex = requestIndex;
+    onReachabilityChange?.(isReachable);
+  }
 
   async function sendRequest<Definition extends Endpoint>(
     endpoint: Definition,
     input: RequestInput,
   ): Promise<EndpointResponse<Definition>> {
+    const requestIndex = requestCount++;
     const { statusCode, json } = await fetchJson(options, endpoint, input).catch(
       (cause: unknown) => {
-        if (!input.signal?.aborted) onReachabilityChange?.(false);
+        if (!input.signal?.aborted) reportReachability(requestIndex, false);
         throw new UnreachableError(
           `No response: method=${endpoint.method}, path=${endpoint.path}`,
           { cause },
         );
       },
     );
-    onReachabilityChange?.(true);
+    reportReachability(requestIndex, true);
     if (statusCode === 200) return endpoint.response.parse(json) as EndpointResponse<Definition>;
 
     const error = parseErrorResponse(json, statusCode);

@@ -27,7 +27,7 @@ export function useConnectionProbe(
     if (!isAppActive) return;
     return NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) setIsOnline(false);
-      else probeConnection(apiClient);
+      probeConnection(apiClient);
     });
   }, [apiClient, setIsOnline, isAppActive]);
 
