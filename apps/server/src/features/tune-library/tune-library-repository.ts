@@ -13,7 +13,7 @@ const SETTING_COUNT = sql<number>`
 `.as('settingCount');
 
 /** Shared equally among the user's sessions. */
-const MAX_SESSION_TOTAL_ROW_COUNT = 6000;
+const MAX_SESSION_TOTAL_ROW_COUNT = 3000;
 
 export interface TuneRevision {
   tuneId: string;
