@@ -39,6 +39,8 @@ const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
 type RegisterFeature = (server: FastifyInstance, context: ServerContext) => Promise<void> | void;
 
 const FEATURES: RegisterFeature[] = [
+  // First, so that its worker thread builds its index while the others start.
+  registerRecognitionRoutes,
   registerHealthRoute,
   registerAuthRoutes,
   registerAccountRoutes,
@@ -50,7 +52,6 @@ const FEATURES: RegisterFeature[] = [
   registerSessionRoutes,
   registerPlaceRoutes,
   registerLiveLogRoutes,
-  registerRecognitionRoutes,
   registerInsightRoutes,
   registerCloseStaleNightsJob,
   registerDeleteExpiredCredentialsJob,

@@ -4,7 +4,6 @@ import { runSteps, runStepsInSlices } from '@tune-tracker/core/recognition/steps
 import type { TuneFeatures } from '@tune-tracker/core/recognition/tune-features.ts';
 import { buildIndex, type TuneIndex } from '@tune-tracker/core/recognition/tune-index.ts';
 import { createDatabase } from '../../database/connection.ts';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { listIndexedSettings } from './recognition-repository.ts';
 
 let index: TuneIndex | undefined;
@@ -12,9 +11,7 @@ let index: TuneIndex | undefined;
 /** Rebuilds the index, and returns its setting count. Matches use the old one in the meantime. */
 export async function refreshIndex(databaseUrl: string): Promise<number> {
   const database = createDatabase(databaseUrl);
-  const settings = await runTransactionAsUser(database, null, listIndexedSettings).finally(() =>
-    database.destroy(),
-  );
+  const settings = await listIndexedSettings(database).finally(() => database.destroy());
   index = await runStepsInSlices(buildIndex(settings));
   return settings.length;
 }

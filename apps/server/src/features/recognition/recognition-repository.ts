@@ -2,40 +2,67 @@ import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
 import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.ts';
 import type { IndexedSetting } from '@tune-tracker/core/recognition/tune-index.ts';
 import { sql, type NotNull } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import { MAX as MAX_UUID, NIL as NIL_UUID } from 'uuid';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+import { runTransactionAsUser } from '../../database/transactions.ts';
 
 /** Bounds the memory that unpacked rows take while the index is rebuilt. */
 const PAGE_ROW_COUNT = 1_000;
 
-async function listIndexedSettingsAfter(
+/** From `afterId`, exclusive, to `lastId`, inclusive. */
+interface IdRange {
+  afterId: string;
+  lastId: string;
+}
+
+const MIDDLE_UUID = '80000000-0000-0000-0000-000000000000';
+/** Read on a connection each, so that PostgreSQL prepares one page while Node.js parses another. */
+const ID_RANGES: IdRange[] = [
+  { afterId: NIL_UUID, lastId: MIDDLE_UUID },
+  { afterId: MIDDLE_UUID, lastId: MAX_UUID },
+];
+
+async function listSettingsPage(
   transaction: DatabaseTransaction,
-  settingId: string | undefined,
+  { afterId, lastId }: IdRange,
 ): Promise<IndexedSetting[]> {
-  let query = transaction
+  const rows = await transaction
     .selectFrom('settings')
     .select(['id as settingId', 'tuneId', 'firstPitch'])
     // JSON.parse is several times faster than pg's array parser.
     .select(sql<number[]>`to_json(pitch_signature)`.as('pitchSignature'))
+    .where('id', '>', afterId)
+    .where('id', '<=', lastId)
     .where('firstPitch', 'is not', null)
     .$narrowType<{ firstPitch: NotNull }>()
     .orderBy('id')
-    .limit(PAGE_ROW_COUNT);
-  if (settingId !== undefined) query = query.where('id', '>', settingId);
-  const rows = await query.execute();
+    .limit(PAGE_ROW_COUNT)
+    .execute();
   return rows.map((row) => ({ ...row, pitchSignature: new Int8Array(row.pitchSignature) }));
 }
 
-/** Returns every setting that has a pitch signature. */
-export async function listIndexedSettings(
+async function listSettingsInRange(
   transaction: DatabaseTransaction,
+  { afterId, lastId }: IdRange,
 ): Promise<IndexedSetting[]> {
   const settings: IndexedSetting[] = [];
   let page: IndexedSetting[];
   do {
-    page = await listIndexedSettingsAfter(transaction, settings.at(-1)?.settingId);
+    page = await listSettingsPage(transaction, {
+      afterId: settings.at(-1)?.settingId ?? afterId,
+      lastId,
+    });
     settings.push(...page);
   } while (page.length === PAGE_ROW_COUNT);
   return settings;
+}
+
+/** Returns every setting that has a pitch signature. */
+export async function listIndexedSettings(database: Database): Promise<IndexedSetting[]> {
+  const settingsByRange = ID_RANGES.map((range) =>
+    runTransactionAsUser(database, null, (transaction) => listSettingsInRange(transaction, range)),
+  );
+  return (await Promise.all(settingsByRange)).flat();
 }
 
 /** Adds each candidate's tune and setting. Omits a setting deleted since the index was built. */
