@@ -11,7 +11,8 @@ function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (statusCode === 413) return new ApiError('REQUEST_TOO_LARGE', message);
   if (statusCode === 429) return new ApiError('RATE_LIMITED', message);
-  if (statusCode < 500) {
+  // A premature close is a client that disconnected during the response.
+  if (statusCode < 500 || error.code === 'ERR_STREAM_PREMATURE_CLOSE') {
     return new ApiError('INVALID_REQUEST', message.slice(0, MESSAGE_MAX_LENGTH));
   }
   if (isDatabaseUnavailableError(error)) {
