@@ -35,7 +35,7 @@ async function hasBlockedQuery() {
 async function mergeWhileLogging(merge, night) {
   let merging;
   await database.transaction().execute(async (transaction) => {
-    await lockNight(transaction, night.id);
+    await lockNight(transaction, { nightId: night.id, clientId: crypto.randomUUID() });
     merging = Promise.allSettled([mergeTunes(database, merge)]);
     await waitUntil(hasBlockedQuery);
     await sql`
