@@ -69,7 +69,7 @@ export async function openBrowserPhone(
       if (portrait === null) throw new Error('Cannot rotate the page: viewportSize=null');
       await page.setViewportSize({ width: portrait.height, height: portrait.width });
     },
-    press: (name, role = 'button', matchIndex = -1) =>
+    pressControl: (name, role = 'button', matchIndex = -1) =>
       page.getByRole(role, { name, exact: true }).nth(matchIndex).click(),
     enterText: (label, text) =>
       page

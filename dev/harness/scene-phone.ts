@@ -21,7 +21,7 @@ export interface ScenePhone {
   /** Leaves each request to `endpoint` without a response. */
   hangEndpoint: (endpoint: Endpoint) => Promise<void>;
   /** The default `matchIndex` is -1: a sheet or a pushed screen follows what it covers. */
-  press: (name: TextPattern, role?: Role, matchIndex?: number) => Promise<void>;
+  pressControl: (name: TextPattern, role?: Role, matchIndex?: number) => Promise<void>;
   enterText: (label: TextPattern, text: string) => Promise<void>;
   /** Brings the element that holds `text` to the top of the screen. */
   scrollToText: (text: string) => Promise<void>;

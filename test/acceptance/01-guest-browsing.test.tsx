@@ -15,11 +15,11 @@ test('acceptance 1: a guest opens Sessions, a session and a night without signin
   });
   const phone = await renderApp(server);
 
-  await phone.press('Sessions', 'tab');
-  await phone.press('Use my location');
-  await phone.press(/^Test Session/);
-  await phone.press('Nights', 'tab');
-  await phone.press(/^Thursday 17 December 2026/);
+  await phone.pressControl('Sessions', 'tab');
+  await phone.pressControl('Use my location');
+  await phone.pressControl(/^Test Session/);
+  await phone.pressControl('Nights', 'tab');
+  await phone.pressControl(/^Thursday 17 December 2026/);
 
   await waitFor(() => expect(listEntryNames(phone)).toEqual(tuneNames));
   expect(phone.queryByLabelText('Email address')).toBeNull();

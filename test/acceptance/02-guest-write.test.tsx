@@ -10,9 +10,9 @@ test('acceptance 2: a guest who sets a status signs in, and the status is then s
   const user = await server.signInUser();
   const phone = await renderApp(server);
   await phone.enterText('Search all tunes', 'kesh');
-  await phone.press(/^The Kesh/);
+  await phone.pressControl(/^The Kesh/);
 
-  await phone.press('Learning', 'radio');
+  await phone.pressControl('Learning', 'radio');
   expect(await phone.findByText('Sign in to save The Kesh as Learning.')).toBeOnTheScreen();
   await completeSignIn(phone, server, { email: user.email });
 

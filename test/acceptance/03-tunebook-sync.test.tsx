@@ -19,8 +19,8 @@ test('acceptance 3: syncing a tunebook of 12 tunes puts them under Known', async
   const { phone } = await openTunebookSync();
 
   await findTunebook(phone, DEMO_MEMBER_ID);
-  await phone.press('Import 12 tunes');
-  await phone.press('View my tunes');
+  await phone.pressControl('Import 12 tunes');
+  await phone.pressControl('View my tunes');
 
   expect(await phone.findByRole('tab', { name: 'Known 12', selected: true })).toBeOnTheScreen();
 });
@@ -28,11 +28,11 @@ test('acceptance 3: syncing a tunebook of 12 tunes puts them under Known', async
 test('acceptance 3: running the sync again creates no duplicates', async () => {
   const { server, user, phone } = await openTunebookSync();
   await findTunebook(phone, DEMO_MEMBER_ID);
-  await phone.press('Import 12 tunes');
+  await phone.pressControl('Import 12 tunes');
 
-  await phone.press('Sync again');
-  await phone.press('Find tunebook');
-  await phone.press('Import 12 tunes');
+  await phone.pressControl('Sync again');
+  await phone.pressControl('Find tunebook');
+  await phone.pressControl('Import 12 tunes');
 
   expect(await phone.findByText('Your list is up to date')).toBeOnTheScreen();
   expect((await server.callEndpoint(listUserTunesEndpoint, {}, user)).tunes).toHaveLength(12);

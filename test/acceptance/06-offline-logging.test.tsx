@@ -45,7 +45,7 @@ test('acceptance 6: the same holds across an app restart while offline', async (
   const { phone, otherPhone } = await logTunesOffline();
 
   await phone.restartApp();
-  await phone.press(/^Back to tonight’s log/);
+  await phone.pressControl(/^Back to tonight’s log/);
   await waitFor(() => expect(listEntryNames(phone)).toEqual(TUNE_NAMES));
   await phone.setNetworkState('online');
 
@@ -69,16 +69,16 @@ test('a phone that syncs an hour late puts its set before the current one', asyn
 async function startNightOffline(fixture, user, typedName) {
   const phone = await openSessionAsRegular(fixture, user);
   await phone.setNetworkState('offline');
-  await phone.press('Start tonight');
+  await phone.pressControl('Start tonight');
   await logTypedName(phone, typedName);
   return phone;
 }
 
 async function endNight(phone) {
-  await phone.press('More actions');
-  await phone.press('End night');
+  await phone.pressControl('More actions');
+  await phone.pressControl('End night');
   await phone.findByText('End the night?');
-  await phone.press('End night');
+  await phone.pressControl('End night');
 }
 
 test('two phones that start offline end in one night', async () => {
@@ -99,7 +99,7 @@ test('a night that is started, logged and ended offline syncs after a restart, f
   const fixture = await startSessionServer();
   const phone = await startNightOffline(fixture, fixture.opener, 'Only tune');
   await phone.restartApp();
-  await phone.press(/^Back to tonight’s log/);
+  await phone.pressControl(/^Back to tonight’s log/);
   await endNight(phone);
   await phone.restartApp();
   await phone.findByText('3 changes waiting to sync');
@@ -136,15 +136,15 @@ test('an entry waits through sign-out, and syncs when its author signs in again'
   await logTypedName(phone, 'Queued tune');
   await phone.restartApp('/me');
   await phone.findByText('1 change waiting to sync');
-  await phone.press('Sign out');
+  await phone.pressControl('Sign out');
   await phone.findByText('Sign out before syncing?');
-  await phone.press('Sign out');
+  await phone.pressControl('Sign out');
   await phone.setNetworkState('online');
 
-  await phone.press('Sign in');
+  await phone.pressControl('Sign in');
   await completeSignIn(phone, server, { email: coLogger.email });
 
-  await phone.press(/^Back to tonight’s log/);
+  await phone.pressControl(/^Back to tonight’s log/);
   expect(await phone.findByLabelText(/^Queued tune, Logged by Seán/)).toBeOnTheScreen();
 });
 

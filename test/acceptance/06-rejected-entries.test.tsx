@@ -19,8 +19,8 @@ test('entries made after the night ended can be logged to a new night', async ()
   await logTypedName(phone, 'Last tune', 'New set');
   await phone.setNetworkState('online');
 
-  await phone.press(/^Late tune, Not saved/);
-  await phone.press('Log to a new night');
+  await phone.pressControl(/^Late tune, Not saved/);
+  await phone.pressControl('Log to a new night');
 
   await phone.findByLabelText(/^Last tune, Logged by Seán/);
   expect(listEntryNames(phone)).toEqual(['Late tune', 'Last tune']);
@@ -34,7 +34,7 @@ describe('a night whose offline start is rejected', () => {
     const { server, sessionId, coLogger } = fixture;
     const phone = await openSessionAsRegular(fixture, coLogger);
     await phone.setNetworkState('offline');
-    await phone.press('Start tonight');
+    await phone.pressControl('Start tonight');
     await logTypedName(phone, 'Only tune');
     await postMutation(server, coLogger, { type: 'leaveSession', sessionId });
     await phone.setNetworkState('online');
@@ -52,7 +52,7 @@ describe('a night whose offline start is rejected', () => {
   test('syncs its entries after "Join as a regular and start"', async () => {
     const phone = await startRejectedNight();
 
-    await phone.press('Join as a regular and start');
+    await phone.pressControl('Join as a regular and start');
 
     expect(await phone.findByLabelText(/^Only tune, Logged by Seán/)).toBeOnTheScreen();
   });
@@ -60,8 +60,8 @@ describe('a night whose offline start is rejected', () => {
   test('is discarded with its entries, which returns the player to the session', async () => {
     const phone = await startRejectedNight();
 
-    await phone.press('Review');
-    await phone.press('Discard: Start the night');
+    await phone.pressControl('Review');
+    await phone.pressControl('Discard: Start the night');
 
     expect(await phone.findByText('2 changes discarded')).toBeOnTheScreen();
     expect(await phone.findByText('Start tonight')).toBeOnTheScreen();

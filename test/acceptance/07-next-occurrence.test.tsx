@@ -5,15 +5,15 @@ import { startServer } from '../app/start-server.ts';
 async function createThursdaySession() {
   const server = await startServer({ seed: 'none', now: '2027-01-07T20:00:00Z' });
   const phone = await renderApp(server, { user: await server.signInUser(), path: '/sessions' });
-  await phone.press('Add a session');
+  await phone.pressControl('Add a session');
   await phone.enterText('Name', 'Thursday Tunes');
-  await phone.press(/^Venue:/);
+  await phone.pressControl(/^Venue:/);
   await phone.enterText('Pub, hall or town', 'pipers');
-  await phone.press(/^The Piper’s Rest/);
-  await phone.press('Thursday', 'checkbox');
+  await phone.pressControl(/^The Piper’s Rest/);
+  await phone.pressControl('Thursday', 'checkbox');
   await phone.enterText('Start time', '21:30');
   await phone.findByText('Europe / Dublin');
-  await phone.press('Add session');
+  await phone.pressControl('Add session');
   await phone.findByText('Directions');
   return { server, phone };
 }

@@ -42,9 +42,9 @@ test('acceptance 8: without the microphone permission, Listen explains, links to
   const phone = await renderApp(await startServer());
   phone.adapters.microphone.promptAnswer = 'blocked';
 
-  await phone.press('Listen', 'tab');
-  await phone.press('Start listening');
-  await phone.press('Open Settings');
+  await phone.pressControl('Listen', 'tab');
+  await phone.pressControl('Start listening');
+  await phone.pressControl('Open Settings');
 
   expect(phone.getByText(/uses the microphone to hear the tune/)).toBeOnTheScreen();
   expect(phone.system.settingsOpenCount).toBe(1);
@@ -54,9 +54,9 @@ test('acceptance 8: without the microphone permission, Listen explains, links to
 test('acceptance 9: Log to tonight puts the top candidate in the current set', async () => {
   const { phone, listNames } = await setUpResultInNight(SILVER_SPEAR);
 
-  await phone.press('Log to tonight');
+  await phone.pressControl('Log to tonight');
   expect(phone.queryByText('Only saved tunes were searched')).toBeNull();
-  await phone.press(/Back to tonight’s log/);
+  await phone.pressControl(/Back to tonight’s log/);
 
   expect(await phone.findByText('The Silver Spear')).toBeOnTheScreen();
   await waitFor(async () =>
@@ -67,7 +67,7 @@ test('acceptance 9: Log to tonight puts the top candidate in the current set', a
 test('Log as new set starts a set with the candidate', async () => {
   const { phone, listNames } = await setUpResultInNight(SILVER_SPEAR);
 
-  await phone.press('Log as new set');
+  await phone.pressControl('Log as new set');
 
   await waitFor(async () =>
     expect(await listNames()).toEqual([['The Kesh'], ["Cooley's"], ['The Silver Spear']]),
@@ -76,10 +76,10 @@ test('Log as new set starts a set with the candidate', async () => {
 
 test('Undo removes the entry that Log as unknown tune added', async () => {
   const { phone, listNames } = await setUpResultInNight(UNCATALOGUED_SOURCE);
-  await phone.press('Log as unknown tune');
+  await phone.pressControl('Log as unknown tune');
   await waitFor(async () => expect(await listNames()).toEqual([['The Kesh'], ["Cooley's", null]]));
 
-  await phone.press('Undo');
+  await phone.pressControl('Undo');
 
   await waitFor(async () => expect(await listNames()).toEqual([['The Kesh'], ["Cooley's"]]));
 });
@@ -87,9 +87,9 @@ test('Undo removes the entry that Log as unknown tune added', async () => {
 test('a set’s shortcut records at once, logs to that set and returns to Live log', async () => {
   const { phone, listNames } = await setUpNight();
 
-  await phone.press('Listen and log to set 1');
+  await phone.pressControl('Listen and log to set 1');
   await playTune(phone, SILVER_SPEAR);
-  await phone.press('Log to tonight');
+  await phone.pressControl('Log to tonight');
 
   expect(await phone.findByRole('button', { name: 'Add tune' })).toBeOnTheScreen();
   await waitFor(async () =>
@@ -110,7 +110,7 @@ test('of two near-identical tunes, the one that the session plays is the best ma
   });
   const phone = await joinNight(server, night);
 
-  await phone.press('Listen and log');
+  await phone.pressControl('Listen and log');
   await playTune(phone, UNCATALOGUED_SOURCE);
 
   expect(await phone.findByText(`Best match · ${runnerUp.tune.name}`)).toBeOnTheScreen();
@@ -121,8 +121,8 @@ test('a guest’s Add to my list is saved after sign-in, with source listen', as
   const phone = await renderApp(server, { path: '/listen' });
   await listenToTune(phone, SILVER_SPEAR);
 
-  await phone.press('Add to my list');
-  await phone.press('Learning', 'radio');
+  await phone.pressControl('Add to my list');
+  await phone.pressControl('Learning', 'radio');
   await completeSignIn(phone, server, { email: 'orla@example.com', displayName: 'Orla' });
 
   expect(await phone.findByText('In my list: Learning')).toBeOnTheScreen();
@@ -147,7 +147,7 @@ test('a candidate opens at the setting that matched', async () => {
   const phone = await renderApp(server, { path: '/listen' });
   await listenToTune(phone, UNCATALOGUED_SOURCE);
 
-  await phone.press(/The Road to Fanore/);
+  await phone.pressControl(/The Road to Fanore/);
 
   expect(await phone.findByText('Setting 2 of 2')).toBeOnTheScreen();
 });
@@ -158,8 +158,8 @@ test('a recent result opens after a restart', async () => {
   await phone.findByText('Best match');
 
   await phone.restartApp('/listen');
-  await phone.press('Recent results');
-  await phone.press(/^The Silver Spear/);
+  await phone.pressControl('Recent results');
+  await phone.pressControl(/^The Silver Spear/);
 
   expect(await phone.findByText('Best match')).toBeOnTheScreen();
 });
@@ -167,7 +167,7 @@ test('a recent result opens after a restart', async () => {
 test('shows the elapsed time while recording', async () => {
   const phone = await openListenAsGuest();
 
-  await phone.press('Start listening');
+  await phone.pressControl('Start listening');
   await playTune(phone, SILVER_SPEAR, 2);
 
   expect(await phone.findByText('0:02 of 0:20')).toBeOnTheScreen();
@@ -175,7 +175,7 @@ test('shows the elapsed time while recording', async () => {
 
 test('leaving the app releases the microphone and says why it stopped', async () => {
   const phone = await openListenAsGuest();
-  await phone.press('Start listening');
+  await phone.pressControl('Start listening');
   await waitForRecording(phone);
 
   await phone.setAppState('background');
@@ -186,11 +186,11 @@ test('leaving the app releases the microphone and says why it stopped', async ()
 
 test('changing tab cancels the recording', async () => {
   const phone = await openListenAsGuest();
-  await phone.press('Start listening');
+  await phone.pressControl('Start listening');
   await waitForRecording(phone);
 
-  await phone.press('Me', 'tab');
-  await phone.press('Listen', 'tab');
+  await phone.pressControl('Me', 'tab');
+  await phone.pressControl('Listen', 'tab');
 
   expect(await phone.findByRole('button', { name: 'Start listening' })).toBeOnTheScreen();
   expect(phone.adapters.microphone.isStreaming).toBe(false);

@@ -49,17 +49,17 @@ test('the play count follows joining and leaving a session', async () => {
   const { launchApp } = await setUpSession({ sets: repeatTune(KESH, 2), isRegular: false });
   const phone = await launchApp(`/tunes/${KESH}`);
 
-  await phone.press(/Test Session/);
-  await phone.press(/Regulars/, 'tab');
-  await phone.press('Join');
-  await phone.press('Back');
+  await phone.pressControl(/Test Session/);
+  await phone.pressControl(/Regulars/, 'tab');
+  await phone.pressControl('Join');
+  await phone.pressControl('Back');
   expect(await phone.findByLabelText('Plays at your sessions: 2')).toBeOnTheScreen();
 
-  await phone.press(/Test Session/);
-  await phone.press(/Regulars/, 'tab');
-  await phone.press('Leave');
-  await phone.press('Leave session');
-  await phone.press('Back');
+  await phone.pressControl(/Test Session/);
+  await phone.pressControl(/Regulars/, 'tab');
+  await phone.pressControl('Leave');
+  await phone.pressControl('Leave session');
+  await phone.pressControl('Back');
   expect(await phone.findByLabelText('Plays at your sessions: 0')).toBeOnTheScreen();
 });
 
@@ -69,9 +69,9 @@ test('the play count in My Tunes follows a logged tune', async () => {
   await phone.findByText('2 plays');
 
   await phone.openDeepLink(`/sessions/${sessionId}`);
-  await phone.press('Start tonight');
-  await phone.press('Add tune');
-  await phone.press(/The Kesh/);
+  await phone.pressControl('Start tonight');
+  await phone.pressControl('Add tune');
+  await phone.pressControl(/The Kesh/);
   await phone.openDeepLink('/tunes');
 
   expect(await phone.findByText('3 plays')).toBeOnTheScreen();
@@ -102,8 +102,8 @@ test('a session row’s coverage follows a status change', async () => {
   await phone.findByText('You know 55%');
 
   await phone.openDeepLink(`/tunes/${BUTTERFLY}`);
-  await phone.press('Known', 'radio');
-  await phone.press('Sessions', 'tab');
+  await phone.pressControl('Known', 'radio');
+  await phone.pressControl('Sessions', 'tab');
 
   // (22 + 11) / 40 = 82.5%.
   expect(await phone.findByText('You know 83%')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('one tap in Learn next saves a tune as Learning', async () => {
   const { server, launchApp } = await setUpSession({ sets: EXAMPLE_SETS });
   const phone = await launchApp('/learn-next');
 
-  await phone.press('Learning: The Butterfly');
+  await phone.pressControl('Learning: The Butterfly');
 
   const query = server.database
     .selectFrom('userTunes')
@@ -140,10 +140,10 @@ test('the picker suggests the usual next tune offline, at a session that was nev
   await phone.setNetworkState('offline');
   await phone.restartApp(`/sessions/${sessionId}`);
 
-  await phone.press('Start tonight');
-  await phone.press('Add tune');
-  await phone.press(/The Butterfly/);
-  await phone.press('Add tune');
+  await phone.pressControl('Start tonight');
+  await phone.pressControl('Add tune');
+  await phone.pressControl(/The Butterfly/);
+  await phone.pressControl('Add tune');
 
   expect(await phone.findByRole('button', { name: /3 times/ })).toHaveTextContent(
     /The Silver Spear/,
@@ -154,7 +154,7 @@ test('Learn next sends a user without sessions to the Sessions tab', async () =>
   const { launchApp } = await setUpSession({ sets: [], isRegular: false });
   const phone = await launchApp('/learn-next');
 
-  await phone.press('Find a session');
+  await phone.pressControl('Find a session');
 
   expect(await phone.findByRole('tab', { name: 'Sessions', selected: true })).toBeOnTheScreen();
 });

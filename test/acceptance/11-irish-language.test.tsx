@@ -29,16 +29,17 @@ afterEach(() => jest.clearAllMocks());
 test('acceptance 11: choosing Irish in Me translates every tab at once', async () => {
   const phone = await renderApp(await startServer(SERVER_OPTIONS));
   const audit = new ScreenAudit();
-  for (const tabName of ['Tunes', 'Sessions', 'Listen', 'Me']) await phone.press(tabName, 'tab');
+  for (const tabName of ['Tunes', 'Sessions', 'Listen', 'Me'])
+    await phone.pressControl(tabName, 'tab');
 
-  await phone.press('Language');
-  await phone.press('Irish', 'radio');
+  await phone.pressControl('Language');
+  await phone.pressControl('Irish', 'radio');
   await waitFor(() =>
     expect(phone.queryByText('Irish', { includeHiddenElements: true })).toBeNull(),
   );
 
   for (const tabName of ['Foinn', 'Seisiúin', 'Éist', 'Mise']) {
-    await phone.press(tabName, 'tab');
+    await phone.pressControl(tabName, 'tab');
     audit.recordScreen(phone.element);
   }
   expect(audit.listViolations()).toEqual([]);

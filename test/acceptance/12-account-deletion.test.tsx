@@ -11,9 +11,9 @@ import { startServer } from '../app/start-server.ts';
 const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife' };
 
 async function deleteAccount(phone: Phone) {
-  await phone.press('Me', 'tab');
-  await phone.press('Delete account');
-  await phone.press('Delete my account');
+  await phone.pressControl('Me', 'tab');
+  await phone.pressControl('Delete account');
+  await phone.pressControl('Delete my account');
 }
 
 /** Returns the phone of a user who has put The Kesh on their list, on My Tunes. */
@@ -21,9 +21,9 @@ async function startWithListedTune() {
   const server = await startServer();
   const user = await server.signInUser(AOIFE);
   const phone = await renderApp(server, { user, path: `/tunes/${getDemoTuneId('The Kesh')}` });
-  await phone.press('Known', 'radio');
+  await phone.pressControl('Known', 'radio');
   await waitFor(() => expect(phone.getStoredItems().get('tune-list')).toContain('The Kesh'));
-  await phone.press('Back');
+  await phone.pressControl('Back');
   return { server, user, phone };
 }
 
@@ -33,7 +33,7 @@ async function startWithLoggedNight() {
   const phone = await openLiveLog(opener);
   await logTunes(phone, ['The Kesh']);
   await phone.findByLabelText(/Logged by Aoife/);
-  await phone.press('Back');
+  await phone.pressControl('Back');
   return { server, user: opener, phone, nightPath: `/nights/${nightId}` };
 }
 
@@ -51,7 +51,7 @@ test("acceptance 12: the user's list disappears with their account", async () =>
   const { phone } = await startWithListedTune();
 
   await deleteAccount(phone);
-  await phone.press('Tunes', 'tab');
+  await phone.pressControl('Tunes', 'tab');
 
   expect(await phone.findByText('No tunes yet')).toBeOnTheScreen();
 });
@@ -96,9 +96,9 @@ test('a new account with the same email address starts with an empty list', asyn
   const { server, phone } = await startWithListedTune();
   await deleteAccount(phone);
 
-  await phone.press('Sign in');
+  await phone.pressControl('Sign in');
   await completeSignIn(phone, server, AOIFE);
-  await phone.press('Tunes', 'tab');
+  await phone.pressControl('Tunes', 'tab');
 
   expect(await phone.findByText('No tunes yet')).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test('the user stays signed in when the deletion does not reach the server', asy
 
   await deleteAccount(phone);
   await phone.findByText(errors.UNREACHABLE);
-  await phone.press('Cancel');
+  await phone.pressControl('Cancel');
 
   expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
 });

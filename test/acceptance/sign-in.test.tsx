@@ -11,8 +11,8 @@ const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife Ní Bhriain' };
 test('signs a new player in from Me with an emailed code and a display name', async () => {
   const server = await startServer({ seed: 'none' });
   const phone = await renderApp(server);
-  await phone.press('Me', 'tab');
-  await phone.press('Sign in');
+  await phone.pressControl('Me', 'tab');
+  await phone.pressControl('Sign in');
 
   await completeSignIn(phone, server, AOIFE);
 
@@ -23,7 +23,7 @@ test('signs a returning player in without asking for a display name', async () =
   const server = await startServer({ seed: 'none' });
   await server.signInUser(AOIFE);
   const phone = await renderApp(server, { path: '/me' });
-  await phone.press('Sign in');
+  await phone.pressControl('Sign in');
 
   await completeSignIn(phone, server, { email: AOIFE.email });
 
@@ -33,7 +33,7 @@ test('signs a returning player in without asking for a display name', async () =
 test('stays signed in after a restart without a connection', async () => {
   const server = await startServer({ seed: 'none' });
   const phone = await renderApp(server, { path: '/me' });
-  await phone.press('Sign in');
+  await phone.pressControl('Sign in');
   await completeSignIn(phone, server, AOIFE);
   await phone.findByText(AOIFE.displayName);
 
@@ -46,7 +46,7 @@ test('stays signed in after a restart without a connection', async () => {
 test('is a guest after signing out and restarting', async () => {
   const server = await startServer({ seed: 'none' });
   const phone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
-  await phone.press('Sign out');
+  await phone.pressControl('Sign out');
   await phone.findByRole('button', { name: 'Sign in' });
 
   await phone.restartApp('/me');
@@ -60,7 +60,7 @@ test('revokes the authToken on sign-out', async () => {
   const user = await server.signInUser(AOIFE);
   const phone = await renderApp(server, { user, path: '/me' });
 
-  await phone.press('Sign out');
+  await phone.pressControl('Sign out');
 
   await waitFor(() =>
     expect(server.callEndpoint(getAccountEndpoint, {}, user)).rejects.toMatchObject({
@@ -74,7 +74,7 @@ test("keeps a player's second phone signed in when the first signs out", async (
   const firstPhone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
   const secondPhone = await renderApp(server, { user: await server.signInUser(AOIFE) });
 
-  await firstPhone.press('Sign out');
+  await firstPhone.pressControl('Sign out');
   await firstPhone.findByRole('button', { name: 'Sign in' });
   await secondPhone.restartApp('/me');
 
@@ -85,14 +85,14 @@ test.each(['offline', 'unresponsive'] as const)(
   'shows a toast and stays a guest when the network is %s',
   async (networkState) => {
     const phone = await renderApp(await startServer({ seed: 'none' }), { path: '/me' });
-    await phone.press('Sign in');
+    await phone.pressControl('Sign in');
     await phone.enterText('Email address', AOIFE.email);
     await phone.setNetworkState(networkState);
 
-    await phone.press('Send code');
+    await phone.pressControl('Send code');
 
     expect(await phone.findByText(errors.UNREACHABLE)).toBeOnTheScreen();
-    await phone.press('Close');
+    await phone.pressControl('Close');
     expect(await phone.findByText('Keep your tunes')).toBeOnTheScreen();
   },
 );
@@ -100,9 +100,9 @@ test.each(['offline', 'unresponsive'] as const)(
 test('clears an incorrect code, so that the next can be typed', async () => {
   const server = await startServer({ seed: 'none' });
   const phone = await renderApp(server, { path: '/me' });
-  await phone.press('Sign in');
+  await phone.pressControl('Sign in');
   await phone.enterText('Email address', AOIFE.email);
-  await phone.press('Send code');
+  await phone.pressControl('Send code');
   await phone.findByText('Check your email');
   const code = await server.getLastCode(AOIFE.email);
 

@@ -8,11 +8,11 @@ export async function completeSignIn(
   { email, displayName }: { email: string; displayName?: string },
 ) {
   await phone.enterText('Email address', email);
-  await phone.press('Send code');
+  await phone.pressControl('Send code');
   await phone.findByText('Check your email');
   await phone.enterText('6-digit code', (await server.getLastCode(email))!);
   if (displayName === undefined) return;
 
   await phone.enterText('Display name', displayName);
-  await phone.press('Continue');
+  await phone.pressControl('Continue');
 }

@@ -32,8 +32,8 @@ export async function joinNight(server, night) {
 }
 
 export async function openListenTab(phone) {
-  await phone.press('Back');
-  await phone.press('Listen', 'tab');
+  await phone.pressControl('Back');
+  await phone.pressControl('Listen', 'tab');
 }
 
 export async function waitForSavedLibrary(phone) {
@@ -53,7 +53,7 @@ export async function playTune(phone, source, durationSeconds = MAX_LISTEN_SECON
 }
 
 export async function listenToTune(phone, source) {
-  await phone.press('Start listening');
+  await phone.pressControl('Start listening');
   await playTune(phone, source);
 }
 

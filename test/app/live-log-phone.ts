@@ -57,16 +57,16 @@ export async function pickTune(phone: Phone, name: string) {
 
 export async function logTunes(phone: Phone, names: string[]) {
   for (const name of names) {
-    await phone.press('Add tune');
+    await phone.pressControl('Add tune');
     await pickTune(phone, name);
   }
 }
 
 /** Logs `name` as text, which needs neither the server nor the offline library. */
 export async function logTypedName(phone: Phone, name: string, button = 'Add tune') {
-  await phone.press(button);
+  await phone.pressControl(button);
   await phone.enterText('Search tunes', name);
-  await phone.press(/^Log as/);
+  await phone.pressControl(/^Log as/);
 }
 
 export function listEntryNames(phone: Phone): string[] {

@@ -67,7 +67,7 @@ export async function renderApp(server: AppTestServer, options: RenderAppOptions
   }
 
   /** Waits for an enabled element with this accessible name and role, and presses it. */
-  async function press(name: string | RegExp, role: Role = 'button') {
+  async function pressControl(name: string | RegExp, role: Role = 'button') {
     await userEvent.press(await queries.findByRole(role, { name, disabled: false }));
   }
 
@@ -87,7 +87,7 @@ export async function renderApp(server: AppTestServer, options: RenderAppOptions
     adapters,
     system,
     getStoredItems: () => asyncStorage.items,
-    press,
+    pressControl,
     enterText,
     restartApp,
     setNetworkState,

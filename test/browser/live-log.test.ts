@@ -45,7 +45,7 @@ afterEach(async () => {
 });
 
 async function logTune(phone, name) {
-  await phone.press('Add tune');
+  await phone.pressControl('Add tune');
   await phone.enterText('Search tunes', name);
   await phone.page.getByRole('dialog').getByText(name, { exact: true }).click();
 }
@@ -68,9 +68,9 @@ async function isAboveFooter(phone, name) {
 
 test('both phones show the order played after one of them logs offline', async () => {
   await coLoggerPhone.setNetworkState('offline');
-  await coLoggerPhone.press('Add tune');
+  await coLoggerPhone.pressControl('Add tune');
   await coLoggerPhone.enterText('Search tunes', 'Offline tune');
-  await coLoggerPhone.press(/^Log as/);
+  await coLoggerPhone.pressControl(/^Log as/);
   await logTune(openerPhone, 'The Kesh');
 
   await coLoggerPhone.setNetworkState('online');
@@ -98,10 +98,10 @@ test('the log stays where it is once the player has scrolled up', async () => {
 });
 
 test('End night removes the logging controls from the other phone', async () => {
-  await openerPhone.press('More actions');
-  await openerPhone.press('End night');
+  await openerPhone.pressControl('More actions');
+  await openerPhone.pressControl('End night');
   await openerPhone.waitForText('End the night?');
-  await openerPhone.press('End night');
+  await openerPhone.pressControl('End night');
 
   await coLoggerPhone.waitForText(/^This night ended/);
   expect(await coLoggerPhone.page.getByRole('button', { name: 'Add tune' }).count()).toBe(0);

@@ -12,9 +12,9 @@ async function openMe({ phone, server, formatMessage }: SceneContext): Promise<v
 
 async function submitEmail({ phone, formatMessage }: SceneContext, email: string): Promise<void> {
   await phone.launchApp(`/tunes/${getDemoTuneId('The Kesh')}`);
-  await phone.press(formatMessage('music.status.learning'), 'radio');
+  await phone.pressControl(formatMessage('music.status.learning'), 'radio');
   await phone.enterText(formatMessage('signIn.emailLabel'), email);
-  await phone.press(formatMessage('signIn.sendCode'));
+  await phone.pressControl(formatMessage('signIn.sendCode'));
 }
 
 async function reachCodeStep(context: SceneContext): Promise<string> {
@@ -36,31 +36,31 @@ export const scenes: Scenes = {
   },
   async language(context) {
     await openMe(context);
-    await context.phone.press(context.formatMessage('account.language'));
+    await context.phone.pressControl(context.formatMessage('account.language'));
     await context.phone.waitForText(context.formatMessage('account.locale.ga'));
   },
   async theme(context) {
     await openMe(context);
-    await context.phone.press(context.formatMessage('account.theme'));
+    await context.phone.pressControl(context.formatMessage('account.theme'));
     await context.phone.waitForText(context.formatMessage('account.themeName.dark'));
   },
   async 'name-invalid'(context) {
     const { phone, formatMessage } = context;
     await openMe(context);
-    await phone.press(formatMessage('account.editName'));
+    await phone.pressControl(formatMessage('account.editName'));
     await phone.enterText(formatMessage('signIn.nameLabel'), 'A');
-    await phone.press(formatMessage('common.save'));
+    await phone.pressControl(formatMessage('common.save'));
     await phone.waitForText(formatMessage('signIn.nameInvalid', { min: 2, max: 40 }));
   },
   async export(context) {
     await openMe(context);
-    await context.phone.press(context.formatMessage('account.export.title'));
+    await context.phone.pressControl(context.formatMessage('account.export.title'));
     await context.phone.waitForText(context.formatMessage('account.export.abcFile'));
   },
   async 'export-empty'({ phone, server, formatMessage }) {
     await phone.launchApp('/me', await server.signInUser());
-    await phone.press(formatMessage('account.export.title'));
-    await phone.press(formatMessage('account.export.tunesCsv'));
+    await phone.pressControl(formatMessage('account.export.title'));
+    await phone.pressControl(formatMessage('account.export.tunesCsv'));
     await phone.waitForText(formatMessage('account.export.empty'));
   },
   async 'me-offline'(context) {
@@ -68,27 +68,27 @@ export const scenes: Scenes = {
     await openMe(context);
     await phone.waitForText(/\d MB/);
     await phone.setNetworkState('offline');
-    await phone.press(formatMessage('account.library'));
+    await phone.pressControl(formatMessage('account.library'));
     await phone.waitForText(formatMessage('errors.UNREACHABLE'));
   },
   async 'sign-out-pending'({ phone, server, formatMessage }) {
     await phone.launchApp(`/tunes/${getDemoTuneId('The Kesh')}`, await server.signInUser());
     await phone.waitForText(formatMessage('tunes.viewSource'));
     await phone.setNetworkState('offline');
-    await phone.press(formatMessage('music.status.learning'), 'radio');
-    await phone.press(formatMessage('common.tabs.me'), 'tab');
-    await phone.press(formatMessage('account.signOut'));
+    await phone.pressControl(formatMessage('music.status.learning'), 'radio');
+    await phone.pressControl(formatMessage('common.tabs.me'), 'tab');
+    await phone.pressControl(formatMessage('account.signOut'));
     await phone.waitForText(formatMessage('account.signOutPending', { count: 1 }));
   },
   async crash({ phone, formatMessage }) {
     await phone.updateDevice({ hasMapFailure: true });
     await phone.launchApp('/sessions');
-    await phone.press(formatMessage('sessions.view.map'), 'tab');
+    await phone.pressControl(formatMessage('sessions.view.map'), 'tab');
     await phone.waitForText(formatMessage('common.crashMessage'));
   },
   async delete(context) {
     await openMe(context);
-    await context.phone.press(context.formatMessage('account.delete'));
+    await context.phone.pressControl(context.formatMessage('account.delete'));
     await context.phone.waitForText(context.formatMessage('account.deleteMessage'));
   },
   async about({ phone, formatMessage }) {

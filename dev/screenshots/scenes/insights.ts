@@ -45,7 +45,7 @@ export const scenes: Scenes = {
     openLearnNext(context, `?sessionId=${DEMO_SESSIONS.anchor.id}`),
   async 'learn-next-session-sheet'(context) {
     await openLearnNext(context);
-    await context.phone.press(context.formatMessage('insights.learnNext.allSessions'));
+    await context.phone.pressControl(context.formatMessage('insights.learnNext.allSessions'));
     await context.phone.waitForText(context.formatMessage('insights.learnNext.chooseSession'));
   },
   async 'learn-next-offline'(context) {

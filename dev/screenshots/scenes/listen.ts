@@ -45,7 +45,7 @@ async function startListening(
   speed = FAST_SPEED,
 ): Promise<void> {
   await setAudio(context, source, speed);
-  await context.phone.press(context.formatMessage('listen.start'));
+  await context.phone.pressControl(context.formatMessage('listen.start'));
 }
 
 async function addCatalogTune(
@@ -74,15 +74,15 @@ async function joinTonight(context: SceneContext): Promise<void> {
   await waitUntilMatchable(context, TUNE_NAME, TUNE_SOURCE);
   await phone.launchApp('/tunes', await server.signInUser({ email: DEMO_PLAYER.email }));
   await phone.waitForOpeningBars();
-  await phone.press(formatMessage('common.tabs.sessions'), 'tab');
-  await phone.press(new RegExp(DEMO_SESSIONS.anchor.name));
-  await phone.press(new RegExp(formatMessage('liveLog.joinTonight')));
+  await phone.pressControl(formatMessage('common.tabs.sessions'), 'tab');
+  await phone.pressControl(new RegExp(DEMO_SESSIONS.anchor.name));
+  await phone.pressControl(new RegExp(formatMessage('liveLog.joinTonight')));
 }
 
 async function openTabInNight(context: SceneContext): Promise<void> {
   await joinTonight(context);
-  await context.phone.press(context.formatMessage('common.back'));
-  await context.phone.press(context.formatMessage('common.tabs.listen'), 'tab');
+  await context.phone.pressControl(context.formatMessage('common.back'));
+  await context.phone.pressControl(context.formatMessage('common.tabs.listen'), 'tab');
 }
 
 async function matchInNight(context: SceneContext): Promise<void> {
@@ -122,14 +122,14 @@ export const scenes: Scenes = {
   recording: recordInRealTime,
   async identifying(context) {
     await recordInRealTime(context);
-    await context.phone.press(context.formatMessage('listen.stop'));
+    await context.phone.pressControl(context.formatMessage('listen.stop'));
     await context.phone.waitForText(context.formatMessage('listen.identifying.title'));
   },
   match: matchInNight,
   'match-guest': matchAsGuest,
   async 'match-logged'(context) {
     await matchInNight(context);
-    await context.phone.press(context.formatMessage('listen.logToTonight'));
+    await context.phone.pressControl(context.formatMessage('listen.logToTonight'));
     await context.phone.waitForText(context.formatMessage('listen.logged', { name: TUNE_NAME }));
   },
   async 'match-several'(context) {
@@ -145,7 +145,7 @@ export const scenes: Scenes = {
   async shortcut(context) {
     await joinTonight(context);
     await setAudio(context, TUNE_SOURCE, FAST_SPEED);
-    await context.phone.press(context.formatMessage('liveLog.listen'));
+    await context.phone.pressControl(context.formatMessage('liveLog.listen'));
     await context.phone.waitForText(context.formatMessage('listen.bestMatch'));
   },
   async 'no-match'(context) {
@@ -156,7 +156,7 @@ export const scenes: Scenes = {
   'no-match-offline': failToMatchOffline,
   async 'name-offer'(context) {
     await failToMatchOffline(context);
-    await context.phone.press(context.formatMessage('listen.logAsUnknown'));
+    await context.phone.pressControl(context.formatMessage('listen.logAsUnknown'));
     await context.phone.setNetworkState('online');
     await context.phone.waitForText(context.formatMessage('listen.nameOffer.accept'));
   },
@@ -170,7 +170,7 @@ export const scenes: Scenes = {
   async 'permission-denied'({ phone, formatMessage }) {
     await phone.updateDevice({ microphonePermission: 'blocked' });
     await phone.launchApp('/listen');
-    await phone.press(formatMessage('listen.start'));
+    await phone.pressControl(formatMessage('listen.start'));
     await phone.waitForText(formatMessage('common.openSettings'));
   },
   async 'too-quiet'({ phone, formatMessage }) {
@@ -181,7 +181,7 @@ export const scenes: Scenes = {
     };
     await phone.updateDevice({ audio });
     await phone.launchApp('/listen');
-    await phone.press(formatMessage('listen.start'));
+    await phone.pressControl(formatMessage('listen.start'));
     await phone.waitForText(formatMessage('listen.tooQuiet.title'));
   },
   async interrupted(context) {
@@ -194,23 +194,23 @@ export const scenes: Scenes = {
     await matchAsGuest(context);
     for (const name of ['The Kesh', 'The Butterfly']) {
       await setAudio(context, getDemoSource(name), FAST_SPEED);
-      await phone.press(formatMessage('listen.again'));
+      await phone.pressControl(formatMessage('listen.again'));
       await phone.waitForText(name);
     }
-    await phone.press(formatMessage('listen.recent.title'));
+    await phone.pressControl(formatMessage('listen.recent.title'));
     await phone.waitForText(TUNE_NAME);
   },
   async 'recent-clear'(context) {
     const { phone, formatMessage } = context;
     await matchAsGuest(context);
-    await phone.press(formatMessage('listen.recent.title'));
-    await phone.press(formatMessage('listen.recent.clear'));
+    await phone.pressControl(formatMessage('listen.recent.title'));
+    await phone.pressControl(formatMessage('listen.recent.clear'));
     await phone.waitForText(formatMessage('listen.recent.clearMessage'));
   },
   async 'microphone-busy'({ phone, formatMessage }) {
     await phone.updateDevice({ isMicrophoneBusy: true });
     await phone.launchApp('/listen');
-    await phone.press(formatMessage('listen.start'));
+    await phone.pressControl(formatMessage('listen.start'));
     await phone.waitForText(formatMessage('listen.microphoneUnavailable.title'));
   },
 };

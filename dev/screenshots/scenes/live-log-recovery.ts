@@ -5,11 +5,11 @@ import { launchRejectedEntry } from './live-log-setup.ts';
 async function launchRejectedStart({ phone, server, formatMessage }: SceneContext): Promise<void> {
   const sessionId = DEMO_SESSIONS.sundayTunes.id;
   await phone.launchApp(`/sessions/${sessionId}`, await server.signInUser());
-  await phone.press(formatMessage('liveLog.startTonight'));
+  await phone.pressControl(formatMessage('liveLog.startTonight'));
   await phone.setNetworkState('offline');
-  await phone.press(formatMessage('liveLog.joinAndStart'));
-  await phone.press(formatMessage('liveLog.addTune'));
-  await phone.press(formatMessage('music.unknownTune'));
+  await phone.pressControl(formatMessage('liveLog.joinAndStart'));
+  await phone.pressControl(formatMessage('liveLog.addTune'));
+  await phone.pressControl(formatMessage('music.unknownTune'));
   await server.database
     .updateTable('sessions')
     .set({ archived: true })
@@ -23,7 +23,7 @@ export const scenes: Scenes = {
   async 'late-entry'(context) {
     const { phone, formatMessage } = context;
     await launchRejectedEntry(context);
-    await phone.press(new RegExp(formatMessage('errors.NIGHT_CLOSED')));
+    await phone.pressControl(new RegExp(formatMessage('errors.NIGHT_CLOSED')));
     await phone.waitForText(formatMessage('liveLog.sync.logToNewNight'));
   },
   'rejected-start': launchRejectedStart,
@@ -31,8 +31,8 @@ export const scenes: Scenes = {
     const { phone, formatMessage } = context;
     const name = formatMessage('liveLog.mutation.startNight');
     await launchRejectedStart(context);
-    await phone.press(formatMessage('liveLog.sync.review'));
-    await phone.press(formatMessage('liveLog.sync.discardNamed', { name }));
+    await phone.pressControl(formatMessage('liveLog.sync.review'));
+    await phone.pressControl(formatMessage('liveLog.sync.discardNamed', { name }));
     await phone.waitForText(formatMessage('liveLog.sync.discarded', { count: 2 }));
     await phone.waitForSheetToClose();
   },

@@ -47,7 +47,7 @@ export async function launchLiveLog(
 }
 
 export async function openPicker({ phone, formatMessage }: SceneContext): Promise<void> {
-  await phone.press(formatMessage('liveLog.addTune'));
+  await phone.pressControl(formatMessage('liveLog.addTune'));
   await phone.waitForText(formatMessage('liveLog.picker.recent'));
 }
 
@@ -55,7 +55,7 @@ export async function logTuneByName(context: SceneContext, name: string): Promis
   const { phone, formatMessage } = context;
   await openPicker(context);
   await phone.enterText(formatMessage('liveLog.picker.search'), name);
-  await phone.press(new RegExp(`^${name}`), 'button', 0);
+  await phone.pressControl(new RegExp(`^${name}`), 'button', 0);
   await phone.waitForSheetToClose();
 }
 
@@ -66,7 +66,7 @@ export async function launchRejectedEntry(context: SceneContext): Promise<void> 
   await openPicker(context);
   await phone.setNetworkState('offline');
   await postMutation(server, opener, { type: 'endNight', nightId, createdAt: SCENE_TIME });
-  await phone.press(formatMessage('music.unknownTune'));
+  await phone.pressControl(formatMessage('music.unknownTune'));
   await phone.setNetworkState('online');
   await phone.waitForText(formatMessage('liveLog.sync.failedCount', { count: 1 }));
   await phone.waitForText(formatMessage('liveLog.viewNight'));

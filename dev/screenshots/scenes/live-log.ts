@@ -20,13 +20,13 @@ async function pressStartAsNewPlayer({
   formatMessage,
 }: SceneContext): Promise<void> {
   await phone.launchApp(`/sessions/${DEMO_SESSIONS.sundayTunes.id}`, await server.signInUser());
-  await phone.press(formatMessage('liveLog.startTonight'));
+  await phone.pressControl(formatMessage('liveLog.startTonight'));
   await phone.waitForText(formatMessage('liveLog.regularsStartTitle'));
 }
 
 async function launchEmptyNight(context: SceneContext): Promise<void> {
   await pressStartAsNewPlayer(context);
-  await context.phone.press(context.formatMessage('liveLog.joinAndStart'));
+  await context.phone.pressControl(context.formatMessage('liveLog.joinAndStart'));
   await context.phone.waitForText(context.formatMessage('liveLog.participantCount', { count: 1 }));
 }
 
@@ -52,7 +52,7 @@ export const scenes: Scenes = {
   },
   async 'picker-empty'(context) {
     await launchEmptyNight(context);
-    await context.phone.press(context.formatMessage('liveLog.newSet'));
+    await context.phone.pressControl(context.formatMessage('liveLog.newSet'));
     await context.phone.waitForText(context.formatMessage('liveLog.picker.emptyTitle'));
   },
   async 'picker-search'(context) {
@@ -71,35 +71,35 @@ export const scenes: Scenes = {
     await launchLiveLog(context);
     await openPicker(context);
     await phone.enterText(formatMessage('liveLog.picker.search'), LONG_TYPED_NAME);
-    await phone.press(new RegExp(LONG_TYPED_NAME));
+    await phone.pressControl(new RegExp(LONG_TYPED_NAME));
     await phone.waitForSheetToClose();
   },
   async 'entry-actions'(context) {
     await launchLiveLog(context, 'coLogger');
-    await context.phone.press(/^The Silver Spear/);
+    await context.phone.pressControl(/^The Silver Spear/);
     await context.phone.waitForText(context.formatMessage('liveLog.changeTune'));
   },
   async menu(context) {
     await launchLiveLog(context);
-    await context.phone.press(context.formatMessage('common.moreActions'));
+    await context.phone.pressControl(context.formatMessage('common.moreActions'));
     await context.phone.waitForText(context.formatMessage('liveLog.endNight'));
   },
   async 'set-actions'(context) {
     const { phone, formatMessage } = context;
     await launchLiveLog(context);
-    await phone.press(new RegExp(`^${formatMessage('liveLog.setTitle', { number: 4 })}`));
+    await phone.pressControl(new RegExp(`^${formatMessage('liveLog.setTitle', { number: 4 })}`));
     await phone.waitForText(formatMessage('liveLog.addToThisSet'));
   },
   async 'name-tune'(context) {
     await launchLiveLog(context);
-    await context.phone.press(new RegExp(context.formatMessage('liveLog.nameIt')));
+    await context.phone.pressControl(new RegExp(context.formatMessage('liveLog.nameIt')));
     await context.phone.waitForText(context.formatMessage('liveLog.picker.nameTitle'));
   },
   async 'end-night'(context) {
     const { phone, formatMessage } = context;
     await launchLiveLog(context);
-    await phone.press(formatMessage('common.moreActions'));
-    await phone.press(formatMessage('liveLog.endNight'));
+    await phone.pressControl(formatMessage('common.moreActions'));
+    await phone.pressControl(formatMessage('liveLog.endNight'));
     await phone.waitForText(formatMessage('liveLog.endNightMessage'));
   },
   async 'closed-editable'(context) {
@@ -114,18 +114,18 @@ export const scenes: Scenes = {
     await launchLiveLog(context);
     await phone.failEndpoint(postMutationEndpoint, 'UNAUTHENTICATED');
     await openPicker(context);
-    await phone.press(formatMessage('music.unknownTune'));
+    await phone.pressControl(formatMessage('music.unknownTune'));
     await phone.waitForText(formatMessage('signIn.expiredReason'));
   },
   rejected: launchRejectedEntry,
   async unsynced(context) {
     await launchRejectedEntry(context);
-    await context.phone.press(context.formatMessage('liveLog.sync.review'));
+    await context.phone.pressControl(context.formatMessage('liveLog.sync.review'));
     await context.phone.waitForText(context.formatMessage('liveLog.sync.title'));
   },
   async bar(context) {
     await launchLiveLog(context);
-    await context.phone.press(context.formatMessage('common.back'));
+    await context.phone.pressControl(context.formatMessage('common.back'));
     await context.phone.waitForText(context.formatMessage('liveLog.backToLog'));
   },
   async 'night-detail'(context) {
@@ -162,7 +162,7 @@ export const scenes: Scenes = {
     const { phone, formatMessage } = context;
     await launchRejectedEntry(context);
     await phone.failEndpoint(getNightEndpoint);
-    await phone.press(formatMessage('liveLog.viewNight'));
+    await phone.pressControl(formatMessage('liveLog.viewNight'));
     await phone.waitForText(formatMessage('common.refreshFailed'));
   },
 };

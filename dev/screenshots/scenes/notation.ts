@@ -12,14 +12,14 @@ async function openTune({ phone }: SceneContext, name: string): Promise<void> {
 async function openFullScreen(context: SceneContext, name: string): Promise<void> {
   const { phone, formatMessage } = context;
   await openTune(context, name);
-  await phone.press(formatMessage('notation.fullScreen'));
+  await phone.pressControl(formatMessage('notation.fullScreen'));
   await phone.waitForControl(formatMessage('notation.larger'));
 }
 
 async function pauseInSecondBar({ phone, formatMessage }: SceneContext): Promise<void> {
-  await phone.press(formatMessage('notation.play'));
-  await phone.press(formatMessage('notation.playFromHere'), 'button', 1);
-  await phone.press(formatMessage('notation.pause'));
+  await phone.pressControl(formatMessage('notation.play'));
+  await phone.pressControl(formatMessage('notation.playFromHere'), 'button', 1);
+  await phone.pressControl(formatMessage('notation.pause'));
 }
 
 async function updateSettings(
@@ -43,22 +43,22 @@ export const scenes: Scenes = {
     const { phone, formatMessage } = context;
     await updateSettings(context, 'The Kesh', { submittedBy: 'Sample Piper' });
     await openTune(context, 'The Kesh');
-    await phone.press(formatMessage('notation.nextSetting'));
-    await phone.press(formatMessage('notation.loop'));
-    await phone.press(formatMessage('notation.key', { tonic: 'G' }));
-    await phone.press('B♭, +3', 'radio');
+    await phone.pressControl(formatMessage('notation.nextSetting'));
+    await phone.pressControl(formatMessage('notation.loop'));
+    await phone.pressControl(formatMessage('notation.key', { tonic: 'G' }));
+    await phone.pressControl('B♭, +3', 'radio');
     await phone.waitForText(formatMessage('notation.key', { tonic: 'B♭' }));
   },
   async 'speed-sheet'(context) {
     const { phone, formatMessage } = context;
     await openTune(context, 'Banish Misfortune');
-    await phone.press(formatMessage('notation.speed', { percent: 100 }));
+    await phone.pressControl(formatMessage('notation.speed', { percent: 100 }));
     await phone.waitForText('125%');
   },
   async 'key-sheet'(context) {
     const { phone, formatMessage } = context;
     await openTune(context, 'The Butterfly');
-    await phone.press(formatMessage('notation.key', { tonic: 'E' }));
+    await phone.pressControl(formatMessage('notation.key', { tonic: 'E' }));
     await phone.waitForText(formatMessage('notation.writtenKey'));
   },
   async 'abc-text'(context) {
@@ -74,7 +74,7 @@ export const scenes: Scenes = {
   },
   async 'full-screen-large'(context) {
     await openFullScreen(context, 'Sí Bheag, Sí Mhór');
-    await context.phone.press(context.formatMessage('notation.larger'));
+    await context.phone.pressControl(context.formatMessage('notation.larger'));
   },
   async 'full-screen-landscape'(context) {
     await openFullScreen(context, 'The Kesh');

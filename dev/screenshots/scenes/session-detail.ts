@@ -40,29 +40,29 @@ export const scenes: Scenes = {
   tunes: (context) => openSession(context),
   async regulars(context) {
     await openSession(context);
-    await context.phone.press(context.formatMessage('sessions.detail.tab.regulars'), 'tab');
+    await context.phone.pressControl(context.formatMessage('sessions.detail.tab.regulars'), 'tab');
     await context.phone.waitForText(DEMO_PLAYER.displayName);
   },
   async 'nights-guest'({ phone, formatMessage }) {
     await phone.launchApp(`/sessions/${boston.id}`);
-    await phone.press(formatMessage('sessions.detail.tab.nights'), 'tab');
+    await phone.pressControl(formatMessage('sessions.detail.tab.nights'), 'tab');
     await phone.waitForText(/2026/);
   },
   async 'nights-empty'({ phone, formatMessage }) {
     await phone.launchApp(`/sessions/${sundayTunes.id}`);
-    await phone.press(formatMessage('sessions.detail.tab.nights'), 'tab');
+    await phone.pressControl(formatMessage('sessions.detail.tab.nights'), 'tab');
     await phone.waitForText(formatMessage('sessions.detail.empty.nights.message'));
   },
   'long-content': (context) => openSession(context, LONG_CONTENT),
   archived: (context) => openSession(context, { archived: true }),
   async dates(context) {
     await openSession(context, { cancelledDates: ['2027-01-21'] });
-    await context.phone.press(context.formatMessage('sessions.detail.dates'));
+    await context.phone.pressControl(context.formatMessage('sessions.detail.dates'));
     await context.phone.waitForText(context.formatMessage('sessions.upcoming.reinstate'));
   },
   async leave(context) {
     await openSession(context);
-    await context.phone.press(context.formatMessage('sessions.detail.leave'));
+    await context.phone.pressControl(context.formatMessage('sessions.detail.leave'));
     await context.phone.waitForText(context.formatMessage('sessions.detail.leaveMessage'));
   },
   async offline(context) {

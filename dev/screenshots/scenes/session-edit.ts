@@ -9,7 +9,7 @@ async function openForm({ phone, server }: SceneContext, sessionId?: string): Pr
 
 /** A select field's accessible name is its label followed by its value. */
 function pressSelectField({ phone }: SceneContext, label: string): Promise<void> {
-  return phone.press(new RegExp(`^${label}:`));
+  return phone.pressControl(new RegExp(`^${label}:`));
 }
 
 async function searchVenues(context: SceneContext, query: string): Promise<void> {
@@ -24,11 +24,11 @@ async function fillForm(
 ): Promise<void> {
   const { phone, formatMessage, formatWeekday } = context;
   await searchVenues(context, 'anchor');
-  await phone.press(/^The Anchor/);
+  await phone.pressControl(/^The Anchor/);
   await phone.enterText(formatMessage('sessionEdit.name.label'), 'Flutes and Whistles');
   await pressSelectField(context, formatMessage('sessionEdit.frequency.label'));
-  await phone.press(formatMessage(`sessionEdit.frequency.${frequency}`), 'radio');
-  await phone.press(formatWeekday(2), 'checkbox');
+  await phone.pressControl(formatMessage(`sessionEdit.frequency.${frequency}`), 'radio');
+  await phone.pressControl(formatWeekday(2), 'checkbox');
 }
 
 export const scenes: Scenes = {
@@ -38,7 +38,7 @@ export const scenes: Scenes = {
   },
   async invalid(context) {
     await openForm(context);
-    await context.phone.press(context.formatMessage('sessionEdit.create'));
+    await context.phone.pressControl(context.formatMessage('sessionEdit.create'));
     await context.phone.waitForText(context.formatMessage('sessionEdit.weekdays.error'));
   },
   async existing(context) {
@@ -52,35 +52,35 @@ export const scenes: Scenes = {
   async pin(context) {
     const { phone, formatMessage } = context;
     await searchVenues(context, 'Kilfenora');
-    await phone.press(/Kilfenora/);
+    await phone.pressControl(/Kilfenora/);
     await phone.enterText(formatMessage('sessionEdit.pin.name'), 'The Barn');
   },
   async 'pin-invalid'(context) {
     const { phone, formatMessage } = context;
     await searchVenues(context, '');
-    await phone.press(formatMessage('sessionEdit.venue.enterByHand'));
-    await phone.press(formatMessage('sessionEdit.pin.confirm'));
+    await phone.pressControl(formatMessage('sessionEdit.venue.enterByHand'));
+    await phone.pressControl(formatMessage('sessionEdit.pin.confirm'));
     await phone.waitForText(formatMessage('sessionEdit.pin.error'));
   },
   async 'note-invalid'(context) {
     const { phone, formatMessage } = context;
     await openForm(context, DEMO_SESSIONS.anchor.id);
     await pressSelectField(context, formatMessage('sessionEdit.frequency.label'));
-    await phone.press(formatMessage('sessionEdit.frequency.other'), 'radio');
-    await phone.press(formatMessage('sessionEdit.save'));
+    await phone.pressControl(formatMessage('sessionEdit.frequency.other'), 'radio');
+    await phone.pressControl(formatMessage('sessionEdit.save'));
     await phone.waitForText(formatMessage('sessionEdit.note.error'));
   },
   async conflict(context) {
     const { phone, formatMessage } = context;
     await fillForm(context, 'monthly_weeks');
-    await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week2'), 'checkbox');
-    await phone.press(formatMessage('sessionEdit.weeksOfMonth.option.week4'), 'checkbox');
+    await phone.pressControl(formatMessage('sessionEdit.weeksOfMonth.option.week2'), 'checkbox');
+    await phone.pressControl(formatMessage('sessionEdit.weeksOfMonth.option.week4'), 'checkbox');
     await phone.scrollToText(formatMessage('sessionEdit.weekdays.label'));
     await phone.waitForText(formatMessage('sessionEdit.venue.openConflict'));
   },
   async fortnightly(context) {
     await fillForm(context, 'fortnightly');
-    await context.phone.press(context.formatDate('2027-01-19', 'short'), 'radio');
+    await context.phone.pressControl(context.formatDate('2027-01-19', 'short'), 'radio');
   },
   async 'time-zone'(context) {
     await openForm(context, DEMO_SESSIONS.anchor.id);
@@ -89,14 +89,14 @@ export const scenes: Scenes = {
   },
   async archive(context) {
     await openForm(context, DEMO_SESSIONS.anchor.id);
-    await context.phone.press(context.formatMessage('sessionEdit.archive.action'));
+    await context.phone.pressControl(context.formatMessage('sessionEdit.archive.action'));
     await context.phone.waitForText(context.formatMessage('sessionEdit.archive.title'));
   },
   async discard(context) {
     const { phone, formatMessage } = context;
     await openForm(context);
     await phone.enterText(formatMessage('sessionEdit.name.label'), 'Flutes and Whistles');
-    await phone.press(formatMessage('common.back'));
+    await phone.pressControl(formatMessage('common.back'));
     await phone.waitForText(formatMessage('sessionEdit.discard.title'));
   },
   async guest({ phone, formatMessage }) {

@@ -47,35 +47,37 @@ export const scenes: Scenes = {
   empty: openEmptyArea,
   async 'empty-widest'(context) {
     await openEmptyArea(context);
-    await context.phone.press(context.formatMessage('sessions.empty.widenRadius'));
+    await context.phone.pressControl(context.formatMessage('sessions.empty.widenRadius'));
     await context.phone.waitForText(context.formatMessage('sessions.empty.openNearest'));
   },
   async map(context) {
     await openSessions(context);
-    await context.phone.press(context.formatMessage('sessions.view.map'), 'tab');
-    await context.phone.press(new RegExp(DEMO_SESSIONS.anchor.name));
+    await context.phone.pressControl(context.formatMessage('sessions.view.map'), 'tab');
+    await context.phone.pressControl(new RegExp(DEMO_SESSIONS.anchor.name));
     await context.phone.waitForText(DEMO_SESSIONS.fiddleClub.name);
   },
   async own({ phone, server, formatMessage }) {
     const [creator] = DEMO_SESSIONS.boston.regulars;
     await phone.launchApp('/sessions', await server.signInUser({ email: creator.email }));
-    await phone.press(formatMessage('sessions.view.own'), 'tab');
+    await phone.pressControl(formatMessage('sessions.view.own'), 'tab');
     await phone.waitForText(DEMO_SESSIONS.galway.name);
   },
   async 'own-empty'({ phone, server, formatMessage }) {
     await phone.launchApp('/sessions', await server.signInUser());
-    await phone.press(formatMessage('sessions.view.own'), 'tab');
+    await phone.pressControl(formatMessage('sessions.view.own'), 'tab');
     await phone.waitForText(formatMessage('sessions.empty.ownTitle'));
   },
   async radius(context) {
     await openSessions(context);
-    await context.phone.press(context.formatMessage('sessions.radiusValue', { distance: '25 km' }));
+    await context.phone.pressControl(
+      context.formatMessage('sessions.radiusValue', { distance: '25 km' }),
+    );
     await context.phone.waitForText('50 km');
   },
   async 'town-sheet'(context) {
     const { phone, formatMessage } = context;
     await openSessions(context);
-    await phone.press(formatMessage('sessions.nearYou'));
+    await phone.pressControl(formatMessage('sessions.nearYou'));
     await phone.enterText(formatMessage('sessions.location.searchTown'), 'Li');
     await phone.waitForText('Liscannor');
   },

@@ -17,7 +17,7 @@ async function findTunebook(
   memberId: number,
 ): Promise<void> {
   await phone.enterText(formatMessage('tunebookSync.memberIdLabel'), String(memberId));
-  await phone.press(formatMessage('tunebookSync.findTunebook'));
+  await phone.pressControl(formatMessage('tunebookSync.findTunebook'));
 }
 
 async function launchAndFind(context: SceneContext, memberId: number): Promise<void> {
@@ -52,7 +52,7 @@ export const scenes: Scenes = {
   },
   async 'form-invalid'({ phone, formatMessage }) {
     await phone.launchApp(PATH);
-    await phone.press(formatMessage('tunebookSync.findTunebook'));
+    await phone.pressControl(formatMessage('tunebookSync.findTunebook'));
     await phone.waitForText(formatMessage('tunebookSync.memberIdInvalid'));
   },
   async loading({ phone, server, formatMessage }) {
@@ -94,7 +94,7 @@ export const scenes: Scenes = {
     const { phone, formatMessage } = context;
     await phone.launchApp(PATH);
     await findTunebook(context, DEMO_MEMBER_ID);
-    await phone.press(formatMessage('tunebookSync.import', { count: 12 }));
+    await phone.pressControl(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.signInReason'));
   },
   async names(context) {
@@ -104,7 +104,7 @@ export const scenes: Scenes = {
     const { phone, server, formatMessage } = context;
     server.archive.setFault({ statusCode: 503 }, /^\/tunes\//);
     await launchAndFind(context, DEMO_MEMBER_ID);
-    await phone.press(formatMessage('tunebookSync.import', { count: 12 }));
+    await phone.pressControl(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.retrying'));
   },
   async offline(context) {
@@ -114,13 +114,13 @@ export const scenes: Scenes = {
   },
   async stop(context) {
     await launchWithSync(context, {});
-    await context.phone.press(context.formatMessage('tunebookSync.stop'));
+    await context.phone.pressControl(context.formatMessage('tunebookSync.stop'));
     await context.phone.waitForText(context.formatMessage('tunebookSync.stopTitle'));
   },
   async done(context) {
     const { phone, formatMessage } = context;
     await launchAndFind(context, DEMO_MEMBER_ID);
-    await phone.press(formatMessage('tunebookSync.import', { count: 12 }));
+    await phone.pressControl(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.syncAgain'));
     await phone.waitForOpeningBars();
   },

@@ -48,9 +48,9 @@ async function openSearch(context: SceneContext, query: string): Promise<void> {
 async function selectTwoTunes(context: SceneContext): Promise<void> {
   const { phone, formatMessage } = context;
   await openList(context);
-  await phone.press(formatMessage('tunes.selectTunes'));
-  await phone.press(TUNE_ROW_NAME, 'checkbox', 0);
-  await phone.press(TUNE_ROW_NAME, 'checkbox', 1);
+  await phone.pressControl(formatMessage('tunes.selectTunes'));
+  await phone.pressControl(TUNE_ROW_NAME, 'checkbox', 0);
+  await phone.pressControl(TUNE_ROW_NAME, 'checkbox', 1);
   await phone.waitForText(formatMessage('tunes.selectedCount', { selectedCount: 2 }));
 }
 
@@ -74,7 +74,10 @@ const listScenes: Scenes = {
   list: openList,
   async 'list-learning'(context) {
     await openList(context);
-    await context.phone.press(new RegExp(context.formatMessage('music.status.learning')), 'tab');
+    await context.phone.pressControl(
+      new RegExp(context.formatMessage('music.status.learning')),
+      'tab',
+    );
   },
   async 'list-long'(context) {
     const { phone, server } = context;
@@ -113,27 +116,27 @@ const listScenes: Scenes = {
     const { phone, server, formatMessage } = context;
     await server.database.deleteFrom('userTunes').where('status', '=', 'want').execute();
     await openList(context);
-    await phone.press(`${formatMessage('music.status.want')} 0`, 'tab');
+    await phone.pressControl(`${formatMessage('music.status.want')} 0`, 'tab');
     await phone.waitForText(formatMessage('tunes.emptyStatusTitle.want'));
   },
   async 'list-key-filter'(context) {
     const { phone, formatMessage } = context;
     await openList(context);
-    await phone.press(formatMessage('tunes.typeFilter'));
-    await phone.press(new RegExp(formatMessage('music.tuneTypePlural.reel')), 'radio');
-    await phone.press(formatMessage('tunes.keyFilter'));
+    await phone.pressControl(formatMessage('tunes.typeFilter'));
+    await phone.pressControl(new RegExp(formatMessage('music.tuneTypePlural.reel')), 'radio');
+    await phone.pressControl(formatMessage('tunes.keyFilter'));
     await phone.waitForText(formatMessage('tunes.allKeys'));
   },
   async 'list-sort'(context) {
     const { phone, formatMessage } = context;
     await openList(context);
-    await phone.press(new RegExp(`^${formatMessage('tunes.sortTitle')}`));
+    await phone.pressControl(new RegExp(`^${formatMessage('tunes.sortTitle')}`));
     await phone.waitForText(formatMessage('tunes.sortOrder.added'));
   },
   'list-selection': selectTwoTunes,
   async 'list-selection-menu'(context) {
     await selectTwoTunes(context);
-    await context.phone.press(context.formatMessage('tunes.changeStatus'));
+    await context.phone.pressControl(context.formatMessage('tunes.changeStatus'));
     await context.phone.waitForText(context.formatMessage('tunes.removeFromList'));
   },
 };
@@ -145,7 +148,7 @@ const searchScenes: Scenes = {
   },
   async 'search-popular'(context) {
     await context.phone.launchApp('/tunes');
-    await context.phone.press(context.formatMessage('common.search'));
+    await context.phone.pressControl(context.formatMessage('common.search'));
     await context.phone.waitForOpeningBars();
   },
   async 'search-archive'(context) {
@@ -174,20 +177,20 @@ const detailScenes: Scenes = {
   },
   async 'detail-guest-sign-in'({ phone, formatMessage }) {
     await phone.launchApp(`/tunes/${KESH_ID}`);
-    await phone.press(formatMessage('music.status.learning'), 'radio');
+    await phone.pressControl(formatMessage('music.status.learning'), 'radio');
     await phone.waitForText(formatMessage('signIn.sendCode'));
   },
   'detail-long-names': openTuneWithLongNames,
   async 'detail-aliases'(context) {
     await openTuneWithLongNames(context);
-    await context.phone.press(/The Goats/);
+    await context.phone.pressControl(/The Goats/);
     await context.phone.waitForText('The Sleeping Piper');
   },
   async 'detail-removed'(context) {
     const { phone, formatMessage } = context;
     await openList(context);
-    await phone.press(TUNE_ROW_NAME, 'button', 0);
-    await phone.press(formatMessage('music.status.none'), 'radio');
+    await phone.pressControl(TUNE_ROW_NAME, 'button', 0);
+    await phone.pressControl(formatMessage('music.status.none'), 'radio');
     await phone.waitForControl(formatMessage('common.undo'));
   },
   async 'detail-not-found'({ phone, formatMessage }) {
@@ -201,8 +204,8 @@ const detailScenes: Scenes = {
   async 'detail-offline'(context) {
     await openList(context);
     await context.phone.setNetworkState('offline');
-    await context.phone.press(TUNE_ROW_NAME, 'button', 0);
-    await context.phone.press(context.formatMessage('music.status.learning'), 'radio');
+    await context.phone.pressControl(TUNE_ROW_NAME, 'button', 0);
+    await context.phone.pressControl(context.formatMessage('music.status.learning'), 'radio');
     await context.phone.waitForText(context.formatMessage('tunes.changesQueued'));
   },
   async 'detail-loading'({ phone, formatMessage }) {

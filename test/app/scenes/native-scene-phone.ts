@@ -102,7 +102,7 @@ export function createNativeScenePhone(
       return phone.setNetworkState(state);
     },
     rotateToLandscape,
-    async press(name, role, matchIndex) {
+    async pressControl(name, role, matchIndex) {
       await fireEvent.press(await findControl(name, role, matchIndex));
       audit.recordScreen(phone.element);
     },

@@ -33,7 +33,7 @@ test('reports a render error to monitoring', async () => {
 test('restarts on My Tunes, and not at the link that crashed', async () => {
   const phone = await launchCrashingScreen();
 
-  await phone.press('Restart the app');
+  await phone.pressControl('Restart the app');
 
   expect(await phone.findByText('No tunes yet')).toBeOnTheScreen();
 });

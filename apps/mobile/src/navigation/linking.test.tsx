@@ -29,7 +29,7 @@ describe.each([
     const server = await startServer({ seed: 'none' });
     const { id } = await createTarget(server.database);
     const phone = await renderApp(server);
-    await phone.press('Me', 'tab');
+    await phone.pressControl('Me', 'tab');
 
     await phone.openDeepLink(`/${collection}/${id}`);
 

@@ -20,15 +20,15 @@ async function openMe() {
 }
 
 async function chooseOption(phone: Phone, rowLabel: string, optionLabel: string) {
-  await phone.press(rowLabel);
-  await phone.press(optionLabel, 'radio');
+  await phone.pressControl(rowLabel);
+  await phone.pressControl(optionLabel, 'radio');
 }
 
 describe('display name', () => {
   async function submitName(phone: Phone, displayName: string) {
-    await phone.press('Edit display name');
+    await phone.pressControl('Edit display name');
     await phone.enterText('Display name', displayName);
-    await phone.press('Save');
+    await phone.pressControl('Save');
   }
 
   test('a new name is saved to the account', async () => {
@@ -109,8 +109,8 @@ describe('export', () => {
     await addUserTune(database, { userId: user.id, tuneId });
     await createNight(database, { sessionId, openedBy: user.id, sets: [[tuneId]] });
 
-    await phone.press('Export');
-    await phone.press(actionLabel);
+    await phone.pressControl('Export');
+    await phone.pressControl(actionLabel);
 
     await waitFor(() =>
       expect(phone.adapters.fileSharing.sharedFiles).toMatchObject([
@@ -122,8 +122,8 @@ describe('export', () => {
   test('an empty list is reported and not shared', async () => {
     const { phone } = await openMe();
 
-    await phone.press('Export');
-    await phone.press('Tune list as a spreadsheet');
+    await phone.pressControl('Export');
+    await phone.pressControl('Tune list as a spreadsheet');
 
     expect(await phone.findByText('There is nothing to export yet')).toBeOnTheScreen();
     expect(phone.adapters.fileSharing.sharedFiles).toEqual([]);

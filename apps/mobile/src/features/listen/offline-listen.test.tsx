@@ -42,7 +42,7 @@ test('a tune identified and logged offline after a restart appears once on a sec
 
   await listenToTune(phone, SILVER_SPEAR);
   await phone.findByText('Only saved tunes were searched');
-  await phone.press('Log to tonight');
+  await phone.pressControl('Log to tonight');
   await phone.setNetworkState('online');
 
   expect(await secondPhone.findAllByText('The Silver Spear')).toHaveLength(1);
@@ -73,7 +73,7 @@ test('an offline No match on screen becomes a match when the connection returns'
 
 test('announces a late match on another screen', async () => {
   const { phone } = await setUpOfflineNoMatch();
-  await phone.press('Me', 'tab');
+  await phone.pressControl('Me', 'tab');
 
   await phone.setNetworkState('online');
 
@@ -82,11 +82,11 @@ test('announces a late match on another screen', async () => {
 
 test('after a restart, offers the late match as the name of the unknown entry', async () => {
   const { server, night, phone } = await setUpOfflineNoMatch();
-  await phone.press('Log as unknown tune');
+  await phone.pressControl('Log as unknown tune');
   await phone.restartApp('/me');
 
   await phone.setNetworkState('online');
-  await phone.press('Use this name');
+  await phone.pressControl('Use this name');
 
   await waitFor(async () =>
     expect(await listLoggedNames(server, night)).toEqual([

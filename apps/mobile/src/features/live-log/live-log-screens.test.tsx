@@ -34,8 +34,8 @@ describe('Live log', () => {
     });
     const phone = await openLiveLog(opener);
 
-    await phone.press('Add tune');
-    await phone.press(/^The Banshee.*2 times/);
+    await phone.pressControl('Add tune');
+    await phone.pressControl(/^The Banshee.*2 times/);
 
     expect(await phone.findByLabelText(/^The Banshee, .*Logged by Aoife/)).toBeOnTheScreen();
   });
@@ -46,11 +46,11 @@ describe('Live log', () => {
       ['coLogger', 'The Banshee'],
     ]);
     const phone = await openLiveLog(opener);
-    await phone.press(/^The Kesh/);
-    await phone.press('Remove');
+    await phone.pressControl(/^The Kesh/);
+    await phone.pressControl('Remove');
     expect(listEntryNames(phone)).toEqual(['The Banshee']);
 
-    await phone.press('Undo');
+    await phone.pressControl('Undo');
 
     await phone.findByLabelText(/^The Kesh, .*Logged by Aoife/);
     expect(listEntryNames(phone)).toEqual(['The Kesh', 'The Banshee']);
@@ -60,7 +60,7 @@ describe('Live log', () => {
     const { opener, openLiveLog } = await startNightWithEntries([['coLogger', 'The Kesh']]);
     const phone = await openLiveLog(opener);
 
-    await phone.press(/^The Kesh/);
+    await phone.pressControl(/^The Kesh/);
 
     await phone.findByText('View tune');
     expect(phone.queryByText(/^(Remove|Change tune)$/)).toBeNull();
@@ -75,7 +75,7 @@ describe('Live log', () => {
     ]);
     const phone = await openLiveLog(coLogger);
 
-    await phone.press('Remove my duplicates');
+    await phone.pressControl('Remove my duplicates');
 
     expect(listEntryNames(phone)).toEqual(['The Kesh', 'The Banshee']);
   });
@@ -104,7 +104,7 @@ describe('Night detail', () => {
     const phone = await openClosedNight('coLogger');
     await phone.findByRole('button', { name: 'Test Session' });
 
-    await phone.press('Share');
+    await phone.pressControl('Share');
 
     expect(phone.adapters.fileSharing.sharedTexts).toEqual([
       expect.stringMatching(/^Test Session · .+\n\nSet 1 · Jigs\nThe Kesh \(G\)\nUnknown tune$/),
@@ -114,7 +114,7 @@ describe('Night detail', () => {
   test('lets an author name their unknown tune after the close', async () => {
     const phone = await openClosedNight('coLogger');
 
-    await phone.press(/^Unknown tune.*Name it/);
+    await phone.pressControl(/^Unknown tune.*Name it/);
     await pickTune(phone, 'The Banshee');
 
     expect(await phone.findByLabelText(/^The Banshee, .*Logged by Seán/)).toBeOnTheScreen();
@@ -123,7 +123,7 @@ describe('Night detail', () => {
   test('lets the opener add a tune after the close', async () => {
     const phone = await openClosedNight('opener');
 
-    await phone.press('Edit this night');
+    await phone.pressControl('Edit this night');
     await logTunes(phone, ['The Banshee']);
 
     expect(await phone.findByLabelText(/^The Banshee, .*Logged by Aoife/)).toBeOnTheScreen();

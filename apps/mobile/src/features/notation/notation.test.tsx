@@ -14,7 +14,7 @@ async function openTune(settings: object[] = TWO_SETTINGS) {
 
 async function startPlayback(phone: Awaited<ReturnType<typeof openTune>>) {
   const { clips } = phone.adapters.audioOutput;
-  await phone.press('Play');
+  await phone.pressControl('Play');
   await waitFor(() => expect(clips.at(-1)?.state).toBe('playing'));
   return clips.at(-1)!;
 }
@@ -23,7 +23,7 @@ describe('settings carousel', () => {
   test('mounts only the setting that the user has paged to', async () => {
     const phone = await openTune();
 
-    await phone.press('Next setting');
+    await phone.pressControl('Next setting');
 
     expect(phone.getByLabelText(/^Notation,/)).toHaveAccessibleName('Notation, E dorian');
   });
@@ -41,8 +41,8 @@ describe('settings carousel', () => {
   test('transposes the notation', async () => {
     const phone = await openTune();
 
-    await phone.press('Key D');
-    await phone.press('E♭, +1', 'radio');
+    await phone.pressControl('Key D');
+    await phone.pressControl('E♭, +1', 'radio');
 
     expect(await phone.findByLabelText('Notation, E♭ major')).toBeOnTheScreen();
   });
@@ -68,8 +68,8 @@ describe('playback', () => {
     const phone = await openTune();
     const fullSpeedClip = await startPlayback(phone);
 
-    await phone.press('100% speed');
-    await phone.press('50%, 50 bpm', 'radio');
+    await phone.pressControl('100% speed');
+    await phone.pressControl('50%, 50 bpm', 'radio');
 
     const halfSpeedClip = phone.adapters.audioOutput.clips.at(-1)!;
     expect(halfSpeedClip.wavBytes.length / fullSpeedClip.wavBytes.length).toBeCloseTo(2);
@@ -79,7 +79,7 @@ describe('playback', () => {
     const phone = await openTune();
     const clip = await startPlayback(phone);
 
-    await phone.press('Loop');
+    await phone.pressControl('Loop');
 
     expect(clip.isLooping).toBe(true);
   });
@@ -90,7 +90,7 @@ describe('playback', () => {
       const phone = await openTune();
       const clip = await startPlayback(phone);
 
-      await phone.press(buttonName);
+      await phone.pressControl(buttonName);
 
       await waitFor(() => expect(clip.state).toBe('released'));
     },
@@ -99,7 +99,7 @@ describe('playback', () => {
   test('says so when a setting has no notes to play', async () => {
     const phone = await openTune([{ abc: 'z8|z8|' }]);
 
-    await phone.press('Play');
+    await phone.pressControl('Play');
 
     expect(await phone.findByText('This setting can’t be played')).toBeOnTheScreen();
   });
@@ -108,23 +108,23 @@ describe('playback', () => {
 describe('full-screen notation', () => {
   test('opens the displayed setting in its transposed key', async () => {
     const phone = await openTune();
-    await phone.press('Next setting');
-    await phone.press('Key E');
-    await phone.press('A, +5', 'radio');
+    await phone.pressControl('Next setting');
+    await phone.pressControl('Key E');
+    await phone.pressControl('A, +5', 'radio');
 
-    await phone.press('Full-screen notation');
+    await phone.pressControl('Full-screen notation');
 
     expect(await phone.findByText('Reel · A dorian')).toBeOnTheScreen();
   });
 
   test('keeps its size when it is opened again', async () => {
     const phone = await openTune();
-    await phone.press('Full-screen notation');
-    await phone.press('Larger notation');
-    await phone.press('Larger notation');
-    await phone.press('Back');
+    await phone.pressControl('Full-screen notation');
+    await phone.pressControl('Larger notation');
+    await phone.pressControl('Larger notation');
+    await phone.pressControl('Back');
 
-    await phone.press('Full-screen notation');
+    await phone.pressControl('Full-screen notation');
 
     expect(await phone.findByRole('button', { name: 'Larger notation' })).toBeDisabled();
   });

@@ -17,30 +17,30 @@ async function openExistingForm() {
   const user = await server.signInUser();
   const session = await createSession(server.database, { createdBy: user.id });
   const phone = await renderApp(server, { user, path: `/sessions/${session.id}` });
-  await phone.press('Edit');
+  await phone.pressControl('Edit');
   return { server, phone };
 }
 
 async function searchVenues(phone, query) {
-  await phone.press(/^Venue:/);
+  await phone.pressControl(/^Venue:/);
   await phone.enterText('Pub, hall or town', query);
 }
 
 async function chooseThursdaysAtTheAnchor(phone) {
   await searchVenues(phone, 'anchor');
-  await phone.press(/^The Anchor/);
-  await phone.press('Thursday', 'checkbox');
+  await phone.pressControl(/^The Anchor/);
+  await phone.pressControl('Thursday', 'checkbox');
   await phone.findByText('Europe / Dublin');
 }
 
 async function chooseFrequency(phone, label) {
-  await phone.press(/^How often:/);
-  await phone.press(label, 'radio');
+  await phone.pressControl(/^How often:/);
+  await phone.pressControl(label, 'radio');
 }
 
 /** Saves the form, and returns every row of the sessions table. */
 async function saveForm({ server, phone }) {
-  await phone.press(/^(Add session|Save changes)$/);
+  await phone.pressControl(/^(Add session|Save changes)$/);
   await phone.findByText('Directions');
   return server.database.selectFrom('sessions').selectAll().execute();
 }
@@ -49,7 +49,7 @@ describe('a new session', () => {
   test('an empty form shows an error at each required field', async () => {
     const { phone } = await openNewForm();
 
-    await phone.press('Add session');
+    await phone.pressControl('Add session');
 
     const alerts = await phone.findAllByRole('alert');
     expect(alerts.map(({ props }) => props.children)).toEqual([
@@ -73,7 +73,7 @@ describe('a new session', () => {
     await phone.enterText('Name', 'Flutes');
     await chooseThursdaysAtTheAnchor(phone);
     await phone.setNetworkState('offline');
-    await phone.press('Add session');
+    await phone.pressControl('Add session');
     await phone.findByText(/^Can’t reach the server/, { includeHiddenElements: true });
 
     await phone.setNetworkState('online');
@@ -88,10 +88,10 @@ describe('the venue', () => {
   test('a pin dropped by hand is saved with the time zone of its position', async () => {
     const { server, phone } = await openExistingForm();
     await searchVenues(phone, 'The Barn');
-    await phone.press('Enter the venue by hand');
+    await phone.pressControl('Enter the venue by hand');
 
     await fireEvent(await phone.findByTestId('map'), 'mapPress', { lat: 42.36, lng: -71.06 });
-    await phone.press('Use this venue');
+    await phone.pressControl('Use this venue');
     await phone.findByText('America / New York');
 
     expect(await saveForm({ server, phone })).toMatchObject([
@@ -108,9 +108,9 @@ describe('the venue', () => {
   test('a venue entered by hand needs a pin', async () => {
     const { phone } = await openNewForm();
     await searchVenues(phone, 'The Barn');
-    await phone.press('Enter the venue by hand');
+    await phone.pressControl('Enter the venue by hand');
 
-    await phone.press('Use this venue');
+    await phone.pressControl('Use this venue');
 
     expect(await phone.findByText('Tap the map to show where the venue is.')).toBeOnTheScreen();
   });
@@ -118,9 +118,9 @@ describe('the venue', () => {
   test('the user can choose another time zone', async () => {
     const { server, phone } = await openExistingForm();
 
-    await phone.press(/^Time zone:/);
+    await phone.pressControl(/^Time zone:/);
     await phone.enterText('Search for a city', 'london');
-    await phone.press('Europe / London', 'radio');
+    await phone.pressControl('Europe / London', 'radio');
 
     expect(await saveForm({ server, phone })).toMatchObject([{ timezone: 'Europe/London' }]);
   });
@@ -130,7 +130,7 @@ describe('the schedule', () => {
   test('chosen weeks of the month appear on Session detail after saving', async () => {
     const { server, phone } = await openExistingForm();
     await chooseFrequency(phone, 'Chosen weeks of the month');
-    await phone.press('Last', 'checkbox');
+    await phone.pressControl('Last', 'checkbox');
 
     await saveForm({ server, phone });
 
@@ -140,7 +140,7 @@ describe('the schedule', () => {
   test('a fortnightly session continues from the chosen date', async () => {
     const { server, phone } = await openExistingForm();
     await chooseFrequency(phone, 'Every second week');
-    await phone.press('Thu 21 Jan', 'radio');
+    await phone.pressControl('Thu 21 Jan', 'radio');
 
     await saveForm({ server, phone });
 
@@ -151,7 +151,7 @@ describe('the schedule', () => {
     const { phone } = await openExistingForm();
     await chooseFrequency(phone, 'Other');
 
-    await phone.press('Save changes');
+    await phone.pressControl('Save changes');
 
     expect(await phone.findByText('Say when the session is on.')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('leaving the form', () => {
   test('Back closes an unchanged form without a question', async () => {
     const { phone } = await openExistingForm();
 
-    await phone.press('Back');
+    await phone.pressControl('Back');
 
     expect(await phone.findByText('Directions')).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe('leaving the form', () => {
     await phone.enterText('Name', 'Flutes');
 
     await phone.pressAndroidBack();
-    await phone.press('Keep editing');
+    await phone.pressControl('Keep editing');
 
     expect(await phone.findByDisplayValue('Flutes')).toBeOnTheScreen();
   });
@@ -180,8 +180,8 @@ describe('leaving the form', () => {
     const { phone } = await openExistingForm();
     await phone.enterText('Name', 'Flutes');
 
-    await phone.press('Back');
-    await phone.press('Discard');
+    await phone.pressControl('Back');
+    await phone.pressControl('Discard');
 
     expect(await phone.findByRole('heading', { name: 'Test Session' })).toBeOnTheScreen();
   });
@@ -189,8 +189,8 @@ describe('leaving the form', () => {
   test('archiving returns to the archived session', async () => {
     const { phone } = await openExistingForm();
 
-    await phone.press('Archive session');
-    await phone.press('Archive');
+    await phone.pressControl('Archive session');
+    await phone.pressControl('Archive');
 
     expect(await phone.findByText(/^This session is archived/)).toBeOnTheScreen();
   });

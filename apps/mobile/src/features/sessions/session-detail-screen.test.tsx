@@ -18,19 +18,19 @@ async function openSession(role: 'player' | 'regular' | 'creator', overrides = {
 
 test('Join adds the player to the regulars', async () => {
   const { phone } = await openSession('player');
-  await phone.press('Regulars', 'tab');
+  await phone.pressControl('Regulars', 'tab');
 
-  await phone.press('Join');
+  await phone.pressControl('Join');
 
   expect(await phone.findByText('Orla Keane')).toBeOnTheScreen();
 });
 
 test('Leave removes the player from the regulars', async () => {
   const { phone } = await openSession('regular');
-  await phone.press('Regulars', 'tab');
+  await phone.pressControl('Regulars', 'tab');
 
-  await phone.press('Leave');
-  await phone.press('Leave session');
+  await phone.pressControl('Leave');
+  await phone.pressControl('Leave session');
 
   expect(await phone.findByText('No regulars yet')).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test('Leave removes the player from the regulars', async () => {
 test('a new session has "No nights logged yet"', async () => {
   const { phone } = await openSession('player');
 
-  await phone.press('Nights', 'tab');
+  await phone.pressControl('Nights', 'tab');
 
   expect(await phone.findByText('No nights logged yet')).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('a new session has "No nights logged yet"', async () => {
 test("Directions opens a maps URL for the venue's position", async () => {
   const { phone } = await openSession('player');
 
-  await phone.press('Directions', 'link');
+  await phone.pressControl('Directions', 'link');
 
   expect(phone.system.openedUrls).toEqual([expect.stringMatching(/maps.*=53\.016000,-9\.378000$/)]);
 });
@@ -54,7 +54,7 @@ test("Directions opens a maps URL for the venue's position", async () => {
 test("Share sends the session's details and deep link", async () => {
   const { phone, session } = await openSession('player');
 
-  await phone.press('Share');
+  await phone.pressControl('Share');
 
   expect(phone.adapters.fileSharing.sharedTexts).toEqual([
     `Test Session\nThe Test Bar\nEvery Thursday, 21:30\ntunetracker://sessions/${session.id}`,
@@ -71,10 +71,10 @@ test('a regular who is not the creator has no Edit button', async () => {
 
 test('cancelling the next date shows the date after it', async () => {
   const { phone } = await openSession('creator');
-  await phone.press('Dates');
+  await phone.pressControl('Dates');
 
-  await phone.press('Cancel: Thursday 14 January 2027');
-  await phone.press('Close');
+  await phone.pressControl('Cancel: Thursday 14 January 2027');
+  await phone.pressControl('Close');
 
   expect(await phone.findByText(/^Next: Thu 21 Jan at 21:30/)).toBeOnTheScreen();
   expect(phone.getByText('Cancelled: Thu 14 Jan')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ test('cancelling the next date shows the date after it', async () => {
 test('the creator can restore an archived session', async () => {
   const { phone } = await openSession('creator', { archived: true });
 
-  await phone.press('Restore');
+  await phone.pressControl('Restore');
 
   await waitFor(() => expect(phone.queryByText(/is archived/)).toBeNull());
 });

@@ -24,7 +24,7 @@ async function openSessions({ session = {}, location = {}, isCreator = false } =
 
 async function chooseGalway(phone) {
   await phone.enterText('Search for a town', 'gaillimh');
-  await phone.press(/^Galway/);
+  await phone.pressControl(/^Galway/);
 }
 
 async function restartOffline(phone) {
@@ -46,7 +46,7 @@ describe('location states', () => {
   test('lists nearby sessions once the user allows location', async () => {
     const { phone } = await openSessions({ location: { permissionStatus: 'undetermined' } });
 
-    await phone.press('Use my location');
+    await phone.pressControl('Use my location');
 
     expect(await phone.findByText('Test Session')).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('location states', () => {
 
   test('uses a permission that was granted in the system settings', async () => {
     const { phone } = await openSessions({ location: { permissionStatus: 'blocked' } });
-    await phone.press('Open Settings');
+    await phone.pressControl('Open Settings');
 
     await phone.setAppState('background');
     phone.adapters.location.permissionStatus = 'granted';
@@ -84,7 +84,7 @@ describe('location states', () => {
     await phone.findByText(title);
 
     phone.adapters.location.positionResult = { status: 'found', coordinates: GALWAY };
-    await phone.press('Retry');
+    await phone.pressControl('Retry');
 
     expect(await phone.findByText('Test Session')).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('location states', () => {
 
   test('keeps a town chosen for a trip after a restart', async () => {
     const { phone } = await openSessions({ session: GALWAY });
-    await phone.press('Near you');
+    await phone.pressControl('Near you');
     await chooseGalway(phone);
 
     await phone.restartApp('/sessions');
@@ -115,7 +115,7 @@ describe('an empty radius', () => {
   test('Widen radius finds a session 36 km away', async () => {
     const { phone } = await openSessions({ session: GALWAY });
 
-    await phone.press('Widen radius');
+    await phone.pressControl('Widen radius');
 
     expect(await phone.findByText('The Test Bar · 36 km')).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('an empty radius', () => {
   test('at 50 km it names the nearest session', async () => {
     const { phone } = await openSessions({ session: DUBLIN });
 
-    await phone.press('Widen radius');
+    await phone.pressControl('Widen radius');
 
     expect(await phone.findByText('The nearest is Test Session, 211 km away.')).toBeOnTheScreen();
   });
@@ -134,7 +134,7 @@ describe('the map', () => {
     const positionResult = { status: 'found', coordinates: { lat: 53.016_49, lng: -9.377_51 } };
     const { phone } = await openSessions({ location: { positionResult } });
 
-    await phone.press('Map', 'tab');
+    await phone.pressControl('Map', 'tab');
 
     expect(await phone.findByTestId('map')).toHaveProp('center', { lat: 53.016, lng: -9.378 });
   });
@@ -144,10 +144,10 @@ describe('the map', () => {
       location: { permissionStatus: 'undetermined' },
     });
     await createSession(server.database, { name: 'Friday Session', weekdays: [5] });
-    await phone.press('Use my location');
-    await phone.press('Map', 'tab');
+    await phone.pressControl('Use my location');
+    await phone.pressControl('Map', 'tab');
 
-    await phone.press(/^Test Session, Friday Session, The Test Bar/);
+    await phone.pressControl(/^Test Session, Friday Session, The Test Bar/);
 
     expect(await phone.findAllByText(/^(Test|Friday) Session$/)).toHaveLength(2);
   });
@@ -172,7 +172,7 @@ describe('offline after a restart', () => {
     await restartOffline(phone);
     await server.setTime('2027-01-29T12:00:00Z');
 
-    await phone.press(/^Test Session/);
+    await phone.pressControl(/^Test Session/);
 
     expect(await phone.findByText(/^Next: Thu 4 Feb at 21:30/)).toBeOnTheScreen();
   });

@@ -59,7 +59,7 @@ test('goes back from the preview to the member ID that was entered', async () =>
   await findTunebook(phone, DEMO_MEMBER_ID);
   await phone.findByText('Clare Fiddler');
 
-  await phone.press('Back');
+  await phone.pressControl('Back');
 
   expect(await phone.findByDisplayValue(String(DEMO_MEMBER_ID))).toBeOnTheScreen();
 });
@@ -67,11 +67,11 @@ test('goes back from the preview to the member ID that was entered', async () =>
 test("completes a guest's import as Learning after sign-in", async () => {
   const { server, phone } = await openAsGuest();
   await findTunebook(phone, DEMO_MEMBER_ID);
-  await phone.press('Learning', 'radio');
-  await phone.press('Import 12 tunes');
+  await phone.pressControl('Learning', 'radio');
+  await phone.pressControl('Import 12 tunes');
 
   await completeSignIn(phone, server, { email: 'new@example.com', displayName: 'New Player' });
-  await phone.press('View my tunes');
+  await phone.pressControl('View my tunes');
 
   expect(await phone.findByRole('tab', { name: 'Learning 12' })).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('shows the progress of a sync that was started earlier', async () => {
 
 test('refreshes My Tunes when a sync ends after the screen was left', async () => {
   const { server, user, phone } = await openWithSync();
-  await phone.press('View my tunes');
+  await phone.pressControl('View my tunes');
   await phone.findByText('No tunes yet');
 
   await addGeneratedUserTunes(server.database, { userId: user.id, tuneCount: 3 });
@@ -105,7 +105,7 @@ test('retries a failed sync', async () => {
     errorCode: 'ARCHIVE_UNAVAILABLE',
   });
 
-  await phone.press('Retry');
+  await phone.pressControl('Retry');
 
   expect(await phone.findByText(/^Last synced/)).toBeOnTheScreen();
 });
@@ -113,8 +113,8 @@ test('retries a failed sync', async () => {
 test('returns to the form when the sync is stopped', async () => {
   const { phone } = await openWithSync();
 
-  await phone.press('Stop sync');
-  await phone.press('Stop');
+  await phone.pressControl('Stop sync');
+  await phone.pressControl('Stop');
 
   expect(await phone.findByText('Bring in your tunebook')).toBeOnTheScreen();
 });

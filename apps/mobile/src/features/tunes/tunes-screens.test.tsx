@@ -45,8 +45,8 @@ describe('My Tunes', () => {
   test('shows only the tunes of the chosen type', async () => {
     const phone = await renderWithList({ 'The Kesh': 'known', "Cooley's": 'known' });
 
-    await phone.press('Type');
-    await phone.press(/^Reels/, 'radio');
+    await phone.pressControl('Type');
+    await phone.pressControl(/^Reels/, 'radio');
 
     expect(await phone.findByText("Cooley's")).toBeOnTheScreen();
     expect(phone.queryByText('The Kesh')).toBeNull();
@@ -55,10 +55,10 @@ describe('My Tunes', () => {
   test('changes the status of several tunes at once', async () => {
     const phone = await renderWithList({ 'The Kesh': 'want', "Cooley's": 'want' });
 
-    await phone.press('Select tunes');
-    await phone.press('Select all');
-    await phone.press('Change status');
-    await phone.press('Known', 'radio');
+    await phone.pressControl('Select tunes');
+    await phone.pressControl('Select all');
+    await phone.pressControl('Change status');
+    await phone.pressControl('Known', 'radio');
 
     await waitFor(async () =>
       expect(await getServerList()).toMatchObject([{ status: 'known' }, { status: 'known' }]),
@@ -79,7 +79,7 @@ describe('My Tunes', () => {
     const phone = await renderWithList({ 'The Kesh': 'known' }, '/me');
     await waitFor(() => expect(phone.getStoredItems().has(TUNE_LIST_FORMAT.key)).toBe(true));
 
-    await phone.press('Sign out');
+    await phone.pressControl('Sign out');
 
     await waitFor(() => expect(phone.getStoredItems().has(TUNE_LIST_FORMAT.key)).toBe(false));
   });
@@ -88,7 +88,7 @@ describe('My Tunes', () => {
     const phone = await renderApp(server);
 
     await phone.enterText('Search all tunes', 'lighthouse');
-    await phone.press(/^The Lighthouse Keeper's Cat/);
+    await phone.pressControl(/^The Lighthouse Keeper's Cat/);
 
     expect(await phone.findByLabelText(/^Notation,/)).toBeOnTheScreen();
   });
@@ -99,10 +99,10 @@ describe('Tune detail', () => {
     const phone = await renderWithList({ 'The Kesh': 'want' }, `/tunes/${KESH_ID}`);
     const initialList = await getServerList();
     await phone.findByRole('radio', { name: 'Want', checked: true });
-    await phone.press('None', 'radio');
+    await phone.pressControl('None', 'radio');
     await waitFor(async () => expect(await getServerList()).toEqual([]));
 
-    await phone.press('Undo');
+    await phone.pressControl('Undo');
 
     await waitFor(async () => expect(await getServerList()).toEqual(initialList));
   });
@@ -110,9 +110,9 @@ describe('Tune detail', () => {
   test('asks for a status when the user prefers a setting of an unlisted tune', async () => {
     const phone = await renderWithList({}, `/tunes/${getDemoTuneId('Out on the Ocean')}`);
 
-    await phone.press('Next setting');
-    await phone.press('Make this my setting');
-    await phone.press('Want', 'radio');
+    await phone.pressControl('Next setting');
+    await phone.pressControl('Make this my setting');
+    await phone.pressControl('Want', 'radio');
 
     await waitFor(async () =>
       expect(await getServerList()).toMatchObject([{ status: 'want', key: 'Amajor' }]),
@@ -122,8 +122,8 @@ describe('Tune detail', () => {
   test('shares the displayed setting as ABC', async () => {
     const phone = await renderApp(server, { path: `/tunes/${getDemoTuneId('Out on the Ocean')}` });
 
-    await phone.press('Next setting');
-    await phone.press('Share as ABC');
+    await phone.pressControl('Next setting');
+    await phone.pressControl('Share as ABC');
 
     expect(phone.adapters.fileSharing.sharedFiles).toMatchObject([
       { fileName: 'Out on the Ocean.abc', content: expect.stringContaining('K:Amajor') },
@@ -135,7 +135,7 @@ describe('offline after a restart', () => {
   test("opens a listed tune's notation", async () => {
     const phone = await renderOfflineAfterRestart();
 
-    await phone.press(/^The Kesh/);
+    await phone.pressControl(/^The Kesh/);
 
     expect(await phone.findByLabelText('Notation, G major')).toBeOnTheScreen();
     expect(phone.getByText(`Setting 1 of ${KESH_SETTING_COUNT}`)).toBeOnTheScreen();
@@ -152,7 +152,7 @@ describe('offline after a restart', () => {
 
   test('keeps a status change through another restart, and sends it on reconnecting', async () => {
     const phone = await renderOfflineAfterRestart(`/tunes/${KESH_ID}`);
-    await phone.press('Known', 'radio');
+    await phone.pressControl('Known', 'radio');
     await phone.restartApp();
     expect(await phone.findByRole('tab', { name: 'Known 1' })).toBeOnTheScreen();
 
@@ -164,7 +164,7 @@ describe('offline after a restart', () => {
   test('reports a queued change that the server rejects', async () => {
     const tuneId = getDemoTuneId('The Banshee');
     const phone = await renderOfflineAfterRestart(`/tunes/${tuneId}`);
-    await phone.press('Want', 'radio');
+    await phone.pressControl('Want', 'radio');
     await server.database.deleteFrom('settings').where('tuneId', '=', tuneId).execute();
     await server.database.deleteFrom('tunes').where('id', '=', tuneId).execute();
 
