@@ -1,6 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Divider } from '../divider.tsx';
+import type { ReactElement } from 'react';
+import { DividedList } from '../divided-list.tsx';
 import { MenuRow, type MenuRowProps } from '../menu-row.tsx';
 import { Text } from '../text.tsx';
 import { Sheet } from './sheet.tsx';
@@ -17,20 +16,18 @@ export function ActionSheet({ title, message, actions, onClose }: ActionSheetPro
   return (
     <Sheet title={title} onClose={onClose}>
       {message !== undefined && <Text color="textSecondary">{message}</Text>}
-      <View>
-        {actions.map((action, index) => (
-          <Fragment key={action.label}>
-            {index > 0 && <Divider />}
-            <MenuRow
-              {...action}
-              onPress={() => {
-                onClose();
-                action.onPress();
-              }}
-            />
-          </Fragment>
+      <DividedList>
+        {actions.map((action) => (
+          <MenuRow
+            key={action.label}
+            {...action}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          />
         ))}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }
