@@ -46,7 +46,8 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     MAIL_FROM: 'dev@example.com',
     AUTH_SECRET: 'a-secret-for-development-and-tests-only',
     OPERATOR_CONTACT: 'dev@example.com',
-    LOG_LEVEL: 'warn',
+    // Tests cause errors on purpose.
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ARCHIVE_URL: archive.url,
     ARCHIVE_REQUEST_INTERVAL_MS: '0',
     ...environment,

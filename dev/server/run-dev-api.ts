@@ -5,9 +5,9 @@ import closeWithGrace from 'close-with-grace';
 import { createDevServer, type DevServer } from './create-dev-server.ts';
 import { ensureDatabase, getDevDatabaseName } from './databases.ts';
 import { DEMO_PLAYER } from './demo/demo-players.ts';
-import { DEMO_MEMBER_ID } from './fakes/archive/fake-archive-server.ts';
+import { DEMO_MEMBER_ID } from './fakes/archive/archive-content.ts';
 
-const DEFAULT_PORT = 3000;
+const { PORT = '3000', LOG_LEVEL = 'warn' } = process.env;
 
 const DEMO_INSTRUCTIONS = `  Sign in as ${DEMO_PLAYER.email}, or with any other address. The code appears in this terminal.
   In Sessions, search for the town Doolin. In Tunebook sync, use member ID ${DEMO_MEMBER_ID}.`;
@@ -15,7 +15,11 @@ const LIVE_INSTRUCTIONS = `  Sign in with any address. The code appears in this 
   Tune search and Tunebook sync call thesession.org.`;
 
 async function createDemoServer(): Promise<DevServer> {
-  return createDevServer({ databaseUrl: await ensureDatabase(getDevDatabaseName()), seed: 'demo' });
+  return createDevServer({
+    databaseUrl: await ensureDatabase(getDevDatabaseName()),
+    seed: 'demo',
+    environment: { LOG_LEVEL },
+  });
 }
 
 async function createLiveServer(): Promise<DevServer> {
@@ -23,7 +27,7 @@ async function createLiveServer(): Promise<DevServer> {
     databaseUrl: await ensureDatabase(`${getDevDatabaseName()}_live`),
     seed: 'none',
     // An unset variable takes its production default.
-    environment: { ARCHIVE_URL: undefined, ARCHIVE_REQUEST_INTERVAL_MS: undefined },
+    environment: { LOG_LEVEL, ARCHIVE_URL: undefined, ARCHIVE_REQUEST_INTERVAL_MS: undefined },
     createPlaceSearch: createPostgresPlaceSearch,
   });
   startLoadingBundledTowns(devServer.server, devServer.database);
@@ -34,7 +38,7 @@ async function createLiveServer(): Promise<DevServer> {
 export async function runDevApi(listenHost: string, publicHost = listenHost): Promise<string> {
   const { values } = parseArgs({ options: { live: { type: 'boolean', default: false } } });
   const { server } = await (values.live ? createLiveServer() : createDemoServer());
-  await server.listen({ host: listenHost, port: Number(process.env.PORT ?? DEFAULT_PORT) });
+  await server.listen({ host: listenHost, port: Number(PORT) });
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
     await server.close();
