@@ -4,9 +4,9 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { createLocalization } from '@tune-tracker/mobile/i18n/localization.ts';
 import { SCENE_TIME } from '../../dev/screenshots/scene.ts';
+import { renderApp } from '../app/render-app.tsx';
 import { createNativeScenePhone } from '../app/scenes/native-scene-phone.ts';
 import { ScreenAudit } from '../app/scenes/screen-audit.ts';
-import { renderApp } from '../app/render-app.tsx';
 import { startServer } from '../app/start-server.ts';
 
 const SCENES_DIRECTORY = dirname(require.resolve('../../dev/screenshots/scenes/account.ts'));
@@ -29,8 +29,9 @@ afterEach(() => jest.clearAllMocks());
 test('acceptance 11: choosing Irish in Me translates every tab at once', async () => {
   const phone = await renderApp(await startServer(SERVER_OPTIONS));
   const audit = new ScreenAudit();
-  for (const tabName of ['Tunes', 'Sessions', 'Listen', 'Me'])
+  for (const tabName of ['Tunes', 'Sessions', 'Listen', 'Me']) {
     await phone.pressControl(tabName, 'tab');
+  }
 
   await phone.pressControl('Language');
   await phone.pressControl('Irish', 'radio');
