@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { PlaceRecord } from '@tune-tracker/server/features/places/place-terms.ts';
 
-/** Returns a PlaceRecord: by default, a venue in Doolin. */
-export function buildPlace(overrides = {}) {
+/** By default, a venue in Doolin. */
+export function buildPlace(overrides: Partial<PlaceRecord> = {}): PlaceRecord {
   return {
     id: `test:${randomUUID()}`,
     kind: 'venue',

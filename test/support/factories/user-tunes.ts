@@ -1,7 +1,20 @@
-import { sql } from 'kysely';
+import type { Database } from '@tune-tracker/server/database/connection.ts';
+import type { UserTuneTables } from '@tune-tracker/server/database/tables/user-tune-tables.ts';
+import { sql, type Selectable } from 'kysely';
 
-/** Puts a tune in a user's list. `values` needs `userId` and `tuneId`. */
-export function addUserTune(database, values) {
+type UserTuneRow = Selectable<UserTuneTables['userTunes']>;
+
+interface GeneratedTunesOptions {
+  userId: string;
+  tuneCount: number;
+  settingCount?: number;
+}
+
+/** Puts a tune in a user's list, by default as Known. */
+export function addUserTune(
+  database: Database,
+  values: Pick<UserTuneRow, 'userId' | 'tuneId'> & Partial<UserTuneRow>,
+): Promise<UserTuneRow> {
   return database
     .insertInto('userTunes')
     .values({ status: 'known', source: 'manual', ...values })
@@ -10,7 +23,10 @@ export function addUserTune(database, values) {
 }
 
 /** Creates `tuneCount` tunes with `settingCount` one-bar settings each, and lists them as Known. */
-export async function addGeneratedUserTunes(database, { userId, tuneCount, settingCount = 0 }) {
+export async function addGeneratedUserTunes(
+  database: Database,
+  { userId, tuneCount, settingCount = 0 }: GeneratedTunesOptions,
+): Promise<void> {
   await sql`
     with new_tunes as (
       insert into tunes (name, type, meter)
