@@ -1,6 +1,6 @@
 import { getSortName } from './tune-name.ts';
 import { TUNE_TYPES, type TuneType } from './tune-types.ts';
-import { isMistypedWord } from './typing-errors.ts';
+import { getMaxErrorCount, isMistypedWord } from './typing-errors.ts';
 
 const TYPE_WORDS = TUNE_TYPES.flatMap((type) => type.split(' '));
 const SUBSTRING_MIN_LENGTH = 4;
@@ -72,6 +72,11 @@ export function parseQuery(query: string): ParsedQuery | null {
   };
 }
 
+/** The number of typing errors in `lookupWord` that isCandidateWord tolerates. */
+export function getMaxLookupErrorCount({ lookupWord }: ParsedQuery): number {
+  return lookupWord.length < TYPING_ERROR_MIN_LENGTH ? 0 : getMaxErrorCount(lookupWord);
+}
+
 /** Whether a name that contains `word` is worth passing to matchNames. */
 export function isCandidateWord({ lookupWord }: ParsedQuery, word: string): boolean {
   if (lookupWord.length < TYPING_ERROR_MIN_LENGTH) return word.startsWith(lookupWord);
@@ -141,8 +146,10 @@ export function matchNames(
   query: ParsedQuery,
   names: ParsedName[],
   type: TuneType,
+  minQuality: MatchQuality,
 ): NameMatch | null {
   for (const { quality, isMatch } of MATCH_RULES) {
+    if (quality < minQuality) break;
     const nameIndex = names.findIndex((name) => isMatch(query, name, type));
     if (nameIndex !== -1) return { quality, nameIndex };
   }

@@ -1,10 +1,11 @@
 import {
-  isCandidateWord,
   listExactTexts,
   listExtraLookupWords,
+  MATCH_QUALITY,
   matchNames,
   parseName,
   parseQuery,
+  type MatchQuality,
   type ParsedName,
   type ParsedQuery,
 } from './name-match.ts';
@@ -19,6 +20,7 @@ import {
   type TuneMatch,
 } from './tune-ranking.ts';
 import type { TuneType } from './tune-types.ts';
+import { Vocabulary } from './vocabulary.ts';
 
 export const MAX_SEARCH_RESULT_COUNT = 30;
 
@@ -56,8 +58,9 @@ function flagPostings(flags: Uint8Array, postings: Postings, keys: string[]): vo
 function matchTune<Tune extends SearchableTune>(
   query: ParsedQuery,
   { tune, names }: IndexedTune<Tune>,
+  minQuality: MatchQuality,
 ): TuneMatch<Tune> | null {
-  const match = matchNames(query, names, tune.type);
+  const match = matchNames(query, names, tune.type, minQuality);
   if (!match) return null;
   const matchedAlias = match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null);
   return { tune, matchedAlias, quality: match.quality };
@@ -78,6 +81,7 @@ function insertMatch<Tune extends SearchableTune>(
 export class TuneSearchIndex<Tune extends SearchableTune> {
   private readonly slotById = new Map<string, number>();
   private readonly tunesBySlot: (IndexedTune<Tune> | undefined)[] = [];
+  private readonly vocabulary = new Vocabulary();
   private readonly slotsByWord: Postings = new Map();
   private readonly slotsByCompactText: Postings = new Map();
   /** Sorted again after a change, which is quick because it is nearly in order. */
@@ -97,6 +101,7 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
       const normalizedName = normalizeSearchText(getDisplayName(name));
       const parsedName = parseName(normalizedName, tune.type);
       for (const word of normalizedName.split(' ')) {
+        if (!this.slotsByWord.has(word)) this.vocabulary.addWord(word);
         addPosting(this.slotsByWord, word, slot, isNewSlot);
       }
       addPosting(this.slotsByCompactText, parsedName.compactText, slot, isNewSlot);
@@ -140,12 +145,14 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
 
     const bestMatches: RankedMatch<Tune>[] = [];
     let goodMatchCount = 0;
-    for (const slot of this.getSortedSlots()) {
-      if (!isCandidate[slot]) continue;
+    for (const slot of this.getSortedSlots().filter((slot) => isCandidate[slot] === 1)) {
       // A one-letter query matches most tunes, but the less popular cannot displace these results.
       if (goodMatchCount >= MAX_SEARCH_RESULT_COUNT && !isPromoted[slot]) continue;
+      // Nor can an approximate match displace any result of a full list.
+      const needsGoodMatch = bestMatches.length === MAX_SEARCH_RESULT_COUNT && !isPromoted[slot];
+      const minQuality = needsGoodMatch ? MATCH_QUALITY.partial : MATCH_QUALITY.approximate;
       const indexedTune = this.tunesBySlot[slot];
-      const match = indexedTune && matchTune(query, indexedTune);
+      const match = indexedTune && matchTune(query, indexedTune, minQuality);
       if (!match) continue;
       insertMatch(bestMatches, rankMatch(match, ranking));
       if (isGoodMatch(match)) goodMatchCount++;
@@ -165,10 +172,7 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
 
   private flagCandidates(query: ParsedQuery): Uint8Array {
     const flags = new Uint8Array(this.tunesBySlot.length);
-    this.slotsByWord.forEach((slots, word) => {
-      if (!isCandidateWord(query, word)) return;
-      for (const slot of slots) flags[slot] = 1;
-    });
+    flagPostings(flags, this.slotsByWord, this.vocabulary.listCandidateWords(query));
     // "tamlin" shares no word with "Tam Lin".
     flagPostings(flags, this.slotsByCompactText, listExactTexts(query));
     return flags;

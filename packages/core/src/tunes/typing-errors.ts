@@ -29,11 +29,15 @@ function hasAtMostOneError(typedWord: string, word: string): boolean {
   );
 }
 
+export function getMaxErrorCount(typedWord: string): number {
+  return typedWord.length >= TWO_ERRORS_MIN_LENGTH ? 2 : 1;
+}
+
 /** Whether `typedWord` could be a mistyped `word`. Both are normalized. */
 export function isMistypedWord(typedWord: string, word: string): boolean {
   if (hasAtMostOneError(typedWord, word)) return true;
   return (
-    typedWord.length >= TWO_ERRORS_MIN_LENGTH &&
+    getMaxErrorCount(typedWord) === 2 &&
     Math.abs(typedWord.length - word.length) <= 2 &&
     typedWord.charAt(0) === word.charAt(0) &&
     distance(typedWord, word) <= 2
