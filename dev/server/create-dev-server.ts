@@ -6,6 +6,7 @@ import { buildServer } from '@tune-tracker/server/build-server.ts';
 import { readConfig, type Config } from '@tune-tracker/server/config.ts';
 import { createDatabase, type Database } from '@tune-tracker/server/database/connection.ts';
 import { migrateDatabase } from '@tune-tracker/server/database/migrate.ts';
+import { createDatabaseReader, type DatabaseReader } from '@tune-tracker/server/database/reader.ts';
 import type { PlaceSearch } from '@tune-tracker/server/features/places/place-search.ts';
 import type { ServerDependencies } from '@tune-tracker/server/server-context.ts';
 import type { FastifyInstance } from 'fastify';
@@ -26,7 +27,7 @@ export interface DevServerOptions extends Partial<
   /** "catalog" is the demo tunes alone; "demo" adds players, sessions and nights. */
   seed: 'none' | 'catalog' | 'demo';
   environment?: Partial<Record<keyof Config, string | undefined>>;
-  createPlaceSearch?: (database: Database) => PlaceSearch;
+  createPlaceSearch?: (reader: DatabaseReader) => PlaceSearch;
 }
 
 export interface DevServer {
@@ -53,7 +54,8 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     ...environment,
   });
 
-  const database = createDatabase(databaseUrl, config.QUERY_TIMEOUT_MS);
+  const database = createDatabase(databaseUrl, { queryTimeoutMs: config.QUERY_TIMEOUT_MS });
+  const reader = createDatabaseReader(databaseUrl, config.QUERY_TIMEOUT_MS);
   await migrateDatabase(database);
   if (seed === 'catalog') await seedDemoCatalog(database);
   if (seed === 'demo') await seedDemoData(database, clock.getNow());
@@ -61,11 +63,12 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
   const server = await buildServer({
     config,
     database,
+    reader,
     clock,
     mailer: options.mailer ?? consoleMailer,
     monitoring: options.monitoring ?? disabledMonitoring,
     logStream: options.logStream ?? process.stdout,
-    placeSearch: createPlaceSearch?.(database) ?? fakePlaceSearch,
+    placeSearch: createPlaceSearch?.(reader) ?? fakePlaceSearch,
     tuneArchive: createTuneArchiveClient(config, database),
   });
   // Only the browser preview is subject to CORS.

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { createUser } from '../support/factories/users.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
-const { database, sendRequest } = await setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
+const { database, sendRequest } = await setUpTestServer();
 
 test('a request stops waiting for a lock that is never released', async () => {
   const user = await createUser(database);

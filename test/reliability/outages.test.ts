@@ -3,7 +3,7 @@ import { createSmtpMailer } from '@tune-tracker/server/adapters/mailer.ts';
 import { startNetworkProxy } from '../../dev/harness/network-proxy.ts';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
-import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/fake-archive-server.ts';
+import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/archive-content.ts';
 import { startSmtpServer } from '../support/smtp-server.ts';
 import { createTestServer } from '../support/test-server.ts';
 import { waitUntil } from '../support/wait-until.ts';
@@ -18,7 +18,7 @@ const { server, archive, sendRequest } = await createTestServer({
   databaseUrl: directUrl.href.replace(directUrl.host, new URL(databaseProxy.url).host),
   seed: 'catalog',
   mailer: createSmtpMailer(smtpProxy.url.replace('http', 'smtp'), 'tunes@example.com'),
-  environment: { LOG_LEVEL: 'silent', QUERY_TIMEOUT_MS: '5000' },
+  environment: { QUERY_TIMEOUT_MS: '5000' },
 });
 
 afterAll(async () => {

@@ -88,3 +88,14 @@ test.each([...SCREEN_READS, ...OCCASIONAL_READS])(
     expect(await sendAsOthers()).toEqual(responsesBefore);
   },
 );
+
+test('tells HTTP caches not to store a response', async () => {
+  const { users } = await createRouteFixture(testServer);
+
+  const response = await testServer.server.inject({
+    url: '/me/tunes',
+    headers: { authorization: `Bearer ${users.owner.authToken}` },
+  });
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { buildRequestPath } from '@tune-tracker/core/api/request-path.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { DEMO_TUNES } from '../../dev/server/demo/tunes/demo-tunes.ts';
-import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/fake-archive-server.ts';
+import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/archive-content.ts';
 import { createNight } from '../support/factories/nights.ts';
 import { addRegular, createSession } from '../support/factories/sessions.ts';
 import { createUser } from '../support/factories/users.ts';

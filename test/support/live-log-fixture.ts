@@ -3,7 +3,7 @@ import { addRegular, createSession } from './factories/sessions.ts';
 import { createUser } from './factories/users.ts';
 
 /** A Thursday at 21:30 in Dublin, when the factory's session starts. */
-export const START_TIME = '2027-01-07T21:30:00.000Z';
+const START_TIME = '2027-01-07T21:30:00.000Z';
 
 export function getTimeAfterStart(durationMs) {
   return new Date(Date.parse(START_TIME) + durationMs).toISOString();

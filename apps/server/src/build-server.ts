@@ -21,11 +21,12 @@ import { registerAuthentication } from './http/authentication.ts';
 import { registerConnectionDraining } from './http/connection-draining.ts';
 import { registerErrorHandling, sendError } from './http/error-handling.ts';
 import { registerHealthRoute } from './http/health-route.ts';
-import { logSerializers } from './http/log-serializers.ts';
 import { registerOpenApi } from './http/openapi.ts';
+import { logSerializers, RequestLogController } from './http/request-logging.ts';
 import { compileResponseSerializer } from './http/response-serializer.ts';
 import { registerCloseStaleNightsJob } from './jobs/close-stale-nights-job.ts';
 import { registerDeleteExpiredCredentialsJob } from './jobs/delete-expired-credentials-job.ts';
+import { registerEraseFormerAuthorsJob } from './jobs/erase-former-authors-job.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
 import { registerRefreshCatalogJob } from './jobs/refresh-catalog-job.ts';
 import { registerSyncTunebookJob } from './jobs/sync-tunebook-job.ts';
@@ -55,6 +56,7 @@ const FEATURES: RegisterFeature[] = [
   registerInsightRoutes,
   registerCloseStaleNightsJob,
   registerDeleteExpiredCredentialsJob,
+  registerEraseFormerAuthorsJob,
   registerRefreshCatalogJob,
   registerSyncTunebookJob,
 ];
@@ -63,6 +65,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
   const { config, clock, logStream, monitoring } = dependencies;
   const server = Fastify({
     logger: { level: config.LOG_LEVEL, stream: logStream, serializers: logSerializers },
+    logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
@@ -72,6 +75,8 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
   server.setSerializerCompiler(compileResponseSerializer);
   server.addHook('onRequest', async (_request, reply) => {
     reply.header(SERVER_TIME_HEADER, clock.getNow().getTime());
+    // A phone's HTTP cache would keep private responses after sign-out.
+    reply.header('cache-control', 'no-store');
   });
   registerConnectionDraining(server);
   registerErrorHandling(server, monitoring);
@@ -88,7 +93,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
 }
 
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { config, database, monitoring } = dependencies;
+  const { config, database, reader, monitoring } = dependencies;
   const server = await createHttpServer(dependencies);
   const notifications = await startNotificationListener(config.DATABASE_URL, server.log);
   const jobQueue = await startJobQueue(config.DATABASE_URL, server.log);
@@ -97,6 +102,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   server.addHook('onClose', async () => {
     await jobQueue.stop();
     await notifications.close();
+    await reader.close();
     await database.destroy();
     await monitoring.flushEvents();
   });

@@ -8,6 +8,7 @@ import { runCommand } from './cli/run-command.ts';
 import { readConfig } from './config.ts';
 import { createDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { createDatabaseReader } from './database/reader.ts';
 import { startLoadingBundledTowns } from './features/places/bundled-towns.ts';
 import { createPostgresPlaceSearch } from './features/places/postgres-place-search.ts';
 
@@ -20,14 +21,16 @@ await runCommand(async () => {
   await migrateDatabase(migrationDatabase);
   await migrationDatabase.destroy();
 
-  const database = createDatabase(config.DATABASE_URL, config.QUERY_TIMEOUT_MS);
+  const database = createDatabase(config.DATABASE_URL, { queryTimeoutMs: config.QUERY_TIMEOUT_MS });
+  const reader = createDatabaseReader(config.DATABASE_URL, config.QUERY_TIMEOUT_MS);
   const server = await buildServer({
     config,
     database,
+    reader,
     monitoring,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    placeSearch: createPostgresPlaceSearch(database),
+    placeSearch: createPostgresPlaceSearch(reader),
     tuneArchive: createTuneArchiveClient(config, database),
     logStream: process.stdout,
   });

@@ -6,13 +6,15 @@ import type { TuneArchive } from './adapters/tune-archive/tune-archive.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/connection.ts';
 import type { NotificationListener } from './database/notifications.ts';
+import type { DatabaseReader } from './database/reader.ts';
 import type { PlaceSearch } from './features/places/place-search.ts';
 
 /** What an entry point passes to buildServer. */
 export interface ServerDependencies {
   config: Config;
-  /** Already migrated. Closing the server closes it. */
+  /** Already migrated. Closing the server closes it and `reader`. */
   database: Database;
+  reader: DatabaseReader;
   clock: Clock;
   mailer: Mailer;
   monitoring: Monitoring;

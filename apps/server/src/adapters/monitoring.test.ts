@@ -17,7 +17,6 @@ await once(sentryServer, 'listening');
 const monitoring = createSentryMonitoring(`http://key@127.0.0.1:${sentryServer.address().port}/1`);
 const { server, database } = await setUpTestServer({
   monitoring,
-  environment: { LOG_LEVEL: 'silent' },
   createPlaceSearch: () => ({ search: () => Promise.reject(new Error('Simulated defect')) }),
 });
 const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });

@@ -6,7 +6,7 @@ import type { Tables } from './tables/tables.ts';
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
-const POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 8;
 /** A new connection has to prepare its statements again. */
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
@@ -21,26 +21,51 @@ const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** A lost connection also rejects its running query, and the pool replaces it. */
+/**
+ * An "error" event without a listener would end the process. A lost connection also rejects its
+ * running query, and the pool replaces it.
+ */
 function ignoreConnectionError(): void {}
 
-/** Without `queryTimeoutMs`, a statement can take any time, as migrations and imports need. */
-export function createDatabase(databaseUrl: string, queryTimeoutMs?: number): Database {
+interface DatabaseOptions {
+  /** Without it, a statement can take any time, as migrations and imports need. */
+  queryTimeoutMs?: number;
+  poolSize?: number;
+  /** PostgreSQL parameters that each connection sets before its first use. */
+  settings?: Record<string, string>;
+}
+
+/** Compiling a query takes longer than running any of ours. */
+const DEFAULT_SETTINGS = { jit: 'off' };
+
+/** A statement, because an `options` parameter in the URL would replace pg's startup options. */
+async function applySettings(
+  client: pg.ClientBase,
+  settings: Record<string, string>,
+): Promise<void> {
+  await client.query('select set_config(key, value, false) from json_each_text($1)', [settings]);
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  { queryTimeoutMs, poolSize = DEFAULT_POOL_SIZE, settings }: DatabaseOptions = {},
+): Database {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: poolSize,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     // Only in pipeline mode does pg close the connection of a query that timed out.
     pipeline: true,
-    // Compiling a query takes longer than running any of ours.
-    options: '-c jit=off',
     types: typeParsers,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits the promise, though its types say void.
+    onConnect(client) {
+      client.on('error', ignoreConnectionError);
+      return applySettings(client, { ...DEFAULT_SETTINGS, ...settings });
+    },
   });
-  // An "error" event without a listener would end the process.
   pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
 
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),

@@ -5,9 +5,7 @@ import { waitUntil } from '../../../../test/support/wait-until.ts';
 import { sendNotification, startNotificationListener } from './notifications.ts';
 
 afterAll(() => listener.close());
-const { server, database, databaseUrl } = await setUpTestServer({
-  environment: { LOG_LEVEL: 'silent' },
-});
+const { server, database, databaseUrl } = await setUpTestServer();
 const listener = await startNotificationListener(databaseUrl, server.log);
 
 test('a listener receives notifications again after its connection is cut', async () => {

@@ -1,12 +1,22 @@
+import { sql, type RawBuilder } from 'kysely';
+
 interface SortKey {
   instant: Date;
   id: string;
 }
 
-/** `cursor` has passed cursorQuerySchema. */
-export function parseCursor(cursor: string): SortKey {
-  const [instantMs, id = ''] = cursor.split('_');
-  return { instant: new Date(Number(instantMs)), id };
+/**
+ * Selects the rows past `cursor`, which has passed cursorQuerySchema, or all rows without one.
+ * `sortColumns` is a row of a timestamp and an id; `operator` is "<" for descending order.
+ */
+export function buildCursorCondition(
+  sortColumns: RawBuilder<unknown>,
+  operator: '>' | '<',
+  cursor: string | undefined,
+): RawBuilder<boolean> {
+  if (cursor === undefined) return sql`true`;
+  const [instantMs, id] = cursor.split('_');
+  return sql`${sortColumns} ${sql.raw(operator)} (${new Date(Number(instantMs))}, ${id})`;
 }
 
 /** `rows` come from a query with the limit `pageSize + 1`; the extra row shows that a next page exists. */

@@ -32,8 +32,12 @@ export async function scheduleRecurringJob(
     try {
       await job.runJob();
     } catch (error) {
-      logger.error({ err: error, job: job.name }, 'Job failed');
-      monitoring.captureError(error);
+      // Shutdown aborts a running job, which pg-boss then retries.
+      const isAborted = error instanceof Error && error.name === 'AbortError';
+      if (!isAborted) {
+        logger.error({ err: error, job: job.name }, 'Job failed');
+        monitoring.captureError(error);
+      }
       throw error;
     }
   });

@@ -57,14 +57,15 @@ export interface TuneIndex {
   postingCounts: Int32Array;
 }
 
-function listPitches({ pitchSignature, firstPitch }: IndexedSetting): Uint8Array {
+export function buildMelody(setting: IndexedSetting): IndexedMelody {
+  const { settingId, tuneId, pitchSignature, firstPitch } = setting;
   const quaverCount = Math.min(pitchSignature.length + 1, MAX_INDEXED_QUAVERS);
   const pitches = new Uint8Array(quaverCount + Math.min(quaverCount, WRAP_AROUND_QUAVERS));
   pitches[0] = firstPitch;
   for (let index = 1; index < quaverCount; index++) {
     pitches[index] = pitches[index - 1]! + pitchSignature[index - 1]!;
   }
-  return pitches.copyWithin(quaverCount, 0);
+  return { settingId, tuneId, pitches: pitches.copyWithin(quaverCount, 0) };
 }
 
 /**
@@ -152,15 +153,8 @@ function* buildTable(
   return table;
 }
 
-/** Builds an immutable index. `settings` is read once, one setting per step. */
-export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex> {
-  const melodies: IndexedMelody[] = [];
-  for (const setting of settings) {
-    const { settingId, tuneId } = setting;
-    melodies.push({ settingId, tuneId, pitches: listPitches(setting) });
-    yield;
-  }
-
+/** Builds an immutable index, which keeps `melodies`. */
+export function* indexMelodies(melodies: IndexedMelody[]): Steps<TuneIndex> {
   const tables: NgramTable[] = [];
   const keyBuffer = new Int32Array(melodies.reduce((sum, { pitches }) => sum + pitches.length, 0));
   const postingCounts = new Int32Array(melodies.length);
@@ -168,4 +162,14 @@ export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex
     tables.push(yield* buildTable(melodies, pattern, keyBuffer, postingCounts));
   }
   return { melodies, tables, postingCounts };
+}
+
+/** `settings` is read once, one setting per step. */
+export function* buildIndex(settings: Iterable<IndexedSetting>): Steps<TuneIndex> {
+  const melodies: IndexedMelody[] = [];
+  for (const setting of settings) {
+    melodies.push(buildMelody(setting));
+    yield;
+  }
+  return yield* indexMelodies(melodies);
 }

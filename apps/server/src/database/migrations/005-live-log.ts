@@ -1,12 +1,22 @@
 import { sql, type Kysely } from 'kysely';
 
 const CREATE_TABLES = sql`
+  -- One row per user, which outlives the user until a job deletes it. Account deletion would
+  -- otherwise wait for an update of every entry that the user logged.
+  create table authors (id uuid primary key);
+
+  create function insert_author() returns trigger language plpgsql as $$ begin
+    insert into authors values (new.id);
+    return null;
+  end $$;
+  create trigger insert_author after insert on users for each row execute function insert_author();
+
   create table nights (
     id uuid primary key,
     session_id uuid not null references sessions,
     date date not null,
     status text not null check (status in ('open', 'closed')),
-    opened_by uuid references users on delete set null,
+    opened_by uuid references authors on delete set null,
     opened_at timestamptz(3) not null,
     closed_at timestamptz,
     version integer not null default 1,
@@ -23,7 +33,7 @@ const CREATE_TABLES = sql`
     id uuid primary key,
     night_id uuid not null references nights,
     position integer not null,
-    created_by uuid references users on delete set null,
+    created_by uuid references authors on delete set null,
     created_at timestamptz(3) not null,
     removed_at timestamptz,
     unique (night_id, position)
@@ -38,7 +48,7 @@ const CREATE_TABLES = sql`
     -- What the player typed for an unknown tune.
     typed_name text,
     position integer not null,
-    logged_by uuid references users on delete set null,
+    logged_by uuid references authors on delete set null,
     logged_at timestamptz(3) not null,
     client_id uuid not null
   );

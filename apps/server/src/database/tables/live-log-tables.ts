@@ -2,6 +2,7 @@ import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.t
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface LiveLogTables {
+  authors: { id: string };
   nights: {
     id: string;
     sessionId: string;

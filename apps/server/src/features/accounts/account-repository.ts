@@ -37,9 +37,13 @@ export async function insertUser(
   return convertRowToUser(row);
 }
 
-export async function getOwnUser(transaction: DatabaseTransaction): Promise<User> {
+export async function getOwnUser(database: Database, userId: string): Promise<User> {
   return convertRowToUser(
-    await transaction.selectFrom('ownUser').selectAll().executeTakeFirstOrThrow(),
+    await database
+      .selectFrom('ownUser')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(),
   );
 }
 
@@ -51,7 +55,7 @@ export async function updateUser(
   await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
 }
 
-/** Foreign keys delete the user's private rows, and set the author of shared rows to null. */
+/** Foreign keys delete the user's private rows. Shared rows keep the id until eraseFormerAuthors. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', userId).execute();
 }

@@ -7,26 +7,31 @@ import type { FastifyInstance } from 'fastify';
 import { sendNotification } from '../../database/notifications.ts';
 import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
+import { ERASE_FORMER_AUTHORS_QUEUE } from '../../jobs/erase-former-authors-job.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { deleteUser, getOwnUser, updateUser } from './account-repository.ts';
 
-export function registerAccountRoutes(server: FastifyInstance, { database }: ServerContext): void {
+export function registerAccountRoutes(
+  server: FastifyInstance,
+  { database, reader, jobQueue }: ServerContext,
+): void {
   registerEndpoint(server, getAccountEndpoint, ({ userId }) =>
-    runTransactionAsUser(database, userId, getOwnUser),
+    reader.readAsUser(userId, (connection) => getOwnUser(connection, userId)),
   );
 
   registerEndpoint(server, updateAccountEndpoint, ({ userId, body }) =>
     runTransactionAsUser(database, userId, async (transaction) => {
       await updateUser(transaction, userId, body);
-      return getOwnUser(transaction);
+      return getOwnUser(transaction, userId);
     }),
   );
 
-  registerEndpoint(server, deleteAccountEndpoint, ({ userId }) =>
-    runTransactionAsUser(database, userId, async (transaction) => {
+  registerEndpoint(server, deleteAccountEndpoint, async ({ userId }) => {
+    await runTransactionAsUser(database, userId, async (transaction) => {
       await deleteUser(transaction, userId);
       await sendNotification(transaction, 'auth_token_revoked', userId);
-      return {};
-    }),
-  );
+    });
+    await jobQueue.send(ERASE_FORMER_AUTHORS_QUEUE);
+    return {};
+  });
 }

@@ -7,9 +7,7 @@ import { deleteExpiredCredentials } from '../../jobs/delete-expired-credentials-
 import { SIGN_IN_LIMITS } from './sign-in-limits.ts';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-service.ts';
 
-const { database, databaseUrl, clock, mailer, sendRequest } = await setUpTestServer({
-  environment: { LOG_LEVEL: 'silent' },
-});
+const { database, databaseUrl, clock, mailer, sendRequest } = await setUpTestServer();
 
 let email;
 let remoteAddress;

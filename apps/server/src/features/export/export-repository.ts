@@ -1,53 +1,40 @@
 import { EXPORT_PAGE_SIZE, type OwnEntry, type OwnSetting } from '@tune-tracker/core/api/export.ts';
 import { sql } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
-import { buildPage, parseCursor } from '../../database/pagination.ts';
+import type { Database } from '../../database/connection.ts';
+import { buildCursorCondition, buildPage } from '../../database/pagination.ts';
 
 interface ExportPage<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
-/** Empty sets are not displayed, so they take no number. */
-const SET_NUMBER = sql<number>`(
-  select count(*) from sets earlier
-  where earlier.night_id = sets.night_id
-    and (earlier.created_at, earlier.position) <= (sets.created_at, sets.position)
-    and exists (select from set_tunes entry where entry.set_id = earlier.id)
-)`;
+type OwnEntryRow = Omit<OwnEntry, 'loggedAt'> & { id: string; loggedAt: Date };
 
 export async function listOwnEntries(
-  transaction: DatabaseTransaction,
+  database: Database,
   userId: string,
   cursor: string | undefined,
 ): Promise<ExportPage<OwnEntry>> {
-  let query = transaction
-    .selectFrom('setTunes')
-    .innerJoin('sets', 'sets.id', 'setTunes.setId')
-    .innerJoin('nights', 'nights.id', 'sets.nightId')
-    .innerJoin('sessions', 'sessions.id', 'nights.sessionId')
-    .leftJoin('tunes', 'tunes.id', 'setTunes.tuneId')
-    .select((expression) => [
-      'setTunes.id',
-      'nights.date',
-      'setTunes.loggedAt',
-      'sessions.name as sessionName',
-      'sessions.venueName',
-      SET_NUMBER.as('setNumber'),
-      expression.fn.coalesce('tunes.name', 'setTunes.typedName').as('tuneName'),
-      'tunes.type as tuneType',
-      'tunes.archiveTuneId',
-    ])
-    .where('setTunes.loggedBy', '=', userId)
-    .orderBy('setTunes.loggedAt')
-    .orderBy('setTunes.id')
-    .limit(EXPORT_PAGE_SIZE + 1);
-  if (cursor !== undefined) {
-    const { instant, id } = parseCursor(cursor);
-    query = query.where(sql<boolean>`(set_tunes.logged_at, set_tunes.id) > (${instant}, ${id})`);
-  }
+  const { rows } = await sql<OwnEntryRow>`
+    with page as (
+      select *, (select night_id from sets where id = set_id) as night_id from set_tunes
+      where logged_by = ${userId} and ${buildCursorCondition(sql`(logged_at, id)`, '>', cursor)}
+      order by logged_at, id limit ${sql.lit(EXPORT_PAGE_SIZE + 1)}
+    ), numbered_sets as (
+      select sets.id, date, sessions.name as session_name, venue_name,
+        row_number() over (partition by night_id order by created_at, position) as set_number
+      from nights join sessions on sessions.id = session_id join sets on night_id = nights.id
+      where nights.id in (select night_id from page)
+        -- Empty sets are not displayed, so they take no number.
+        and exists (select from set_tunes where set_id = sets.id)
+    )
+    select page.id, logged_at, date, session_name, venue_name, set_number,
+      coalesce(tunes.name, typed_name) as tune_name, tunes.type as tune_type, archive_tune_id
+    from page join numbered_sets on numbered_sets.id = set_id left join tunes on tunes.id = tune_id
+    order by logged_at, page.id
+  `.execute(database);
 
-  const { pageRows, nextCursor } = buildPage(await query.execute(), EXPORT_PAGE_SIZE, (row) => ({
+  const { pageRows, nextCursor } = buildPage(rows, EXPORT_PAGE_SIZE, (row) => ({
     instant: row.loggedAt,
     id: row.id,
   }));
@@ -58,18 +45,18 @@ export async function listOwnEntries(
 }
 
 export async function listOwnSettings(
-  transaction: DatabaseTransaction,
+  database: Database,
   userId: string,
   cursor: string | undefined,
 ): Promise<ExportPage<OwnSetting>> {
   // Sorting before the joins lets PostgreSQL stop at the end of the page.
-  const sortedUserTunes = transaction
+  const sortedUserTunes = database
     .selectFrom('userTunes')
     .selectAll()
     .where('userId', '=', userId)
     .orderBy('addedAt')
     .orderBy('tuneId');
-  let query = transaction
+  const rows = await database
     .selectFrom(sortedUserTunes.as('userTunes'))
     .innerJoin('tunes', 'tunes.id', 'userTunes.tuneId')
     .innerJoinLateral(
@@ -86,15 +73,13 @@ export async function listOwnSettings(
     )
     .select(['userTunes.tuneId', 'addedAt', 'archiveTuneId', 'name', 'type'])
     .selectAll('setting')
+    .where(buildCursorCondition(sql`(added_at, user_tunes.tune_id)`, '>', cursor))
     .orderBy('addedAt')
     .orderBy('userTunes.tuneId')
-    .limit(EXPORT_PAGE_SIZE + 1);
-  if (cursor !== undefined) {
-    const { instant, id } = parseCursor(cursor);
-    query = query.where(sql<boolean>`(added_at, user_tunes.tune_id) > (${instant}, ${id})`);
-  }
+    .limit(sql.lit(EXPORT_PAGE_SIZE + 1))
+    .execute();
 
-  const { pageRows, nextCursor } = buildPage(await query.execute(), EXPORT_PAGE_SIZE, (row) => ({
+  const { pageRows, nextCursor } = buildPage(rows, EXPORT_PAGE_SIZE, (row) => ({
     instant: row.addedAt,
     id: row.tuneId,
   }));

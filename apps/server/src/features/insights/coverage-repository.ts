@@ -1,13 +1,13 @@
 import type { CountedTune, LearnNext, SessionCoverage } from '@tune-tracker/core/api/insights.ts';
 import { sql } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 import { KNOWN_TUNE_IDS, OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
 
 const MAX_SUGGESTION_COUNT = 30;
 
 /** Omits any of `sessionIds` that does not exist. */
 export async function listCoverage(
-  transaction: DatabaseTransaction,
+  database: Database,
   sessionIds: string[],
   cutoffDate: string,
 ): Promise<SessionCoverage[]> {
@@ -21,13 +21,13 @@ export async function listCoverage(
       from session_tune_totals where session_id = sessions.id
     ) coverage
     where sessions.id = any(${sessionIds})
-  `.execute(transaction);
+  `.execute(database);
   return rows;
 }
 
 /** Without `sessionId`, it covers the caller's sessions that are not archived. */
 export function getLearnNext(
-  transaction: DatabaseTransaction,
+  database: Database,
   sessionId: string | undefined,
   cutoffDate: string,
 ): Promise<LearnNext> {
@@ -46,11 +46,11 @@ export function getLearnNext(
       select ${TUNE_SUMMARY_COLUMNS}, play_count
       from (
         select tune_id, play_count from totals where not is_known
-        order by play_count desc, tune_id limit ${MAX_SUGGESTION_COUNT}
+        order by play_count desc, tune_id limit ${sql.lit(MAX_SUGGESTION_COUNT)}
       ) most_played join tunes on tunes.id = tune_id
     ) suggestion
   )`;
-  return transaction
+  return database
     .with('totals', () => totals)
     .selectFrom('totals')
     .select([

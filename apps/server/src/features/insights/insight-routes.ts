@@ -7,7 +7,6 @@ import {
   listSessionTunesEndpoint,
 } from '@tune-tracker/core/api/insights.ts';
 import type { FastifyInstance } from 'fastify';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { getLearnNext, listCoverage } from './coverage-repository.ts';
@@ -19,34 +18,34 @@ import { getTuneStatistics } from './tune-statistics-service.ts';
 /** A session that does not exist has no plays, so these routes give it an empty result. */
 export function registerInsightRoutes(
   server: FastifyInstance,
-  { database, clock }: ServerContext,
+  { reader, clock }: ServerContext,
 ): void {
   registerEndpoint(server, getTuneStatisticsEndpoint, ({ userId, params }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      getTuneStatistics(transaction, params.tuneId, clock.getNow()),
+    reader.readAsUser(userId, (connection) =>
+      getTuneStatistics(connection, params.tuneId, clock.getNow()),
     ),
   );
 
   registerEndpoint(server, getPlayCountsEndpoint, async ({ userId }) => ({
-    playCountByTuneId: await runTransactionAsUser(database, userId, getPlayCountByTuneId),
+    playCountByTuneId: await reader.readAsUser(userId, getPlayCountByTuneId),
   }));
 
-  registerEndpoint(server, listSessionTunesEndpoint, ({ userId, params, query }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      listSessionTunes(transaction, params.sessionId, query.offset),
+  registerEndpoint(server, listSessionTunesEndpoint, ({ params, query }) =>
+    reader.readAsGuest((connection) =>
+      listSessionTunes(connection, params.sessionId, query.offset),
     ),
   );
 
-  registerEndpoint(server, getRepertoireEndpoint, ({ userId, params }) =>
-    runTransactionAsUser(database, userId, async (transaction) => ({
-      tunes: await listRepertoire(transaction, params.sessionId),
+  registerEndpoint(server, getRepertoireEndpoint, ({ params }) =>
+    reader.readAsGuest(async (connection) => ({
+      tunes: await listRepertoire(connection, params.sessionId),
     })),
   );
 
   registerEndpoint(server, listCoverageEndpoint, ({ userId, query }) =>
-    runTransactionAsUser(database, userId, async (transaction) => ({
+    reader.readAsUser(userId, async (connection) => ({
       sessions: await listCoverage(
-        transaction,
+        connection,
         query.sessionIds,
         get12MonthCutoffDate(clock.getNow()),
       ),
@@ -54,8 +53,8 @@ export function registerInsightRoutes(
   );
 
   registerEndpoint(server, getLearnNextEndpoint, ({ userId, query }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      getLearnNext(transaction, query.sessionId, get12MonthCutoffDate(clock.getNow())),
+    reader.readAsUser(userId, (connection) =>
+      getLearnNext(connection, query.sessionId, get12MonthCutoffDate(clock.getNow())),
     ),
   );
 }

@@ -1,6 +1,6 @@
 import type { CountedTune, TuneSession } from '@tune-tracker/core/api/insights.ts';
 import { sql } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 import { OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
 
 const MAX_OTHER_SESSION_COUNT = 3;
@@ -14,7 +14,7 @@ interface TuneSessionRow extends TuneSession {
 
 /** Returns the caller's sessions that play the tune, then the active others that play it most. */
 export async function listTuneSessions(
-  transaction: DatabaseTransaction,
+  database: Database,
   tuneId: string,
   cutoffDate: string,
 ): Promise<TuneSessionRow[]> {
@@ -29,10 +29,10 @@ export async function listTuneSessions(
       from session_tune_totals join sessions on sessions.id = session_id
       where tune_id = ${tuneId} and session_id not in (${OWN_SESSION_IDS}) and not archived
       order by play_count desc, last_played_date desc
-      limit ${MAX_OTHER_SESSION_COUNT}
+      limit ${sql.lit(MAX_OTHER_SESSION_COUNT)}
     )
     order by is_regular desc, play_count desc, last_played_date desc
-  `.execute(transaction);
+  `.execute(database);
   return rows;
 }
 
@@ -41,7 +41,7 @@ interface AdjacentTuneRow extends CountedTune {
 }
 
 export async function listAdjacentTunes(
-  transaction: DatabaseTransaction,
+  database: Database,
   tuneId: string,
   sessionIds: string[],
 ): Promise<AdjacentTuneRow[]> {
@@ -51,26 +51,24 @@ export async function listAdjacentTunes(
       (
         select 'previous' as side, tune_id as id, sum(play_count) as play_count
         from usual_transitions where session_id = any(${sessionIds}) and next_tune_id = ${tuneId}
-        group by id order by play_count desc, id limit ${MAX_ADJACENT_TUNE_COUNT}
+        group by id order by play_count desc, id limit ${sql.lit(MAX_ADJACENT_TUNE_COUNT)}
       ) union all (
         select 'next' as side, next_tune_id as id, sum(play_count) as play_count
         from usual_transitions where session_id = any(${sessionIds}) and tune_id = ${tuneId}
-        group by id order by play_count desc, id limit ${MAX_ADJACENT_TUNE_COUNT}
+        group by id order by play_count desc, id limit ${sql.lit(MAX_ADJACENT_TUNE_COUNT)}
       )
     ) adjacent join tunes using (id)
     order by play_count desc, name
-  `.execute(transaction);
+  `.execute(database);
   return rows;
 }
 
 /** Covers the tunes on the caller's list, and the most played of each of their sessions. */
-export async function getPlayCountByTuneId(
-  transaction: DatabaseTransaction,
-): Promise<Record<string, number>> {
+export async function getPlayCountByTuneId(database: Database): Promise<Record<string, number>> {
   const mostPlayedTuneIds = sql`
     select tune_id from (${OWN_SESSION_IDS}) own_sessions, lateral (
       select tune_id from session_tune_totals where session_id = own_sessions.session_id
-      order by play_count desc, last_played_date desc, tune_id limit ${MOST_PLAYED_COUNT_PER_SESSION}
+      order by play_count desc, last_played_date desc, tune_id limit ${sql.lit(MOST_PLAYED_COUNT_PER_SESSION)}
     ) most_played
   `;
   // One JSON object costs less than thousands of rows, and its keys need no CamelCasePlugin.
@@ -82,6 +80,6 @@ export async function getPlayCountByTuneId(
         and (tune_id in (select tune_id from user_tunes) or tune_id in (${mostPlayedTuneIds}))
       group by tune_id
     ) totals
-  `.execute(transaction.withoutPlugins());
+  `.execute(database.withoutPlugins());
   return rows[0]?.counts ?? {};
 }

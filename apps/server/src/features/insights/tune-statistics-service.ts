@@ -1,28 +1,28 @@
 import type { TuneStatistics } from '@tune-tracker/core/api/insights.ts';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 import { resolveTuneId } from '../tunes/tune-repository.ts';
 import { get12MonthCutoffDate, get90DayCutoffDate, listRecentMonths } from './periods.ts';
 import { listAdjacentTunes, listTuneSessions } from './tune-statistics-repository.ts';
 
 export async function getTuneStatistics(
-  transaction: DatabaseTransaction,
+  database: Database,
   requestedTuneId: string,
   now: Date,
 ): Promise<TuneStatistics> {
-  const tuneId = await resolveTuneId(transaction, requestedTuneId);
+  const tuneId = await resolveTuneId(database, requestedTuneId);
   if (tuneId === undefined) {
     throw new ApiError('TUNE_NOT_FOUND', `No such tune: tuneId=${requestedTuneId}`);
   }
 
-  const sessions = await listTuneSessions(transaction, tuneId, get12MonthCutoffDate(now));
+  const sessions = await listTuneSessions(database, tuneId, get12MonthCutoffDate(now));
   const ownSessions = sessions.filter(({ isRegular }) => isRegular);
   const playDates = ownSessions.flatMap((session) => session.playDates);
   const cutoffDate = get90DayCutoffDate(now);
 
   // Other sessions' sets are of use only when none of the caller's plays the tune.
   const sourceSessionIds = (ownSessions.length > 0 ? ownSessions : sessions).map(({ id }) => id);
-  const adjacentTunes = await listAdjacentTunes(transaction, tuneId, sourceSessionIds);
+  const adjacentTunes = await listAdjacentTunes(database, tuneId, sourceSessionIds);
 
   return {
     playCount: ownSessions.reduce((sum, session) => sum + session.playCount, 0),

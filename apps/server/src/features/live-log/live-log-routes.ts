@@ -5,7 +5,6 @@ import {
   listNightsEndpoint,
 } from '@tune-tracker/core/api/nights.ts';
 import type { FastifyInstance } from 'fastify';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { processMutation } from './mutation-service.ts';
@@ -17,30 +16,30 @@ export async function registerLiveLogRoutes(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
-  const { database, clock } = context;
+  const { database, reader, clock } = context;
 
   registerEndpoint(server, postMutationEndpoint, ({ userId, body }) =>
     processMutation(database, { userId, mutation: body, now: clock.getNow() }),
   );
 
-  registerEndpoint(server, getNightEndpoint, ({ userId, params }) =>
-    runTransactionAsUser(database, userId, async (transaction) => {
-      const { night } = await getNightSnapshot(transaction, params.nightId, clock.getNow());
+  registerEndpoint(server, getNightEndpoint, ({ params }) =>
+    reader.readAsGuest(async (connection) => {
+      const { night } = await getNightSnapshot(connection, params.nightId, clock.getNow());
       return night;
     }),
   );
 
-  registerEndpoint(server, getOpenNightEndpoint, ({ userId, params }) =>
-    runTransactionAsUser(database, userId, async (transaction) => {
-      const nightId = await findOpenNightId(transaction, params.sessionId, clock.getNow());
+  registerEndpoint(server, getOpenNightEndpoint, ({ params }) =>
+    reader.readAsGuest(async (connection) => {
+      const nightId = await findOpenNightId(connection, params.sessionId, clock.getNow());
       if (nightId === undefined) return { night: null, participantCount: 0 };
-      return getNightSnapshot(transaction, nightId, clock.getNow());
+      return getNightSnapshot(connection, nightId, clock.getNow());
     }),
   );
 
-  registerEndpoint(server, listNightsEndpoint, ({ userId, params, query }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      listNights(transaction, { ...params, ...query, now: clock.getNow() }),
+  registerEndpoint(server, listNightsEndpoint, ({ params, query }) =>
+    reader.readAsGuest((connection) =>
+      listNights(connection, { ...params, ...query, now: clock.getNow() }),
     ),
   );
 

@@ -4,7 +4,7 @@ import { NIGHTS_PAGE_SIZE, type NightSummary } from '@tune-tracker/core/api/nigh
 import { getClosingTime, MAX_NIGHT_DURATION_MS } from '@tune-tracker/core/live-log/night-rules.ts';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
-import { buildPage, parseCursor } from '../../database/pagination.ts';
+import { buildCursorCondition, buildPage } from '../../database/pagination.ts';
 import type { LiveLogTables } from '../../database/tables/live-log-tables.ts';
 import { createNightNotFoundError } from './snapshot-repository.ts';
 
@@ -119,7 +119,7 @@ export async function listNights(
   database: Database,
   { sessionId, cursor, now }: { sessionId: string; cursor?: string; now: Date },
 ): Promise<{ nights: NightSummary[]; nextCursor: string | null }> {
-  let query = database
+  const rows = await database
     .selectFrom('nights')
     .select(['id', 'date', 'openedAt', 'closedAt', 'setCount', 'tuneCount'])
     .where('sessionId', '=', sessionId)
@@ -128,15 +128,13 @@ export async function listNights(
         night('status', '=', 'open').and('openedAt', '>', getExpiryThreshold(now)),
       ),
     )
+    .where(buildCursorCondition(sql`(opened_at, id)`, '<', cursor))
     .orderBy('openedAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(NIGHTS_PAGE_SIZE + 1);
-  if (cursor !== undefined) {
-    const { instant, id } = parseCursor(cursor);
-    query = query.where(sql<boolean>`(opened_at, id) < (${instant}, ${id})`);
-  }
+    .limit(sql.lit(NIGHTS_PAGE_SIZE + 1))
+    .execute();
 
-  const { pageRows, nextCursor } = buildPage(await query.execute(), NIGHTS_PAGE_SIZE, (row) => ({
+  const { pageRows, nextCursor } = buildPage(rows, NIGHTS_PAGE_SIZE, (row) => ({
     instant: row.openedAt,
     id: row.id,
   }));

@@ -25,7 +25,8 @@ const SET_ENTRIES = sql`
 
 const NIGHT_SETS = sql`
   select coalesce(json_agg(tune_set), '[]') from (
-    select id, position, created_by as "createdBy", ${formatTimestamp('created_at')} as "createdAt",
+    select id, position, ${formatTimestamp('created_at')} as "createdAt",
+      (select id from users where id = created_by) as "createdBy",
       (${SET_ENTRIES}) as entries
     from sets where night_id = nights.id and removed_at is null
     order by created_at, position

@@ -7,7 +7,7 @@ import {
 } from '@tune-tracker/core/geography/position.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { runTransactionAsUser } from '../../database/transactions.ts';
+import type { DatabaseReader } from '../../database/reader.ts';
 import { buildDistanceExpression } from './distance-expression.ts';
 import { listSurroundingGridCells } from './grid-cells.ts';
 import { PLACE_RESULT_LIMIT, type PlaceSearch } from './place-search.ts';
@@ -39,18 +39,18 @@ function selectCandidates({ term, kinds, origin }: SearchCriteria): RawBuilder<u
     lateral (
       select * from place_terms
       where grid_cell = searched_cell and kind = searched_kind and ${hasPrefix}
-      order by term limit ${SCAN_LIMIT}
+      order by term limit ${sql.lit(SCAN_LIMIT)}
     ) as nearby
     union all
     select anywhere.*
     from unnest(${kinds}::text[]) as searched_kind,
     lateral (
       select * from place_terms where kind = searched_kind and ${hasPrefix}
-      order by term limit ${SCAN_LIMIT}
+      order by term limit ${sql.lit(SCAN_LIMIT)}
     ) as anywhere
     union all (
       select * from place_terms where population >= 50000 and kind = any(${kinds}) and ${hasPrefix}
-      order by population desc limit ${SCAN_LIMIT}
+      order by population desc limit ${sql.lit(SCAN_LIMIT)}
     )
   `;
 }
@@ -73,7 +73,7 @@ async function listRankedPlaces(database: Database, criteria: SearchCriteria): P
     from (
       select place_id, ${buildScoreExpression(criteria)} as score
       from (${selectCandidates(criteria)}) as candidates
-      order by score desc limit ${RANKED_TERM_LIMIT}
+      order by score desc limit ${sql.lit(RANKED_TERM_LIMIT)}
     ) as ranked
     join places on places.id = ranked.place_id
     order by score desc, id
@@ -105,7 +105,7 @@ function mergeDuplicates(rankedPlaces: Place[]): Place[] {
   return distinctPlaces;
 }
 
-export function createPostgresPlaceSearch(database: Database): PlaceSearch {
+export function createPostgresPlaceSearch(reader: DatabaseReader): PlaceSearch {
   return {
     async search(query, lat, lng, kind) {
       const criteria: SearchCriteria = {
@@ -114,8 +114,8 @@ export function createPostgresPlaceSearch(database: Database): PlaceSearch {
         origin: lat === undefined || lng === undefined ? null : { lat, lng },
       };
       if (criteria.term === '') return [];
-      const rankedPlaces = await runTransactionAsUser(database, null, (transaction) =>
-        listRankedPlaces(transaction, criteria),
+      const rankedPlaces = await reader.readAsGuest((connection) =>
+        listRankedPlaces(connection, criteria),
       );
       return mergeDuplicates(rankedPlaces).slice(0, PLACE_RESULT_LIMIT);
     },

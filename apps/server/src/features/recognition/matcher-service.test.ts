@@ -1,22 +1,14 @@
-import { afterAll, afterEach, expect, jest, test } from '@jest/globals';
-import { createTemporaryDatabase, dropDatabase } from '../../../../../dev/server/databases.ts';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { setUpTestDatabase } from '../../../../../test/support/test-database.ts';
 import { waitUntil } from '../../../../../test/support/wait-until.ts';
-import { createDatabase } from '../../database/connection.ts';
-import { migrateDatabase } from '../../database/migrate.ts';
 import { MatcherService, MAX_PENDING_MATCH_COUNT } from './matcher-service.ts';
 
 const FEATURES = { intervals: [2, 2, 1] };
 
-const databaseUrl = await createTemporaryDatabase();
-const database = createDatabase(databaseUrl);
-await migrateDatabase(database);
+const { database, databaseUrl } = await setUpTestDatabase();
 let matcher;
 
 afterEach(() => matcher.close());
-afterAll(async () => {
-  await database.destroy();
-  await dropDatabase(databaseUrl);
-});
 
 const renameTable = (name, newName) => database.schema.alterTable(name).renameTo(newName).execute();
 

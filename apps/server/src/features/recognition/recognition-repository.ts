@@ -1,77 +1,46 @@
 import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
 import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.ts';
-import type { IndexedSetting } from '@tune-tracker/core/recognition/tune-index.ts';
-import { sql, type NotNull } from 'kysely';
-import { MAX as MAX_UUID, NIL as NIL_UUID } from 'uuid';
-import type { Database, DatabaseTransaction } from '../../database/connection.ts';
-import { runTransactionAsUser } from '../../database/transactions.ts';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.ts';
 
-/** Bounds the memory that unpacked rows take while the index is rebuilt. */
-const PAGE_ROW_COUNT = 1_000;
+/** Bounds the memory that the rows take. */
+export const TUNES_PER_PAGE = 250;
 
-/** From `afterId`, exclusive, to `lastId`, inclusive. */
-interface IdRange {
-  afterId: string;
-  lastId: string;
+interface ChangedSetting {
+  settingId: string;
+  tuneId: string;
+  /** The tune's. */
+  revision: number;
+  pitchSignature: number[];
+  /** Null when the ABC does not parse. */
+  firstPitch: number | null;
 }
 
-const MIDDLE_UUID = '80000000-0000-0000-0000-000000000000';
-/** Read on a connection each, so that PostgreSQL prepares one page while Node.js parses another. */
-const ID_RANGES: IdRange[] = [
-  { afterId: NIL_UUID, lastId: MIDDLE_UUID },
-  { afterId: MIDDLE_UUID, lastId: MAX_UUID },
-];
-
-async function listSettingsPage(
-  transaction: DatabaseTransaction,
-  { afterId, lastId }: IdRange,
-): Promise<IndexedSetting[]> {
-  const rows = await transaction
-    .selectFrom('settings')
-    .select(['id as settingId', 'tuneId', 'firstPitch'])
-    // JSON.parse is several times faster than pg's array parser.
-    .select(sql<number[]>`to_json(pitch_signature)`.as('pitchSignature'))
-    .where('id', '>', afterId)
-    .where('id', '<=', lastId)
-    .where('firstPitch', 'is not', null)
-    .$narrowType<{ firstPitch: NotNull }>()
-    .orderBy('id')
-    .limit(PAGE_ROW_COUNT)
-    .execute();
-  return rows.map((row) => ({ ...row, pitchSignature: new Int8Array(row.pitchSignature) }));
-}
-
-async function listSettingsInRange(
-  transaction: DatabaseTransaction,
-  { afterId, lastId }: IdRange,
-): Promise<IndexedSetting[]> {
-  const settings: IndexedSetting[] = [];
-  let page: IndexedSetting[];
-  do {
-    page = await listSettingsPage(transaction, {
-      afterId: settings.at(-1)?.settingId ?? afterId,
-      lastId,
-    });
-    settings.push(...page);
-  } while (page.length === PAGE_ROW_COUNT);
-  return settings;
-}
-
-/** Returns every setting that has a pitch signature. */
-export async function listIndexedSettings(database: Database): Promise<IndexedSetting[]> {
-  const settingsByRange = ID_RANGES.map((range) =>
-    runTransactionAsUser(database, null, (transaction) => listSettingsInRange(transaction, range)),
-  );
-  return (await Promise.all(settingsByRange)).flat();
+/** Returns the settings of the first TUNES_PER_PAGE tunes with notation above `revision`. */
+export async function listChangedSettings(
+  database: Database,
+  revision: number,
+): Promise<ChangedSetting[]> {
+  // JSON.parse is several times faster than pg's array parser, and CamelCasePlugin would copy each array.
+  const { rows } = await sql<ChangedSetting>`
+    select settings.id as "settingId", tune_id as "tuneId", revision,
+      to_json(pitch_signature) as "pitchSignature", first_pitch as "firstPitch"
+    from (
+      select id, revision from tunes
+      where revision > ${revision} and exists (select from settings where tune_id = tunes.id)
+      order by revision limit ${sql.lit(TUNES_PER_PAGE)}
+    ) changed_tunes join settings on tune_id = changed_tunes.id
+  `.execute(database.withoutPlugins());
+  return rows;
 }
 
 /** Adds each candidate's tune and setting. Omits a setting deleted since the index was built. */
 export async function listTuneCandidates(
-  transaction: DatabaseTransaction,
+  database: Database,
   candidates: MatchCandidate[],
 ): Promise<TuneCandidate[]> {
   if (candidates.length === 0) return [];
-  const rows = await transaction
+  const rows = await database
     .selectFrom('settings')
     .innerJoin('tunes', 'tunes.id', 'settings.tuneId')
     .select([

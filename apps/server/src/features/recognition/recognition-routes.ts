@@ -2,7 +2,6 @@ import { matchTuneEndpoint } from '@tune-tracker/core/api/recognition.ts';
 import { selectDisplayedCandidates } from '@tune-tracker/core/recognition/candidates.ts';
 import { ATTEMPT_SECONDS } from '@tune-tracker/core/recognition/stop-rule.ts';
 import type { FastifyInstance } from 'fastify';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { MatcherService } from './matcher-service.ts';
@@ -18,7 +17,7 @@ export const MATCHES_PER_MINUTE =
 
 export function registerRecognitionRoutes(
   server: FastifyInstance,
-  { config, database, notifications }: ServerContext,
+  { config, reader, notifications }: ServerContext,
 ): void {
   const matcher = new MatcherService(config.DATABASE_URL, server.log);
   notifications.onNotification('catalog_changed', () => matcher.invalidateIndex());
@@ -28,10 +27,10 @@ export function registerRecognitionRoutes(
   registerEndpoint(
     server,
     matchTuneEndpoint,
-    async ({ body, userId }) => {
+    async ({ body }) => {
       const matches = selectDisplayedCandidates(await matcher.matchFeatures(body));
-      const candidates = await runTransactionAsUser(database, userId, (transaction) =>
-        listTuneCandidates(transaction, matches),
+      const candidates = await reader.readAsGuest((connection) =>
+        listTuneCandidates(connection, matches),
       );
       return { candidates };
     },

@@ -19,7 +19,7 @@ export function listNearestSessionRows(
     .select(buildDistanceExpression(center).as('distanceKm'))
     .where(sql<boolean>`not archived`)
     .orderBy(sql`get_unit_vector(lat, lng) <-> get_unit_vector(${center.lat}, ${center.lng})`)
-    .limit(limit);
+    .limit(sql.lit(limit));
   return database
     .selectFrom(nearestSessions.as('nearest'))
     .selectAll()

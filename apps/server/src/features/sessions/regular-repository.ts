@@ -1,7 +1,7 @@
 import { REGULARS_PAGE_SIZE, type Regular } from '@tune-tracker/core/api/sessions.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { buildPage, parseCursor } from '../../database/pagination.ts';
+import { buildCursorCondition, buildPage } from '../../database/pagination.ts';
 
 interface RegularKey {
   sessionId: string;
@@ -45,20 +45,18 @@ export async function listRegulars(
   sessionId: string,
   cursor: string | undefined,
 ): Promise<{ regulars: Regular[]; nextCursor: string | null }> {
-  let query = database
+  const rows = await database
     .selectFrom('regulars')
     .innerJoin('users', 'users.id', 'regulars.userId')
     .select(['users.id', 'displayName', 'joinedAt'])
     .where('sessionId', '=', sessionId)
+    .where(buildCursorCondition(sql`(joined_at, user_id)`, '>', cursor))
     .orderBy('joinedAt')
     .orderBy('userId')
-    .limit(REGULARS_PAGE_SIZE + 1);
-  if (cursor !== undefined) {
-    const { instant, id } = parseCursor(cursor);
-    query = query.where(sql<boolean>`(joined_at, user_id) > (${instant}, ${id})`);
-  }
+    .limit(sql.lit(REGULARS_PAGE_SIZE + 1))
+    .execute();
 
-  const { pageRows, nextCursor } = buildPage(await query.execute(), REGULARS_PAGE_SIZE, (row) => ({
+  const { pageRows, nextCursor } = buildPage(rows, REGULARS_PAGE_SIZE, (row) => ({
     instant: row.joinedAt,
     id: row.id,
   }));

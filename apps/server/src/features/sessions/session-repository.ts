@@ -37,7 +37,7 @@ export function listOwnSessionRows(
     .where('id', 'in', joinedIds.union(createdIds))
     .orderBy('archived')
     .orderBy('name')
-    .limit(OWN_SESSION_LIMIT)
+    .limit(sql.lit(OWN_SESSION_LIMIT))
     .execute();
 }
 

@@ -21,31 +21,25 @@ import {
   setSessionArchived,
 } from './session-service.ts';
 
-function registerReadRoutes(server: FastifyInstance, { database, clock }: ServerContext): void {
-  registerEndpoint(server, searchSessionsEndpoint, ({ userId, query }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      searchSessions(transaction, query, clock.getNow()),
-    ),
+function registerReadRoutes(server: FastifyInstance, { reader, clock }: ServerContext): void {
+  registerEndpoint(server, searchSessionsEndpoint, ({ query }) =>
+    reader.readAsGuest((connection) => searchSessions(connection, query, clock.getNow())),
   );
 
   registerEndpoint(server, listOwnSessionsEndpoint, async ({ userId }) => {
-    const rows = await runTransactionAsUser(database, userId, (transaction) =>
-      listOwnSessionRows(transaction, userId),
-    );
+    const rows = await reader.readAsGuest((connection) => listOwnSessionRows(connection, userId));
     return { sessions: rows.map((row) => addOccurrences(row, clock.getNow())) };
   });
 
-  registerEndpoint(server, getSessionEndpoint, async ({ userId, params }) => {
-    const row = await runTransactionAsUser(database, userId, (transaction) =>
-      getSessionRow(transaction, params.sessionId),
+  registerEndpoint(server, getSessionEndpoint, async ({ params }) => {
+    const row = await reader.readAsGuest((connection) =>
+      getSessionRow(connection, params.sessionId),
     );
     return addOccurrences(row, clock.getNow());
   });
 
-  registerEndpoint(server, listRegularsEndpoint, ({ userId, params, query }) =>
-    runTransactionAsUser(database, userId, (transaction) =>
-      listRegulars(transaction, params.sessionId, query.cursor),
-    ),
+  registerEndpoint(server, listRegularsEndpoint, ({ params, query }) =>
+    reader.readAsGuest((connection) => listRegulars(connection, params.sessionId, query.cursor)),
   );
 }
 

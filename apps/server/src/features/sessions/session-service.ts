@@ -10,7 +10,7 @@ import {
 import type { Position } from '@tune-tracker/core/geography/position.ts';
 import { listUpcomingOccurrences } from '@tune-tracker/core/schedule/occurrences.ts';
 import { IANAZone } from 'luxon';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 import { updateSessionVenue } from '../places/session-venues.ts';
 import { listNearestSessionRows } from './radius-search.ts';
 import { insertRegular } from './regular-repository.ts';
@@ -27,17 +27,17 @@ export function addOccurrences<Row extends SessionRow>(row: Row, now: Date): Row
 }
 
 export async function searchSessions(
-  transaction: DatabaseTransaction,
+  database: Database,
   { radiusKm, ...center }: Position & { radiusKm: number },
   now: Date,
 ): Promise<EndpointResponse<typeof searchSessionsEndpoint>> {
-  const rows = await listNearestSessionRows(transaction, center, {
+  const rows = await listNearestSessionRows(database, center, {
     radiusKm,
     limit: NEARBY_SESSION_LIMIT + 1,
   });
   const isWidestRadiusEmpty = rows.length === 0 && radiusKm === MAX_RADIUS_KM;
   const [nearestRow] = isWidestRadiusEmpty
-    ? await listNearestSessionRows(transaction, center, { radiusKm: Infinity, limit: 1 })
+    ? await listNearestSessionRows(database, center, { radiusKm: Infinity, limit: 1 })
     : [];
   return {
     sessions: rows.slice(0, NEARBY_SESSION_LIMIT).map((row) => addOccurrences(row, now)),

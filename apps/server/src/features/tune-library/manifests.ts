@@ -5,7 +5,7 @@ import {
   type Manifest,
   type ManifestEntry,
 } from '@tune-tracker/core/api/tune-library.ts';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 import {
   listOwnTunes,
   listPopularTunes,
@@ -54,17 +54,14 @@ function buildManifest(entries: ManifestEntry[]): Manifest {
   return { version: hash('sha256', JSON.stringify(entries)), entries };
 }
 
-export async function getPopularManifest(transaction: DatabaseTransaction): Promise<Manifest> {
-  const tunes = await listPopularTunes(transaction, POPULAR_TUNE_COUNT);
+export async function getPopularManifest(database: Database): Promise<Manifest> {
+  const tunes = await listPopularTunes(database, POPULAR_TUNE_COUNT);
   return buildManifest(buildEntries(tunes, SETTINGS_PER_POPULAR_TUNE));
 }
 
-export async function getPersonalManifest(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<Manifest> {
-  const ownTunes = await listOwnTunes(transaction, userId);
-  const sessionTunes = await listSessionTunes(transaction, userId, SESSION_TUNE_COUNT);
+export async function getPersonalManifest(database: Database, userId: string): Promise<Manifest> {
+  const ownTunes = await listOwnTunes(database, userId);
+  const sessionTunes = await listSessionTunes(database, userId, SESSION_TUNE_COUNT);
   return buildManifest([
     ...buildOwnEntries(ownTunes),
     ...buildEntries(sessionTunes, SETTINGS_PER_SESSION_TUNE),

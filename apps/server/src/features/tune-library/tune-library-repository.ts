@@ -1,7 +1,7 @@
 import type { LibraryTune, TuneSelection } from '@tune-tracker/core/api/tune-library.ts';
 import { encodePitchSignature } from '@tune-tracker/core/tune-library/signature-encoding.ts';
 import { sql, type RawBuilder } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 
 /** The `updatedAt` of the tune `tune_id`, in ms. PostgreSQL would answer a join by reading every tune. */
 const REVISION = sql<number>`
@@ -27,30 +27,24 @@ export interface OwnTuneRevision extends TuneRevision {
 
 /** Orders by id, so that a change of rank alone does not change a manifest's version. */
 async function listRevisions(
-  transaction: DatabaseTransaction,
+  database: Database,
   tuneIdQuery: RawBuilder<unknown>,
 ): Promise<TuneRevision[]> {
   const { rows } = await sql<TuneRevision>`
     select tune_id, ${REVISION} from (${tuneIdQuery}) as selected order by tune_id
-  `.execute(transaction);
+  `.execute(database);
   return rows;
 }
 
-export function listPopularTunes(
-  transaction: DatabaseTransaction,
-  tuneCount: number,
-): Promise<TuneRevision[]> {
+export function listPopularTunes(database: Database, tuneCount: number): Promise<TuneRevision[]> {
   return listRevisions(
-    transaction,
+    database,
     sql`select id as tune_id from tunes order by popularity desc, id limit ${tuneCount}`,
   );
 }
 
-export function listOwnTunes(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<OwnTuneRevision[]> {
-  return transaction
+export function listOwnTunes(database: Database, userId: string): Promise<OwnTuneRevision[]> {
+  return database
     .selectFrom('userTunes')
     .select(['tuneId', REVISION, SETTING_COUNT, 'preferredSettingId'])
     .where('userId', '=', userId)
@@ -63,7 +57,7 @@ export function listOwnTunes(
  * only the top rows of each session, so its cost does not grow with a session's history.
  */
 export function listSessionTunes(
-  transaction: DatabaseTransaction,
+  database: Database,
   userId: string,
   tuneCount: number,
 ): Promise<TuneRevision[]> {
@@ -73,15 +67,15 @@ export function listSessionTunes(
       select tune_id, play_count from session_tune_totals
       where session_id = regulars.session_id
       order by play_count desc, last_played_date desc, tune_id
-      limit ${MAX_SESSION_TOTAL_ROW_COUNT} / greatest((select count(*) from regulars where user_id = ${userId}), 1)
+      limit ${sql.lit(MAX_SESSION_TOTAL_ROW_COUNT)} / greatest((select count(*) from regulars where user_id = ${userId}), 1)
     ) as totals
     where user_id = ${userId}
     group by tune_id
     having tune_id not in (select tune_id from user_tunes where user_id = ${userId})
     order by sum(play_count) desc, tune_id
-    limit ${tuneCount}
+    limit ${sql.lit(tuneCount)}
   `;
-  return listRevisions(transaction, mostPlayed);
+  return listRevisions(database, mostPlayed);
 }
 
 type SettingRow = Omit<LibraryTune['settings'][number], 'pitchSignature'> & {
@@ -90,7 +84,7 @@ type SettingRow = Omit<LibraryTune['settings'][number], 'pitchSignature'> & {
 };
 
 async function listSelectedSettings(
-  transaction: DatabaseTransaction,
+  database: Database,
   selections: TuneSelection[],
 ): Promise<SettingRow[]> {
   // The intervals are read as text, because JSON.parse is several times faster than pg's array parser.
@@ -105,21 +99,21 @@ async function listSelectedSettings(
     ) as setting
     where index < "settingLimit" or id = "preferredSettingId"
     order by index
-  `.execute(transaction);
+  `.execute(database);
   return rows;
 }
 
 export async function listLibraryTunes(
-  transaction: DatabaseTransaction,
+  database: Database,
   selections: TuneSelection[],
 ): Promise<LibraryTune[]> {
   const tuneIds = selections.map(({ tuneId }) => tuneId);
-  const tunes = await transaction
+  const tunes = await database
     .selectFrom('tunes')
     .select(['id', 'archiveTuneId', 'name', 'aliases', 'type', 'meter', 'key', 'popularity'])
     .where('id', 'in', tuneIds)
     .execute();
-  const settings = await listSelectedSettings(transaction, selections);
+  const settings = await listSelectedSettings(database, selections);
   const settingsByTuneId = Map.groupBy(settings, ({ tuneId }) => tuneId);
 
   return tunes.map((tune) => ({

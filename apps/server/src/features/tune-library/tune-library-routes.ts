@@ -5,7 +5,6 @@ import {
   type Manifest,
 } from '@tune-tracker/core/api/tune-library.ts';
 import type { FastifyInstance } from 'fastify';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { getPersonalManifest, getPopularManifest } from './manifests.ts';
@@ -17,23 +16,23 @@ function buildManifestResponse(manifest: Manifest, knownVersion: string | undefi
 
 export function registerTuneLibraryRoutes(
   server: FastifyInstance,
-  { database }: ServerContext,
+  { reader }: ServerContext,
 ): void {
-  registerEndpoint(server, getPopularManifestEndpoint, async ({ userId, query }) => {
-    const manifest = await runTransactionAsUser(database, userId, getPopularManifest);
+  registerEndpoint(server, getPopularManifestEndpoint, async ({ query }) => {
+    const manifest = await reader.readAsGuest(getPopularManifest);
     return buildManifestResponse(manifest, query.knownVersion);
   });
 
   registerEndpoint(server, getPersonalManifestEndpoint, async ({ userId, query }) => {
-    const manifest = await runTransactionAsUser(database, userId, (transaction) =>
-      getPersonalManifest(transaction, userId),
+    const manifest = await reader.readAsUser(userId, (connection) =>
+      getPersonalManifest(connection, userId),
     );
     return buildManifestResponse(manifest, query.knownVersion);
   });
 
-  registerEndpoint(server, downloadLibraryTunesEndpoint, ({ userId, body }) =>
-    runTransactionAsUser(database, userId, async (transaction) => ({
-      tunes: await listLibraryTunes(transaction, body.selections),
+  registerEndpoint(server, downloadLibraryTunesEndpoint, ({ body }) =>
+    reader.readAsGuest(async (connection) => ({
+      tunes: await listLibraryTunes(connection, body.selections),
     })),
   );
 }

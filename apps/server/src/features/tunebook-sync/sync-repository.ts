@@ -1,6 +1,6 @@
 import type { SyncState } from '@tune-tracker/core/api/tunebook-sync.ts';
 import { sql, type Insertable, type NotNull, type Selectable, type Updateable } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 import type { CatalogTables } from '../../database/tables/catalog-tables.ts';
 import { getOwnUser } from '../accounts/account-repository.ts';
 import { lockUserTunes } from '../user-tunes/user-tune-repository.ts';
@@ -94,16 +94,13 @@ export async function listPendingArchiveTuneIds(
   return rows.map(({ archiveTuneId }) => archiveTuneId);
 }
 
-export async function getSyncState(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<SyncState> {
-  const { archiveMemberId, lastSyncAt } = await getOwnUser(transaction);
+export async function getSyncState(database: Database, userId: string): Promise<SyncState> {
+  const { archiveMemberId, lastSyncAt } = await getOwnUser(database, userId);
   const pendingNotationCount = sql<number>`case when phase <> 'notation' then 0 else (
     select count(*) from user_tunes join tunes on tunes.id = tune_id
     where user_id = ${userId} and is_notation_pending
   ) end`;
-  const sync = await transaction
+  const sync = await database
     .selectFrom('tunebookSyncs')
     .select(['id', 'memberId', 'status', 'phase', 'errorCode'])
     .select(['tuneCount', 'addedCount', 'existingCount', 'remainingCount', 'notationCount'])

@@ -13,7 +13,7 @@ import { startSync } from './start-sync.ts';
 import { deleteSync, getSyncState } from './sync-repository.ts';
 
 export function registerTunebookSyncRoutes(server: FastifyInstance, context: ServerContext): void {
-  const { database, monitoring, tuneArchive } = context;
+  const { database, reader, monitoring, tuneArchive } = context;
 
   registerEndpoint(
     server,
@@ -36,7 +36,7 @@ export function registerTunebookSyncRoutes(server: FastifyInstance, context: Ser
   );
 
   registerEndpoint(server, getSyncStateEndpoint, ({ userId }) =>
-    runTransactionAsUser(database, userId, (transaction) => getSyncState(transaction, userId)),
+    reader.readAsUser(userId, (connection) => getSyncState(connection, userId)),
   );
 
   registerEndpoint(server, stopSyncEndpoint, async ({ userId }) => {

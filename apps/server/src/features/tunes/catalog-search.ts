@@ -8,8 +8,7 @@ import {
   MAX_SEARCH_RESULT_COUNT,
   TuneSearchIndex,
 } from '@tune-tracker/core/tunes/tune-search-index.ts';
-import type { Database } from '../../database/connection.ts';
-import { runTransactionAsUser } from '../../database/transactions.ts';
+import type { DatabaseReader } from '../../database/reader.ts';
 import { getSearchRanking, listChangedTunes, type SearchedTune } from './search-repository.ts';
 
 /** Bounds the time for which indexing blocks other requests. */
@@ -17,14 +16,14 @@ const PAGE_ROW_COUNT = 500;
 
 /** This process's index of the catalogue's names. Each search first reads the changed tunes. */
 export class CatalogSearch {
-  private readonly database: Database;
+  private readonly reader: DatabaseReader;
   private readonly index = new TuneSearchIndex<SearchedTune>();
   private revision = 0;
   private lastRefresh = Promise.resolve();
   private queuedRefresh: Promise<void> | undefined;
 
-  constructor(database: Database) {
-    this.database = database;
+  constructor(reader: DatabaseReader) {
+    this.reader = reader;
   }
 
   async searchTunes(query: string, userId: string | null): Promise<TuneMatch<SearchedTune>[]> {
@@ -54,13 +53,15 @@ export class CatalogSearch {
   }
 
   private loadRanking(userId: string, tuneIds?: string[]): Promise<SearchRanking> {
-    return runTransactionAsUser(this.database, userId, (transaction) =>
-      getSearchRanking(transaction, userId, tuneIds),
+    return this.reader.readAsUser(userId, (connection) =>
+      getSearchRanking(connection, userId, tuneIds),
     );
   }
 
   private async indexChangedTunes(): Promise<void> {
-    const changedTunes = await listChangedTunes(this.database, this.revision, PAGE_ROW_COUNT);
+    const changedTunes = await this.reader.readAsGuest((connection) =>
+      listChangedTunes(connection, this.revision, PAGE_ROW_COUNT),
+    );
     for (const { revision, mergedTuneIds, ...tune } of changedTunes) {
       for (const mergedTuneId of mergedTuneIds) this.index.deleteTune(mergedTuneId);
       this.index.setTune(tune);

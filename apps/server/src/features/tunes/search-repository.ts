@@ -2,7 +2,7 @@ import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
 import type { SearchRanking } from '@tune-tracker/core/tunes/tune-ranking.ts';
 import type { SearchableTune } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import { sql } from 'kysely';
-import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+import type { Database } from '../../database/connection.ts';
 
 /** Keeps the cost of a broad search independent of a session's history. */
 const RANKED_TUNES_PER_SESSION = 100;
@@ -30,13 +30,13 @@ export function listChangedTunes(
     )
     .where('revision', '>', revision)
     .orderBy('revision')
-    .limit(limit)
+    .limit(sql.lit(limit))
     .execute();
 }
 
 /** Covers `tuneIds`, or else the user's list and the most played tunes of each of their sessions. */
 export async function getSearchRanking(
-  transaction: DatabaseTransaction,
+  database: Database,
   userId: string,
   tuneIds?: string[],
 ): Promise<SearchRanking> {
@@ -54,13 +54,13 @@ export async function getSearchRanking(
           from regulars cross join lateral (
             select tune_id, play_count from session_tune_totals
             where session_id = regulars.session_id and ${tuneFilter}
-            order by play_count desc limit ${RANKED_TUNES_PER_SESSION}
+            order by play_count desc limit ${sql.lit(RANKED_TUNES_PER_SESSION)}
           ) as session_totals
           where user_id = ${userId}
           group by tune_id
         ) as totals
       ) as "playCounts"
-  `.execute(transaction.withoutPlugins());
+  `.execute(database.withoutPlugins());
   return {
     ownTuneIds: new Set(rows[0]?.ownTuneIds),
     playCountByTuneId: new Map(rows[0]?.playCounts),

@@ -17,7 +17,7 @@ export async function registerTuneRoutes(
   server: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
-  const catalogSearch = new CatalogSearch(context.database);
+  const catalogSearch = new CatalogSearch(context.reader);
   await catalogSearch.refreshIndex();
   // Without this, the first search after an import would wait for the indexing.
   context.notifications.onNotification('catalog_changed', () => {

@@ -1,16 +1,13 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { Tune } from '@tune-tracker/core/api/tunes.ts';
 import { ArchiveUnavailableError } from '../../adapters/tune-archive/tune-archive.ts';
-import { runTransactionAsUser } from '../../database/transactions.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { cacheArchiveTune } from './cache-archive-tune.ts';
 import { deriveTuneId } from './catalog-ids.ts';
 import { findTune, type StoredTune } from './tune-repository.ts';
 
 function findPublicTune(context: ServerContext, tuneId: string): Promise<StoredTune | undefined> {
-  return runTransactionAsUser(context.database, null, (transaction) =>
-    findTune(transaction, tuneId),
-  );
+  return context.reader.readAsGuest((connection) => findTune(connection, tuneId));
 }
 
 async function fetchArchiveTune(context: ServerContext, archiveTuneId: number): Promise<Tune> {

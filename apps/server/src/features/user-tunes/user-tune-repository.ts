@@ -1,6 +1,6 @@
 import type { UserTune } from '@tune-tracker/core/api/user-tunes.ts';
 import { sql, type Selectable } from 'kysely';
-import type { DatabaseTransaction } from '../../database/connection.ts';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 import type { UserTuneTables } from '../../database/tables/user-tune-tables.ts';
 import { formatTimestamp } from '../../database/timestamps.ts';
 
@@ -38,11 +38,11 @@ const ADDED_AT_TEXT = formatTimestamp('addedAt');
 
 /** Returns the whole list, or only its tunes among `tuneIds`. */
 export function listUserTunes(
-  transaction: DatabaseTransaction,
+  database: Database,
   userId: string,
   tuneIds?: string[],
 ): Promise<UserTune[]> {
-  let query = transaction
+  let query = database
     .selectFrom('userTunes')
     .innerJoin('tunes', 'tunes.id', 'userTunes.tuneId')
     .select(['id', 'archiveTuneId', 'name', 'type', DISPLAYED_KEY.as('key')])

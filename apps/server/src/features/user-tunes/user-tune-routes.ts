@@ -11,11 +11,11 @@ import { listUserTunes } from './user-tune-repository.ts';
 
 export function registerUserTuneRoutes(
   server: FastifyInstance,
-  { database, clock }: ServerContext,
+  { database, reader, clock }: ServerContext,
 ): void {
   registerEndpoint(server, listUserTunesEndpoint, ({ userId }) =>
-    runTransactionAsUser(database, userId, async (transaction) => ({
-      tunes: await listUserTunes(transaction, userId),
+    reader.readAsUser(userId, async (connection) => ({
+      tunes: await listUserTunes(connection, userId),
     })),
   );
 
