@@ -8,6 +8,7 @@ import { createDatabase, type Database } from '@tune-tracker/server/database/con
 import { migrateDatabase } from '@tune-tracker/server/database/migrate.ts';
 import { createDatabaseReader, type DatabaseReader } from '@tune-tracker/server/database/reader.ts';
 import type { PlaceSearch } from '@tune-tracker/server/features/places/place-search.ts';
+import { MatcherService } from '@tune-tracker/server/features/recognition/matcher-service.ts';
 import type { ServerDependencies } from '@tune-tracker/server/server-context.ts';
 import type { FastifyInstance } from 'fastify';
 import { seedDemoCatalog } from './demo/seed-demo-catalog.ts';
@@ -64,6 +65,7 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
     config,
     database,
     reader,
+    matcher: new MatcherService(databaseUrl),
     clock,
     mailer: options.mailer ?? consoleMailer,
     monitoring: options.monitoring ?? disabledMonitoring,

@@ -36,12 +36,12 @@ const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 /** Below this size, compression costs more time than it saves. */
 const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
+/** Up to this size, compression takes less time than handing it to the thread pool. */
+const SYNCHRONOUS_COMPRESSION_MAX_BYTES = 64 * 1024;
 
 type RegisterFeature = (server: FastifyInstance, context: ServerContext) => Promise<void> | void;
 
 const FEATURES: RegisterFeature[] = [
-  // First, so that its worker thread builds its index while the others start.
-  registerRecognitionRoutes,
   registerHealthRoute,
   registerAuthRoutes,
   registerAccountRoutes,
@@ -54,6 +54,7 @@ const FEATURES: RegisterFeature[] = [
   registerPlaceRoutes,
   registerLiveLogRoutes,
   registerInsightRoutes,
+  registerRecognitionRoutes,
   registerCloseStaleNightsJob,
   registerDeleteExpiredCredentialsJob,
   registerEraseFormerAuthorsJob,
@@ -84,6 +85,7 @@ async function createHttpServer(dependencies: ServerDependencies): Promise<Fasti
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESSION_THRESHOLD_BYTES,
+    syncThreshold: SYNCHRONOUS_COMPRESSION_MAX_BYTES,
     zlibOptions: { level: constants.Z_BEST_SPEED },
     globalDecompression: false,
   });

@@ -1,45 +1,17 @@
-import closeWithGrace from 'close-with-grace';
-import { systemClock } from './adapters/clock.ts';
-import { createSmtpMailer } from './adapters/mailer.ts';
-import { createSentryMonitoring } from './adapters/monitoring.ts';
-import { createTuneArchiveClient } from './adapters/tune-archive/tune-archive-client.ts';
-import { buildServer } from './build-server.ts';
 import { runCommand } from './cli/run-command.ts';
 import { readConfig } from './config.ts';
 import { createDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import { createDatabaseReader } from './database/reader.ts';
-import { startLoadingBundledTowns } from './features/places/bundled-towns.ts';
-import { createPostgresPlaceSearch } from './features/places/postgres-place-search.ts';
-
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+import { MatcherService } from './features/recognition/matcher-service.ts';
 
 await runCommand(async () => {
   const config = readConfig(process.env);
-  const monitoring = createSentryMonitoring(config.SENTRY_DSN);
   const migrationDatabase = createDatabase(config.DATABASE_URL);
   await migrateDatabase(migrationDatabase);
   await migrationDatabase.destroy();
 
-  const database = createDatabase(config.DATABASE_URL, { queryTimeoutMs: config.QUERY_TIMEOUT_MS });
-  const reader = createDatabaseReader(config.DATABASE_URL, config.QUERY_TIMEOUT_MS);
-  const server = await buildServer({
-    config,
-    database,
-    reader,
-    monitoring,
-    clock: systemClock,
-    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    placeSearch: createPostgresPlaceSearch(reader),
-    tuneArchive: createTuneArchiveClient(config, database),
-    logStream: process.stdout,
-  });
-  startLoadingBundledTowns(server, database);
-
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
-    if (err) server.log.error({ err }, 'Shutting down after an uncaught error');
-    else server.log.info({ signal }, 'Shutting down');
-    await server.close();
-  });
-  await server.listen({ host: config.HOST, port: config.PORT });
+  // The matcher's thread builds its index while this thread loads the rest, which takes seconds.
+  const matcher = new MatcherService(config.DATABASE_URL);
+  const { runServer } = await import('./run-server.ts');
+  await runServer(config, matcher);
 });

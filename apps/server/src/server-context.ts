@@ -8,13 +8,15 @@ import type { Database } from './database/connection.ts';
 import type { NotificationListener } from './database/notifications.ts';
 import type { DatabaseReader } from './database/reader.ts';
 import type { PlaceSearch } from './features/places/place-search.ts';
+import type { MatcherService } from './features/recognition/matcher-service.ts';
 
 /** What an entry point passes to buildServer. */
 export interface ServerDependencies {
   config: Config;
-  /** Already migrated. Closing the server closes it and `reader`. */
+  /** Already migrated. Closing the server closes it, `reader` and `matcher`. */
   database: Database;
   reader: DatabaseReader;
+  matcher: MatcherService;
   clock: Clock;
   mailer: Mailer;
   monitoring: Monitoring;

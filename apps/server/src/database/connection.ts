@@ -16,10 +16,16 @@ export const CONNECTION_OPTIONS = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+const SMALLINT_ARRAY_TYPE_ID = 1005;
+
 const typeParsers = new pg.TypeOverrides();
 // By default pg turns a date into local midnight, and a count into a string.
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+// JSON.parse reads a pitch signature, "{2,-1}", several times faster than pg's array parser.
+typeParsers.setTypeParser(SMALLINT_ARRAY_TYPE_ID, (text): unknown =>
+  JSON.parse(`[${text.slice(1, -1)}]`),
+);
 
 /**
  * An "error" event without a listener would end the process. A lost connection also rejects its

@@ -1,4 +1,4 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { afterEach, expect, test } from '@jest/globals';
 import { setUpTestDatabase } from '../../../../../test/support/test-database.ts';
 import { waitUntil } from '../../../../../test/support/wait-until.ts';
 import { MatcherService, MAX_PENDING_MATCH_COUNT } from './matcher-service.ts';
@@ -13,7 +13,7 @@ afterEach(() => matcher.close());
 const renameTable = (name, newName) => database.schema.alterTable(name).renameTo(newName).execute();
 
 test('refuses a match past the pending limit before any accepted one finishes', async () => {
-  matcher = new MatcherService(databaseUrl, { error: jest.fn() });
+  matcher = new MatcherService(databaseUrl);
 
   const matches = Array.from({ length: MAX_PENDING_MATCH_COUNT + 1 }, () =>
     matcher.matchFeatures(FEATURES),
@@ -28,7 +28,7 @@ test('refuses a match past the pending limit before any accepted one finishes', 
 
 test('answers 503 while the catalogue cannot be read, and recovers afterwards', async () => {
   await renameTable('settings', 'renamed_settings');
-  matcher = new MatcherService(databaseUrl, { error: jest.fn() });
+  matcher = new MatcherService(databaseUrl);
   await expect(matcher.matchFeatures(FEATURES)).rejects.toMatchObject({ statusCode: 503 });
 
   await renameTable('renamed_settings', 'settings');

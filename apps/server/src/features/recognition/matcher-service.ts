@@ -1,8 +1,8 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { MatchCandidate } from '@tune-tracker/core/recognition/candidates.ts';
 import type { TuneFeatures } from '@tune-tracker/core/recognition/tune-features.ts';
-import type { FastifyBaseLogger } from 'fastify';
 import { Piscina } from 'piscina';
 import type * as matcherWorker from './matcher-worker.ts';
 
@@ -13,10 +13,12 @@ const MIN_REFRESH_PAUSE_MS = 1_000;
 const REFRESH_PAUSE_MS_PER_SETTING = 0.25;
 
 type WorkerTasks = typeof matcherWorker;
-type ErrorLogger = Pick<FastifyBaseLogger, 'error'>;
 
-/** Runs the matcher and holds its index in a worker thread, away from the event loop. */
-export class MatcherService {
+/**
+ * Runs the matcher and holds its index in a worker thread, away from the event loop. It emits
+ * "failure" when the worker crashes or a rebuild fails, and recovers from both.
+ */
+export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> {
   private readonly pool = new Piscina({
     filename: new URL('./matcher-worker.ts', import.meta.url).href,
     minThreads: 1,
@@ -28,17 +30,16 @@ export class MatcherService {
     resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
   private readonly databaseUrl: string;
-  private readonly logger: ErrorLogger;
   private readonly firstBuild = Promise.withResolvers<undefined>();
   private pendingMatchCount = 0;
   private isIndexStale = false;
   private isRefreshing = false;
   private isClosed = false;
 
-  constructor(databaseUrl: string, logger: ErrorLogger) {
+  constructor(databaseUrl: string) {
+    super();
     this.databaseUrl = databaseUrl;
-    this.logger = logger;
-    this.pool.on('error', (error) => logger.error({ err: error }, 'Matcher worker failed'));
+    this.pool.on('error', (error) => this.emit('failure', error));
     this.invalidateIndex();
   }
 
@@ -100,7 +101,7 @@ export class MatcherService {
       return await this.runTask('refreshIndex', this.databaseUrl);
     } catch (error) {
       this.isIndexStale = true;
-      if (!this.isClosed) this.logger.error({ err: error }, 'Tune index rebuild failed');
+      if (!this.isClosed) this.emit('failure', error);
       return 0;
     }
   }

@@ -21,10 +21,10 @@ export async function listChangedSettings(
   database: Database,
   revision: number,
 ): Promise<ChangedSetting[]> {
-  // JSON.parse is several times faster than pg's array parser, and CamelCasePlugin would copy each array.
+  // CamelCasePlugin would copy each signature.
   const { rows } = await sql<ChangedSetting>`
     select settings.id as "settingId", tune_id as "tuneId", revision,
-      to_json(pitch_signature) as "pitchSignature", first_pitch as "firstPitch"
+      pitch_signature as "pitchSignature", first_pitch as "firstPitch"
     from (
       select id, revision from tunes
       where revision > ${revision} and exists (select from settings where tune_id = tunes.id)

@@ -4,7 +4,6 @@ import { ATTEMPT_SECONDS } from '@tune-tracker/core/recognition/stop-rule.ts';
 import type { FastifyInstance } from 'fastify';
 import { registerEndpoint } from '../../http/register-endpoint.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { MatcherService } from './matcher-service.ts';
 import { listTuneCandidates } from './recognition-repository.ts';
 
 /** Holds the largest features that the schema accepts. */
@@ -17,9 +16,9 @@ export const MATCHES_PER_MINUTE =
 
 export function registerRecognitionRoutes(
   server: FastifyInstance,
-  { config, reader, notifications }: ServerContext,
+  { matcher, reader, notifications }: ServerContext,
 ): void {
-  const matcher = new MatcherService(config.DATABASE_URL, server.log);
+  matcher.on('failure', (error) => server.log.error({ err: error }, 'Matcher failed'));
   notifications.onNotification('catalog_changed', () => matcher.invalidateIndex());
   notifications.onReconnect(() => matcher.invalidateIndex());
   server.addHook('onClose', () => matcher.close());

@@ -80,17 +80,16 @@ export function listSessionTunes(
 
 type SettingRow = Omit<LibraryTune['settings'][number], 'pitchSignature'> & {
   tuneId: string;
-  intervalsJson: string;
+  pitchSignature: number[];
 };
 
 async function listSelectedSettings(
   database: Database,
   selections: TuneSelection[],
 ): Promise<SettingRow[]> {
-  // The intervals are read as text, because JSON.parse is several times faster than pg's array parser.
   const { rows } = await sql<SettingRow>`
     select tune_id, index, id, archive_setting_id, key, meter, abc, submitted_by, first_pitch,
-           to_json(pitch_signature)::text as intervals_json
+           pitch_signature
     from json_to_recordset(${JSON.stringify(selections)})
       as selection("tuneId" uuid, "settingLimit" integer, "preferredSettingId" uuid)
     cross join lateral (
@@ -118,11 +117,9 @@ export async function listLibraryTunes(
 
   return tunes.map((tune) => ({
     ...tune,
-    settings: (settingsByTuneId.get(tune.id) ?? []).map(
-      ({ tuneId, intervalsJson, ...setting }) => ({
-        ...setting,
-        pitchSignature: encodePitchSignature(JSON.parse(intervalsJson) as number[]),
-      }),
-    ),
+    settings: (settingsByTuneId.get(tune.id) ?? []).map(({ tuneId, ...setting }) => ({
+      ...setting,
+      pitchSignature: encodePitchSignature(setting.pitchSignature),
+    })),
   }));
 }
