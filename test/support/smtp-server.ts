@@ -16,6 +16,8 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    // The default pause of 100 ms detects spam, and would count in the API benchmark.
+    greetingDelay: 0,
     closeTimeout: 1,
     onData(stream, { envelope }, callback) {
       readText(stream).then((text) => {
