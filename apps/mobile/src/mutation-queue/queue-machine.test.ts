@@ -136,7 +136,7 @@ describe('delivery', () => {
     const handleRequest = jest.fn().mockRejectedValue(error);
     const { enqueueIds, listStatuses } = startQueue({ handleRequest });
     enqueueIds('first');
-    await runQueue(3_600_000);
+    await runQueue(HOUR_MS);
 
     handleRequest.mockResolvedValue(undefined);
     await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
@@ -199,7 +199,7 @@ describe('delivery', () => {
     expect(listStatuses()).toEqual(['acknowledged']);
   });
 
-  test('continues when a stuck mutation is discarded', async () => {
+  test('ends a backoff when the stuck mutation is discarded', async () => {
     const { actor, enqueueIds, requests } = startQueue({
       handleRequest: jest.fn().mockRejectedValueOnce(new UnreachableError()),
     });
@@ -207,9 +207,21 @@ describe('delivery', () => {
     await runQueue();
 
     actor.send({ type: 'REMOVE', clientIds: ['stuck'] });
-    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+    await runQueue();
 
     expect(requests).toEqual([['stuck'], ['second']]);
+  });
+
+  test('resets failureCount when the stuck mutation is discarded', async () => {
+    const { actor, enqueueIds } = startQueue({
+      handleRequest: jest.fn().mockRejectedValue(new ApiError('INTERNAL_ERROR', '500')),
+    });
+    enqueueIds('stuck');
+    await runQueue(LONGER_THAN_ANY_BACKOFF_MS);
+
+    actor.send({ type: 'REMOVE', clientIds: ['stuck'] });
+
+    expect(actor.getSnapshot().context.failureCount).toBe(0);
   });
 
   test.each([

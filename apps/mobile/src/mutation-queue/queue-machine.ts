@@ -7,6 +7,7 @@ import {
   createQueueState,
   insertMutations,
   isAuthTokenRejection,
+  isBatchRemoved,
   isPermanentRejection,
   isUnexpectedError,
   rejectBatch,
@@ -184,6 +185,11 @@ function createQueueMachine<Mutation extends QueuedMutation, Result>(
           },
           backoff: {
             entry: assign({ failureCount: ({ context }) => context.failureCount + 1 }),
+            always: {
+              guard: ({ context }) => isBatchRemoved(context),
+              target: 'idle',
+              actions: assign({ failureCount: 0 }),
+            },
             after: { retryDelay: 'idle' },
             on: { RECONNECTED: 'idle', RETRY: 'idle' },
           },

@@ -12,9 +12,11 @@ export interface QueueState<Mutation, Result> extends QueueOptions<Mutation, Res
   lastEnqueued: Mutation | undefined;
   hasStorageFailed: boolean;
   apiClient: ApiClient | null;
-  /** The mutations of the request in flight. */
+  /** The mutations of the last request. */
   batch: Mutation[];
+  /** Below `definition.batchSize` while a rejected batch is being split. */
   batchSize: number;
+  /** Consecutive requests that got no answer, a 429 or a 5xx. */
   failureCount: number;
   /** Limits the reports to one for each series of failed requests. */
   hasReportedSendError: boolean;
@@ -130,6 +132,15 @@ export async function sendBatch<Mutation, Result>({
     throw new Error(`Cannot send without an apiClient and a batch: queue=${definition.name}`);
   }
   return definition.sendMutations(apiClient, [firstMutation, ...otherMutations]);
+}
+
+/** True when every mutation of the last request has been removed from the queue. */
+export function isBatchRemoved<Mutation extends QueuedMutation, Result>({
+  items,
+  batch,
+}: QueueState<Mutation, Result>): boolean {
+  const clientIds = new Set(batch.map(({ clientId }) => clientId));
+  return !items.some(({ mutation }) => clientIds.has(mutation.clientId));
 }
 
 function settleBatch<Mutation extends QueuedMutation, Result>(
