@@ -25,11 +25,10 @@ import { invalidatePlayStatistics } from '../../insights/invalidate-play-statist
 import { SessionTuneRow } from '../../insights/session-tune-row.tsx';
 import { useSessionTunes, type RankedTune } from '../../insights/use-session-tunes.ts';
 import { NightRow } from '../../live-log/night-row.tsx';
-import { useSessionNights } from '../../live-log/use-session-nights.ts';
 import { RegularRow } from './regular-row.tsx';
 import { SessionOverview } from './session-overview.tsx';
 import { TAB_NAMES, TabStatus, type TabName } from './tab-status.tsx';
-import { useRegulars } from './use-regulars.ts';
+import { useSessionPages } from './use-session-pages.ts';
 
 const REFRESHED_ENDPOINTS = [
   getSessionEndpoint,
@@ -64,8 +63,8 @@ export function SessionDetailList({
   const [tabName, setTabName] = useState<TabName>('tunes');
   const queryByTab = {
     tunes: useSessionTunes(session.id),
-    regulars: useRegulars(session.id),
-    nights: useSessionNights(session.id),
+    regulars: useSessionPages(listRegularsEndpoint, session.id, (page) => page.regulars),
+    nights: useSessionPages(listNightsEndpoint, session.id, (page) => page.nights),
   };
   const query = queryByTab[tabName];
   const refreshControl = useRefreshControl(() =>
