@@ -23,6 +23,11 @@ export function getLocalEpochDay(instantMs: number, utcOffsetMinutes: number): n
   return Math.floor((instantMs + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
 }
 
+/** Returns the "HH:mm" that a clock at `utcOffsetMinutes` shows at `instantMs`. */
+export function formatClockTime(instantMs: number, utcOffsetMinutes: number): string {
+  return new Date(instantMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+}
+
 /** 0 is Sunday. */
 export function getWeekday(epochDay: number): number {
   const remainder = (epochDay - FIRST_MONDAY_EPOCH_DAY + 1) % DAYS_PER_WEEK;

@@ -1,6 +1,6 @@
 import type { PublicUser } from '@tune-tracker/core/api/accounts.ts';
 import type { Entry, Night, NightSummary, TuneSet } from '@tune-tracker/core/api/nights.ts';
-import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
+import { formatClockTime } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { getClosingTime } from '@tune-tracker/core/live-log/night-rules.ts';
 import { listPlayedSets } from '@tune-tracker/core/live-log/ordering.ts';
 import type { Localization } from '../../i18n/localization.ts';
@@ -24,11 +24,10 @@ export function formatAuthor({ formatMessage }: Localization, author: PublicUser
 
 /** "21:34", in the session's time zone. */
 export function formatNightTime(night: Night, instant: Date | string): string {
-  const localMs = new Date(instant).getTime() + night.utcOffsetMinutes * MINUTE_MS;
-  return new Date(localMs).toISOString().slice(11, 16);
+  return formatClockTime(new Date(instant).getTime(), night.utcOffsetMinutes);
 }
 
-/** Null for something that was added after the night closed, whose time says nothing. */
+/** Null when `instant` is after the close, because it is then the time of an edit. */
 export function formatPlayedTime(night: Night, instant: string): string | null {
   return new Date(instant) > getClosingTime(night) ? null : formatNightTime(night, instant);
 }

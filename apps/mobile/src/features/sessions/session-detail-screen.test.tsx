@@ -4,8 +4,11 @@ import { renderApp } from '../../../../../test/app/render-app.tsx';
 import { startServer } from '../../../../../test/app/start-server.ts';
 import { addRegular, createSession } from '../../../../../test/support/factories/sessions.ts';
 
-async function openSession(role: 'player' | 'regular' | 'creator', overrides = {}) {
-  const server = await startServer({ seed: 'none', now: '2027-01-08T12:00:00Z' });
+async function openSession(
+  role: 'player' | 'regular' | 'creator',
+  { now = '2027-01-08T12:00:00Z', ...overrides } = {},
+) {
+  const server = await startServer({ seed: 'none', now });
   const user = await server.signInUser({ displayName: 'Orla Keane' });
   const creatorOverride = role === 'creator' ? { createdBy: user.id } : {};
   const session = await createSession(server.database, { ...creatorOverride, ...overrides });
@@ -77,7 +80,26 @@ test('cancelling the next date shows the date after it', async () => {
   await phone.pressControl('Close');
 
   expect(await phone.findByText(/^Next: Thu 21 Jan at 21:30/)).toBeOnTheScreen();
-  expect(phone.getByText('Cancelled: Thu 14 Jan')).toBeOnTheScreen();
+});
+
+test('names a cancelled date that precedes the next one', async () => {
+  const { phone } = await openSession('player', { cancelledDates: ['2027-01-14'] });
+
+  expect(await phone.findByText('Cancelled: Thu 14 Jan')).toBeOnTheScreen();
+});
+
+test('the creator can reinstate the venue’s current date from a time zone that is a day ahead', async () => {
+  const { phone } = await openSession('creator', {
+    now: '2027-01-07T20:00:00-11:00',
+    timezone: 'Pacific/Pago_Pago',
+    cancelledDates: ['2027-01-07'],
+  });
+
+  await phone.pressControl('Dates');
+
+  expect(
+    await phone.findByRole('button', { name: 'Reinstate: Thursday 7 January 2027' }),
+  ).toBeOnTheScreen();
 });
 
 test('the creator can restore an archived session', async () => {

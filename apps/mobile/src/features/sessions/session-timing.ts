@@ -6,9 +6,9 @@ import {
 import type { Session } from '@tune-tracker/core/api/sessions.ts';
 import {
   DAYS_PER_WEEK,
+  formatClockTime,
   getLocalEpochDay,
   HOUR_MS,
-  MINUTE_MS,
   parseEpochDay,
 } from '@tune-tracker/core/calendar/epoch-day.ts';
 
@@ -25,7 +25,7 @@ export interface SessionTiming extends Occurrence {
   localTime: string;
 }
 
-export function hasEnded({ startsAt }: Occurrence, now: Date): boolean {
+function hasEnded({ startsAt }: Occurrence, now: Date): boolean {
   return Date.parse(startsAt) + OCCURRENCE_DURATION_MS <= now.getTime();
 }
 
@@ -47,18 +47,29 @@ export function getSessionTiming(
     daysAway,
     isWithinWeek: daysAway < DAYS_PER_WEEK,
     isTonight: getLocalEpochDay(startMs - DAY_END_HOUR * HOUR_MS, utcOffsetMinutes) <= today,
-    localTime: new Date(startMs + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16),
+    localTime: formatClockTime(startMs, utcOffsetMinutes),
   };
 }
 
-/** The cancelled dates from today until the next occurrence, on which a player might turn up. */
+/** The cancelled dates from today on, in the session's time zone. */
+function listUpcomingCancellations(session: Session, timing: SessionTiming): string[] {
+  const today = parseEpochDay(timing.date) - timing.daysAway;
+  return session.cancelledDates.filter((date) => parseEpochDay(date) >= today);
+}
+
+/** The cancelled dates from today until the next occurrence. */
 export function listImminentCancellations(
   session: Session,
   timing: SessionTiming | null,
 ): string[] {
   if (timing === null) return [];
-  const today = parseEpochDay(timing.date) - timing.daysAway;
-  return session.cancelledDates.filter(
-    (date) => parseEpochDay(date) >= today && date < timing.date,
-  );
+  return listUpcomingCancellations(session, timing).filter((date) => date < timing.date);
+}
+
+/** Soonest first, with the cancelled dates among them. */
+export function listUpcomingDates(session: Session, now: Date): string[] {
+  const timing = getSessionTiming(session, now);
+  if (timing === null) return [];
+  const dates = session.occurrences.map(({ date }) => date).filter((date) => date >= timing.date);
+  return [...dates, ...listUpcomingCancellations(session, timing)].sort();
 }
