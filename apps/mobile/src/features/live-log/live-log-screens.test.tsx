@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
+import { waitFor } from '@testing-library/react-native';
 import { logDemoTune, postMutation } from '../../../../../dev/harness/night-client.ts';
 import { getDemoTuneId } from '../../../../../dev/server/demo/seed-demo-catalog.ts';
+import { registerCleanup } from '../../../../../test/app/cleanup.ts';
 import {
   listEntryNames,
   logTunes,
+  logTypedName,
+  openSessionAsRegular,
   pickTune,
   startNightServer,
+  startSessionServer,
 } from '../../../../../test/app/live-log-phone.ts';
 import { renderApp } from '../../../../../test/app/render-app.tsx';
 import { createNight } from '../../../../../test/support/factories/nights.ts';
@@ -23,7 +28,73 @@ async function startNightWithEntries(entries) {
   return { ...fixture, endNight };
 }
 
+describe('the button that opens Live log', () => {
+  async function returnToForeground(phone) {
+    await phone.setAppState('background');
+    await phone.setAppState('active');
+  }
+
+  test('leads back to a night that was started offline, after Stop logging', async () => {
+    const fixture = await startSessionServer();
+    const phone = await openSessionAsRegular(fixture, fixture.opener);
+    await phone.setNetworkState('offline');
+    await phone.pressControl('Start tonight');
+    await logTypedName(phone, 'Only tune');
+    await phone.pressControl('More actions');
+    await phone.pressControl(/^Stop logging/);
+
+    await phone.pressControl(/ tonight$/);
+
+    await phone.findByText('Add tune');
+    expect(listEntryNames(phone)).toEqual(['Only tune']);
+  });
+
+  test('omits the cached participant count while offline', async () => {
+    const { server, sessionId, opener, openLiveLog } = await startNightServer();
+    const openerPhone = await openLiveLog(opener);
+    await openerPhone.findByText(/^1 logging/);
+    const phone = await renderApp(server, { path: `/sessions/${sessionId}` });
+    await phone.findByText('Watch tonight · 1 logging');
+
+    await phone.setNetworkState('offline');
+
+    expect(await phone.findByText('Watch tonight')).toBeOnTheScreen();
+  });
+
+  test('does not repeat an interrupted offer to start when the other player’s night ends', async () => {
+    const { server, sessionId, opener } = await startSessionServer();
+    const nightId = randomUUID();
+    const user = await server.signInUser();
+    const phone = await renderApp(server, { user, path: `/sessions/${sessionId}` });
+    await phone.pressControl('Start tonight');
+    await phone.findByText('Regulars start the night');
+    await postMutation(server, opener, { type: 'startNight', sessionId, nightId });
+    await returnToForeground(phone);
+    await phone.pressControl('Join tonight');
+
+    await postMutation(server, opener, { type: 'endNight', nightId });
+
+    await phone.findByText(/^This night ended at/, { includeHiddenElements: true });
+    expect(phone.queryByText('Regulars start the night')).toBeNull();
+  });
+});
+
 describe('Live log', () => {
+  test('does not make the session’s screen under it refetch its nights', async () => {
+    const fixture = await startNightServer();
+    const phone = await openSessionAsRegular(fixture, fixture.opener);
+    await phone.pressControl('Join tonight');
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+    registerCleanup(() => fetchSpy.mockRestore());
+
+    await logTypedName(phone, 'Only tune');
+
+    const queueKey = `live-log-queue:${fixture.opener.id}`;
+    await waitFor(() => expect(JSON.parse(phone.getStoredItems().get(queueKey)).value).toEqual([]));
+    const urls = fetchSpy.mock.calls.map(([url]) => url);
+    expect(urls.filter((url) => url.endsWith('/nights'))).toEqual([]);
+  });
+
   test('logs the tune that is usually next in two taps', async () => {
     const { server, sessionId, opener, openLiveLog } = await startNightWithEntries([
       ['opener', 'The Kesh'],

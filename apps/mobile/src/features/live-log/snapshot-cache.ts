@@ -44,6 +44,11 @@ export function useSnapshotQuery(
   });
 }
 
+/** Follows the cached snapshot of `nightId`, and never requests one. */
+export function useCachedSnapshot(nightId: string | null): Night | undefined {
+  return useSnapshotQuery(nightId ?? '', { enabled: false }).data;
+}
+
 /** Returns a function that caches a snapshot, unless a newer one is cached. */
 export function useStoreSnapshot(): (snapshot: Night) => void {
   const queryClient = useQueryClient();

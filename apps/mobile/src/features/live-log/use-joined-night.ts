@@ -7,7 +7,7 @@ import { useApiClient } from '../../api/api-context.tsx';
 import { readStoredValue, writeStoredValue } from '../../storage/stored-value.ts';
 import { getJoinedNightFormat } from './joined-night-format.ts';
 import { resolveNightId, type LiveLogItem } from './queue/live-log-queue.ts';
-import { useSnapshotQuery, useStoreSnapshot } from './snapshot-cache.ts';
+import { useCachedSnapshot, useStoreSnapshot } from './snapshot-cache.ts';
 
 export interface JoinedNight {
   /** The night that the user last started or joined, which may have closed since. */
@@ -31,7 +31,7 @@ export function useJoinedNight(items: LiveLogItem[]): JoinedNight {
   const isLoaded = selection?.userId === userId;
   const nightId =
     isLoaded && selection.nightId !== null ? resolveNightId(items, selection.nightId) : null;
-  const { data: snapshot } = useSnapshotQuery(nightId ?? '', { enabled: false });
+  const snapshot = useCachedSnapshot(nightId);
 
   useEffect(() => {
     if (userId === null || isLoaded) return;

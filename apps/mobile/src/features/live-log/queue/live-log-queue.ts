@@ -72,6 +72,15 @@ export function listUnsyncedItems(items: LiveLogItem[]): LiveLogItem[] {
   return items.filter(({ status }) => status !== 'acknowledged');
 }
 
+/** The provisional ids of the session's nights whose startNight is pending. */
+export function listQueuedNightIds(items: LiveLogItem[], sessionId: string): string[] {
+  return items.flatMap(({ mutation, status }) =>
+    status === 'pending' && mutation.type === 'startNight' && mutation.sessionId === sessionId
+      ? mutation.nightId
+      : [],
+  );
+}
+
 function isParentOrDependent(item: LiveLogItem, { mutation: parent }: LiveLogItem): boolean {
   const { mutation } = item;
   if (mutation.clientId === parent.clientId) return true;
