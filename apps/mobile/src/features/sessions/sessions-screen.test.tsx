@@ -1,9 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
-import { waitFor } from '@testing-library/react-native';
+import { waitForCachedText } from '../../../../../test/app/live-log-phone.ts';
 import { renderApp } from '../../../../../test/app/render-app.tsx';
 import { startServer } from '../../../../../test/app/start-server.ts';
 import { createSession } from '../../../../../test/support/factories/sessions.ts';
-import { QUERY_CACHE_KEY } from '../../api/query-cache-format.ts';
 
 const GALWAY = { lat: 53.27, lng: -9.05 };
 const DUBLIN = { lat: 53.35, lng: -6.26 };
@@ -27,10 +26,8 @@ async function chooseGalway(phone) {
   await phone.pressControl(/^Galway/);
 }
 
-async function restartOffline(phone) {
-  await waitFor(() =>
-    expect(phone.getStoredItems().get(QUERY_CACHE_KEY)).toContain('Test Session'),
-  );
+async function restartOffline(phone, cachedText = 'Test Session') {
+  await waitForCachedText(phone, cachedText);
   await phone.setNetworkState('offline');
   await phone.restartApp('/sessions');
 }
@@ -165,6 +162,16 @@ describe('offline after a restart', () => {
     await restartOffline(phone);
 
     expect(await phone.findByText('The Test Bar · 1.1 km')).toBeOnTheScreen();
+  });
+
+  test('does not show another position’s empty result as "No sessions"', async () => {
+    const { phone } = await openSessions({ session: DUBLIN });
+    await phone.findByText('No sessions within 25 km');
+    phone.adapters.location.positionResult = { status: 'found', coordinates: DUBLIN };
+
+    await restartOffline(phone, '"sessions":[]');
+
+    expect(await phone.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
   });
 
   test('opens a distant own session that was never opened, with its next date three weeks on', async () => {

@@ -47,5 +47,8 @@ export function useNearbySessions(area: SearchArea): NearbySessions {
     if (searchedDevicePosition !== undefined) void refetch();
   }, [searchedDevicePosition, refetch]);
 
-  return { result: data && restrictToArea(data, area), error, refetch };
+  // An empty result has no session whose distance could show that it is from this position.
+  const isUnconfirmed = town === null && error !== null && data?.sessions.length === 0;
+  const result = data === undefined || isUnconfirmed ? undefined : restrictToArea(data, area);
+  return { result, error, refetch };
 }
