@@ -115,6 +115,21 @@ describe('the venue', () => {
     expect(await phone.findByText('Tap the map to show where the venue is.')).toBeOnTheScreen();
   });
 
+  test('confirming the pin again repeats a time zone request that failed', async () => {
+    const { phone } = await openNewForm();
+    await searchVenues(phone, 'anchor');
+    await phone.findByRole('button', { name: /^The Anchor/ });
+    await phone.setNetworkState('offline');
+    await phone.pressControl(/^The Anchor/);
+    await phone.findByText('Choose a time zone.');
+    await phone.setNetworkState('online');
+
+    await phone.pressControl('Adjust the name or pin');
+    await phone.pressControl('Use this venue');
+
+    expect(await phone.findByText('Europe / Dublin')).toBeOnTheScreen();
+  });
+
   test('the user can choose another time zone', async () => {
     const { server, phone } = await openExistingForm();
 

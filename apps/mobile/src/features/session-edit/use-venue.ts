@@ -41,7 +41,9 @@ export function useSetVenue(form: SessionFormState): (venue: Venue) => void {
     for (const name of VENUE_FIELD_NAMES) {
       form.setValue(name, venue[name], { shouldDirty: true, shouldValidate: true });
     }
-    if (previousVenue && computeDistanceKm(previousVenue, venue) < RELOCATION_DISTANCE_KM) return;
+    const isCorrection =
+      previousVenue !== null && computeDistanceKm(previousVenue, venue) < RELOCATION_DISTANCE_KM;
+    if (isCorrection && form.getValues('timezone') !== '') return;
     form.setValue('timezone', '');
     form.clearErrors('timezone');
     proposeTimeZone(venue, { onSettled: applyProposal });
