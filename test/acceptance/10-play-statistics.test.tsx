@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { MIN_COVERAGE_PLAY_COUNT } from '@tune-tracker/mobile/features/insights/coverage.ts';
+import { postMutation } from '../../dev/harness/night-client.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { waitForCachedText } from '../app/live-log-phone.ts';
 import { renderApp } from '../app/render-app.tsx';
@@ -26,40 +27,57 @@ async function setUpSession({ sets, isRegular = true }) {
   const server = await startServer({ now: '2027-01-07T21:47:00Z' });
   const user = await server.signInUser();
   const sessionId = await createPlayedSession(server.database, {
-    regular: isRegular && user,
+    regular: isRegular ? user : undefined,
     sets,
   });
   await addUserTune(server.database, { userId: user.id, tuneId: KESH, status: 'known' });
-  return { server, sessionId, launchApp: (path) => renderApp(server, { user, path }) };
+  return { server, user, sessionId, launchApp: (path) => renderApp(server, { user, path }) };
 }
 
-test('acceptance 10: a tune logged on 4 nights of the user’s session shows a play count of 4', async () => {
+/** Three of the nights are in the last 90 days. */
+async function openTuneLoggedOnFourNights() {
   const { server, sessionId, launchApp } = await setUpSession({ sets: [[KESH]] });
   for (const date of ['2026-12-17', '2026-11-19', '2026-06-04']) {
     await createNight(server.database, { sessionId, date, sets: [[KESH]] });
   }
+  return launchApp(`/tunes/${KESH}`);
+}
 
-  const phone = await launchApp(`/tunes/${KESH}`);
+test('acceptance 10: a tune logged on 4 nights of the user’s session shows a play count of 4', async () => {
+  const phone = await openTuneLoggedOnFourNights();
 
   expect(await phone.findByLabelText(/^Plays at your sessions/)).toHaveTextContent('4plays');
-  expect(phone.getByLabelText(/^Plays in the last 90 days/)).toHaveTextContent('3last 90 days');
 });
 
-test('the play count follows joining and leaving a session', async () => {
+test('the count for the last 90 days omits an older night', async () => {
+  const phone = await openTuneLoggedOnFourNights();
+
+  expect(await phone.findByLabelText(/^Plays in the last 90 days/)).toHaveTextContent(
+    '3last 90 days',
+  );
+});
+
+test('the play count includes a session once the user joins it', async () => {
   const { launchApp } = await setUpSession({ sets: repeatTune(KESH, 2), isRegular: false });
   const phone = await launchApp(`/tunes/${KESH}`);
 
   await phone.pressControl(/Test Session/);
-  await phone.pressControl(/Regulars/, 'tab');
   await phone.pressControl('Join');
   await phone.pressControl('Back');
+
   expect(await phone.findByLabelText('Plays at your sessions: 2')).toBeOnTheScreen();
+});
+
+test('the play count omits a session once the user leaves it', async () => {
+  const { launchApp } = await setUpSession({ sets: repeatTune(KESH, 2) });
+  const phone = await launchApp(`/tunes/${KESH}`);
+  await phone.findByLabelText('Plays at your sessions: 2');
 
   await phone.pressControl(/Test Session/);
-  await phone.pressControl(/Regulars/, 'tab');
   await phone.pressControl('Leave');
   await phone.pressControl('Leave session');
   await phone.pressControl('Back');
+
   expect(await phone.findByLabelText('Plays at your sessions: 0')).toBeOnTheScreen();
 });
 
@@ -148,6 +166,25 @@ test('the picker suggests the usual next tune offline, at a session that was nev
   expect(await phone.findByRole('button', { name: /3 times/ })).toHaveTextContent(
     /The Silver Spear/,
   );
+});
+
+test('Learn next returns to all sessions when the user leaves the chosen one', async () => {
+  const { server, user, launchApp } = await setUpSession({ sets: EXAMPLE_SETS });
+  const sessionId = await createPlayedSession(server.database, {
+    name: 'New Session',
+    regular: user,
+  });
+  const phone = await launchApp('/learn-next');
+  await phone.pressControl('All your sessions');
+  await phone.pressControl('New Session', 'radio');
+  await phone.findByText('Not enough logged yet');
+
+  await postMutation(server, user, { type: 'leaveSession', sessionId });
+  await phone.setAppState('background');
+  await server.setTime('2027-01-07T22:00:00Z');
+  await phone.setAppState('active');
+
+  expect(await phone.findByText('55%')).toBeOnTheScreen();
 });
 
 test('Learn next sends a user without sessions to the Sessions tab', async () => {
