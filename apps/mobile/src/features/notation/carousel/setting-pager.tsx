@@ -52,13 +52,15 @@ export function SettingPager({
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolledPageIndexRef = useRef(0);
   const [contentWidth, setContentWidth] = useState(0);
+  // The platform clamps a scroll offset to the pages that it has laid out.
+  const isLaidOut = Math.round(contentWidth / pageWidth) === pageCount;
 
-  // Follows a `pageIndex` that did not come from a swipe. Scrolling has no effect before layout.
+  // Follows a `pageIndex` that did not come from a swipe.
   useEffect(() => {
-    if (contentWidth === 0 || scrolledPageIndexRef.current === pageIndex) return;
+    if (!isLaidOut || scrolledPageIndexRef.current === pageIndex) return;
     scrolledPageIndexRef.current = pageIndex;
     scrollViewRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false });
-  }, [pageIndex, pageWidth, contentWidth]);
+  }, [pageIndex, pageWidth, isLaidOut]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
