@@ -7,7 +7,7 @@ import { useRefreshControl } from '../../../components/use-refresh-control.tsx';
 import { TYPOGRAPHY } from '../../../theme/tokens.ts';
 import { invalidatePlayStatistics } from '../../insights/invalidate-play-statistics.ts';
 import { TuneInsights } from '../../insights/tune-insights.tsx';
-import { SettingsCarousel } from '../../notation/settings-carousel.tsx';
+import { NoSettingsCard, SettingsCarousel } from '../../notation/settings-carousel.tsx';
 import { StatusSheet } from '../../user-tunes/status-sheet.tsx';
 import { useSetTuneStatus } from '../../user-tunes/use-set-tune-status.ts';
 import { useTuneListActions } from '../../user-tunes/use-tune-list-actions.ts';
@@ -44,7 +44,7 @@ export function TuneDetail({
   );
   const [isNameHidden, setIsNameHidden] = useState(false);
   const [selection, setSelection] = useState({ settingId: initialSettingId, semitones: 0 });
-  // Only a listed tune has a preferred setting, so preferring one of another asks for a status.
+  // Only a listed tune has a preferred setting, so an unlisted tune needs a status first.
   const [settingAwaitingStatus, setSettingAwaitingStatus] = useState<Setting>();
 
   const displayedId = selection.settingId ?? userTune?.preferredSettingId;
@@ -75,13 +75,18 @@ export function TuneDetail({
           status={userTune?.status ?? null}
           onChange={(status) => setTuneStatus(tune, status)}
         />
-        <SettingsCarousel
-          tune={tune}
-          initialSettingId={initialSettingId}
-          preferredSettingId={userTune?.preferredSettingId}
-          onPreferSetting={handlePreferSetting}
-          onSettingChange={(settingId, semitones) => setSelection({ settingId, semitones })}
-        />
+        {setting ? (
+          <SettingsCarousel
+            tune={tune}
+            setting={setting}
+            semitones={selection.semitones}
+            isPreferred={setting.id === userTune?.preferredSettingId}
+            onPrefer={handlePreferSetting}
+            onSettingChange={(settingId, semitones) => setSelection({ settingId, semitones })}
+          />
+        ) : (
+          <NoSettingsCard />
+        )}
         <TuneInsights tuneId={tune.id} />
         {tune.archiveTuneId !== null && (
           <TuneSource
