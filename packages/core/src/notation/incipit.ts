@@ -4,7 +4,7 @@ import type { WrittenBar } from './written-bars.ts';
 
 const MIN_FULL_BAR_COUNT = 2;
 const MAX_FULL_BAR_COUNT = 4;
-/** Two bars of a waltz or polka hold too few notes to bring the tune to mind. */
+/** Two bars of a waltz or polka hold too few notes to identify the tune. */
 const MIN_NOTE_COUNT = 8;
 /** Enough for the full bars, a pickup and an opening repeat sign. */
 const MAX_BAR_LINE_COUNT = MAX_FULL_BAR_COUNT + 2;
@@ -13,6 +13,8 @@ const MAX_BAR_LINE_COUNT = MAX_FULL_BAR_COUNT + 2;
 const MARKINGS = /"[^"\n]*"|\{[^}\n]*\}|![^\s!|]+!|^P:.*$|\[P:[^\]\n]*\]/gm;
 /** Slurs, and bowing and other one-letter marks before a note. Fields match first and are kept. */
 const PHRASING = /(^[A-Za-z]:.*$|\[[A-Za-z]:[^\]\n]*\])|\((?!\d)|[)uvHLMOPST]/gm;
+/** Matches from a bar of 80 or more characters to the end, and captures the first 32 of them. */
+const UNBARRED_PASSAGE = /([^|]{32})[^|]{48}.*/s;
 
 /**
  * Cuts `source` down to its first few bars and strips the markings around the staff, so that an
@@ -21,7 +23,8 @@ const PHRASING = /(^[A-Za-z]:.*$|\[[A-Za-z]:[^\]\n]*\])|\((?!\d)|[)uvHLMOPST]/gm
 export function extractIncipitSource({ abc, key, meter }: AbcSource): AbcSource {
   const plainAbc = abc.replace(MARKINGS, '').replace(PHRASING, '$1');
   const lastBarLine = [...plainAbc.matchAll(/\|[\s:|]*/g)][MAX_BAR_LINE_COUNT - 1];
-  return { abc: lastBarLine ? plainAbc.slice(0, lastBarLine.index + 1) : plainAbc, key, meter };
+  const openingAbc = lastBarLine ? plainAbc.slice(0, lastBarLine.index + 1) : plainAbc;
+  return { abc: openingAbc.replace(UNBARRED_PASSAGE, '$1'), key, meter };
 }
 
 /** Returns the opening bars that identify a tune, without repeat signs or ending brackets. */

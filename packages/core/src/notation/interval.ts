@@ -1,40 +1,18 @@
-import type { AccidentalName, KeySignature } from 'abcjs';
-import { InvalidAbcError } from '../tunes/abc-source.ts';
+import type { KeySignature } from 'abcjs';
 import {
+  getAlteration,
   getDegree,
   getNaturalMidiPitch,
   NOTE_LETTERS,
   SEMITONES_PER_OCTAVE,
-} from './pitch-reader.ts';
+} from './staff-pitch.ts';
 
-/** An alteration is the number of semitones by which an accidental raises a natural note. */
-const ALTERATION_BY_ACCIDENTAL = new Map<AccidentalName, number>([
-  ['dblflat', -2],
-  ['flat', -1],
-  ['quarterflat', -0.5],
-  ['natural', 0],
-  ['quartersharp', 0.5],
-  ['sharp', 1],
-  ['dblsharp', 2],
-]);
 const MAX_SHARP_COUNT = 6;
 
 export interface Interval {
   semitones: number;
   /** Lines and spaces. */
   staffSteps: number;
-}
-
-export function getAlteration(accidental: AccidentalName = 'natural'): number {
-  return ALTERATION_BY_ACCIDENTAL.get(accidental) ?? 0;
-}
-
-/** @throws InvalidAbcError when no sign exists for `alteration`, as for a triple sharp. */
-export function getAccidental(alteration: number): AccidentalName {
-  for (const [accidental, value] of ALTERATION_BY_ACCIDENTAL) {
-    if (value === alteration) return accidental;
-  }
-  throw new InvalidAbcError(`Transposed note has no accidental sign: alteration=${alteration}`);
 }
 
 /** Spells `semitones` so that it moves `key` to a signature of five flats to six sharps. */

@@ -1,5 +1,6 @@
 import type { AbcElem, VoiceItem } from 'abcjs';
 import { isPickup, isRepeatEnd, isRepeatStart } from './bar-lines.ts';
+import { countLedgerLines } from './staff-pitch.ts';
 import { QUAVERS_PER_WHOLE_NOTE, type WrittenBar } from './written-bars.ts';
 
 // The narrowest legible spacing, in abcjs's units, in which a note head is 10 wide.
@@ -15,10 +16,6 @@ const BAR_LINE_WIDTH = 14;
 const REPEAT_SIGN_WIDTH = 12;
 const MIN_FULL_BAR_WIDTH = 80;
 
-// Staff positions count lines and spaces upwards from middle C.
-const MIDDLE_LINE_POSITION = 6;
-const FIRST_LEDGER_LINE_DISTANCE = 6;
-
 function sumWidths(widths: number[]): number {
   return widths.reduce((total, width) => total + width, 0);
 }
@@ -28,9 +25,7 @@ function estimateItemWidth(item: VoiceItem & Pick<AbcElem, 'chord' | 'gracenotes
   const { pitches = [], chord: labels = [], gracenotes = [] } = item;
   const isLong = item.duration * QUAVERS_PER_WHOLE_NOTE > 1;
   const hasAccidental = pitches.some(({ accidental }) => accidental !== undefined);
-  const hasLedgerLine = pitches.some(
-    ({ verticalPos }) => Math.abs(verticalPos - MIDDLE_LINE_POSITION) >= FIRST_LEDGER_LINE_DISTANCE,
-  );
+  const hasLedgerLine = pitches.some(({ verticalPos }) => countLedgerLines(verticalPos) > 0);
   return (
     (isLong ? LONG_NOTE_WIDTH : SHORT_NOTE_WIDTH) +
     (hasAccidental ? ACCIDENTAL_WIDTH : 0) +

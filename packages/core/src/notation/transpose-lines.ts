@@ -10,14 +10,12 @@ import type {
 } from 'abcjs';
 import { InvalidAbcError } from '../tunes/abc-source.ts';
 import {
-  getAccidental,
-  getAlteration,
   selectInterval,
   transposeAlteration,
   transposeNoteName,
   type Interval,
 } from './interval.ts';
-import { getDegree, NOTE_LETTERS } from './pitch-reader.ts';
+import { getAccidental, getAlteration, getDegree, NOTE_LETTERS } from './staff-pitch.ts';
 import type { Staff } from './written-bars.ts';
 
 /** In ABC's spelling, which gives the octave of each sign on a treble staff. */

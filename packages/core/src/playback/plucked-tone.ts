@@ -1,4 +1,4 @@
-import { SEMITONES_PER_OCTAVE } from '../notation/pitch-reader.ts';
+import { SEMITONES_PER_OCTAVE } from '../notation/staff-pitch.ts';
 
 export const SAMPLE_RATE_HZ = 22_050;
 
@@ -24,7 +24,7 @@ function getDecayPerSample(timeConstantSeconds: number): number {
   return Math.exp(-1 / (timeConstantSeconds * SAMPLE_RATE_HZ));
 }
 
-// A harp-like string: a bright pluck that fades quickly over a mellow body that rings on.
+// Two layers model a plucked string: high harmonics that decay quickly, and low ones that sustain.
 // The amplitudes of both layers sum to 1, so a tone never exceeds its `peakAmplitude`.
 const BODY_AMPLITUDES = [0.42, 0.15, 0.05];
 const PLUCK_AMPLITUDES = [0.06, 0.11, 0.09, 0.06, 0.035, 0.025];

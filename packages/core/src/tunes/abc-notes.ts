@@ -45,7 +45,7 @@ function appendBar(melody: Melody, writtenBar: WrittenBar): void {
 /**
  * Returns the first voice of `source` with repeats expanded and ties joined. Chord symbols, grace
  * notes and ornaments are dropped, and a chord is reduced to its highest note.
- * @throws InvalidAbcError when there are no notes, or MAX_ABC_LENGTH or MAX_MELODY_QUAVERS is passed.
+ * @throws InvalidAbcError when `source` has no notes, or exceeds MAX_ABC_LENGTH or MAX_MELODY_QUAVERS.
  */
 export function parseAbcMelody(source: AbcSource): Melody {
   const melody: Melody = { notes: [], bars: [], durationQuavers: 0 };

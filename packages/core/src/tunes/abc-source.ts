@@ -16,6 +16,8 @@ export const MAX_ABC_OVERLAY_COUNT = 40;
 /** A setting's ABC cannot be turned into notes or notation; the message names the cause. */
 export class InvalidAbcError extends Error {}
 
+export class OversizedAbcError extends InvalidAbcError {}
+
 const COMMENT = /(?<!\\)%.*/s;
 /** Moved to a line of its own, because abcjs transposes an inline key change wrongly. */
 const INLINE_KEY_FIELD = /\[(K:[^[\]]*)\]/;
@@ -36,16 +38,16 @@ function cleanLine(line: string): string {
     .replace(LEADING_NOTE_AND_REPEAT, '$1 :');
 }
 
-function assertWithinLimit(name: string, value: number, limit: number): void {
+export function assertWithinLimit(name: string, value: number, limit: number): void {
   if (value > limit) {
-    throw new InvalidAbcError(`ABC is too large: ${name}=${value}, limit=${limit}`);
+    throw new OversizedAbcError(`ABC is too large: ${name}=${value}, limit=${limit}`);
   }
 }
 
 /**
  * Returns the music of `source.abc` behind the header fields that an ABC parser needs. Comments,
  * lyrics and directives are dropped, and so are blank lines, which would end the tune.
- * @throws InvalidAbcError when one of the MAX_ABC limits is passed.
+ * @throws OversizedAbcError when one of the MAX_ABC limits is exceeded.
  */
 export function buildAbcDocument({ abc, key, meter }: AbcSource): string {
   assertWithinLimit('length', abc.length, MAX_ABC_LENGTH);

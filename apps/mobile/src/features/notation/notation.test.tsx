@@ -52,6 +52,12 @@ describe('settings carousel', () => {
 
     expect(await phone.findByText('DFA999')).toBeOnTheScreen();
   });
+
+  test('shows a notice when a setting is too large to draw', async () => {
+    const phone = await openTune([{ abc: 'DFAF dFAF|\n'.repeat(300) }]);
+
+    expect(await phone.findByText(/^This setting is too big to draw/)).toBeOnTheScreen();
+  });
 });
 
 describe('playback', () => {
@@ -96,7 +102,7 @@ describe('playback', () => {
     },
   );
 
-  test('says so when a setting has no notes to play', async () => {
+  test('shows a toast when a setting has no notes to play', async () => {
     const phone = await openTune([{ abc: 'z8|z8|' }]);
 
     await phone.pressControl('Play');

@@ -65,12 +65,14 @@ export function Score({
   );
 
   const currentLineOffset =
-    engraving && getLineOffset(engraving, currentBarIndex, { width, lineGap });
+    engraving instanceof Error
+      ? null
+      : getLineOffset(engraving, currentBarIndex, { width, lineGap });
   useEffect(() => {
     if (currentLineOffset !== null) onCurrentLineChange?.(currentLineOffset);
   }, [currentLineOffset, onCurrentLineChange]);
 
-  if (engraving === null) return <AbcText abc={abc} />;
+  if (engraving instanceof Error) return <AbcText abc={abc} error={engraving} />;
   const keyName = formatKey(transposeKey(key, transpositionSemitones));
   return (
     <View

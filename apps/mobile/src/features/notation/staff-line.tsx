@@ -19,11 +19,11 @@ export const StaffLine = memo(function StaffLine({
   engravingWidth,
   color = 'text',
 }: StaffLineProps): ReactElement {
-  const inkColor = useTheme().colors[color];
+  const foregroundColor = useTheme().colors[color];
   const propsByPaint: Record<EngravedPath['paint'], PathProps> = {
-    staff: { fill: inkColor, fillOpacity: STAFF_OPACITY },
-    fill: { fill: inkColor },
-    stroke: { fill: 'none', stroke: inkColor },
+    staff: { fill: foregroundColor, fillOpacity: STAFF_OPACITY },
+    fill: { fill: foregroundColor },
+    stroke: { fill: 'none', stroke: foregroundColor },
   };
   return (
     <Svg
@@ -42,7 +42,7 @@ export const StaffLine = memo(function StaffLine({
           textAnchor={label.anchor}
           fontSize={label.fontSize}
           fontFamily={TYPOGRAPHY.label.fontFamily}
-          fill={inkColor}
+          fill={foregroundColor}
         >
           {label.text}
         </SvgText>

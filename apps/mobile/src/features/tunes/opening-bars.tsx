@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/divider.tsx';
-import { Incipit } from '../notation/incipit.tsx';
+import { Incipit, INCIPIT_ROW_SIZE } from '../notation/incipit.tsx';
 import { useSavedSetting } from '../tune-library/use-saved-setting.ts';
 
 const STAFF_LINE_INDEXES = [0, 1, 2, 3, 4];
@@ -25,5 +25,5 @@ export function OpeningBars({ tuneId, settingId }: OpeningBarsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  blankStaff: { maxWidth: 256, height: 56, justifyContent: 'space-between', paddingVertical: 16 },
+  blankStaff: { ...INCIPIT_ROW_SIZE, justifyContent: 'space-between', paddingVertical: 16 },
 });

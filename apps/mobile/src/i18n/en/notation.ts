@@ -1,6 +1,7 @@
 export const notation = {
   scoreLabel: 'Notation, {{key}}',
   cannotDraw: 'This setting can’t be drawn, so here is its ABC.',
+  tooLargeToDraw: 'This setting is too big to draw, so here is its ABC.',
   noSettings: 'No notation for this tune yet',
   settingPosition: 'Setting {{position}} of {{total}}',
   previousSetting: 'Previous setting',

@@ -6,6 +6,7 @@ import { nativeNotationDom } from '../../../adapters/notation-dom/native-notatio
 import { engraveIncipit, engraveSetting } from './engraver.ts';
 
 const JIG_PHRASE = 'GAG GAB|ABA ABd|edd gdd|edB dBA';
+const UNBARRED_LINE = `${JIG_PHRASE.replaceAll('|', ' ')}\n`;
 
 function engraveJig(abc: string, transpositionSemitones = 0) {
   const source = { abc, key: 'Gmajor', meter: '6/8' };
@@ -70,6 +71,24 @@ test.each(['', '???', 'G999'])('throws InvalidAbcError for %j', (abc) => {
   expect(() => engraveJig(abc)).toThrow(InvalidAbcError);
 });
 
+test('keeps the typed lines of a setting without bar lines', () => {
+  expect(engraveJig(UNBARRED_LINE.repeat(4)).lines).toHaveLength(4);
+});
+
+test.each([
+  ['notes', UNBARRED_LINE.repeat(100)],
+  ['bar lines', 'G|\n'.repeat(1_100)],
+  ['grace notes', '{gfedcBAG}G\n'.repeat(300)],
+  ['slurs', '((((GA))))\n'.repeat(400)],
+  ['rests that voice overlays add', 'G&'.repeat(40) + 'G3|'.repeat(100)],
+])('refuses a setting with too many %s', (_description, abc) => {
+  expect(() => engraveJig(abc)).toThrow(/symbolCount=\d+, limit=2000/);
+});
+
+test('refuses a line that is too high to draw', () => {
+  expect(() => engraveJig(`c${"'".repeat(100)}`)).toThrow(/lineHeight=\d+, limit=1000/);
+});
+
 test('leaves no global document behind', () => {
   engraveJig(JIG_PHRASE);
 
@@ -82,4 +101,13 @@ test('draws an incipit as two bars without chord symbols', () => {
   const { lines } = engraveIncipit(nativeNotationDom, source);
 
   expect(lines).toMatchObject([{ bars: [{ barIndex: 0 }, { barIndex: 1 }], labels: [] }]);
+});
+
+test('draws the same incipit for a setting without bar lines, however long it is', () => {
+  const [shortWidth, longWidth] = [4, 100].map((lineCount) => {
+    const source = { abc: UNBARRED_LINE.repeat(lineCount), key: 'Gmajor', meter: '6/8' };
+    return engraveIncipit(nativeNotationDom, source).width;
+  });
+
+  expect(longWidth).toBe(shortWidth);
 });

@@ -2,9 +2,11 @@ import { extractIncipitSource, selectIncipitBars } from '@tune-tracker/core/nota
 import { breakLinesAtPhrases } from '@tune-tracker/core/notation/line-breaks.ts';
 import { estimateLineWidth } from '@tune-tracker/core/notation/line-width.ts';
 import { buildStaffLines } from '@tune-tracker/core/notation/staff-lines.ts';
+import { countSymbols } from '@tune-tracker/core/notation/symbol-count.ts';
 import { transposeLines } from '@tune-tracker/core/notation/transpose-lines.ts';
 import { readWrittenBars, type WrittenBar } from '@tune-tracker/core/notation/written-bars.ts';
 import {
+  assertWithinLimit,
   buildAbcDocument,
   InvalidAbcError,
   type AbcSource,
@@ -21,9 +23,15 @@ const MAX_STAFF_WIDTH_RATIO = 1.25;
 const ESTIMATE_MARGIN_RATIO = 1.03;
 /** abcjs multiplies `formatting.staffwidth` by this. */
 const UNITS_PER_FORMATTING_POINT = 1.33;
-/** A line may pass the others by this much, including the right padding, without looking uneven. */
+/** A line may exceed the others' width by this much, including the right padding, without looking uneven. */
 const MAX_LINE_OVERFLOW = 8;
 const INCIPIT_STAFF_WIDTH = 350;
+/** Bounds the time for which engraving blocks the JavaScript thread. A two-part tune has about 170. */
+const MAX_SYMBOL_COUNT = 2_000;
+/** About 12 staves. Android draws each line into one bitmap, whose size is limited. */
+const MAX_LINE_HEIGHT = 1_000;
+/** A bar with more notes is a passage without bar lines, which is illegible on one line. */
+const MAX_BAR_NOTE_COUNT = 40;
 
 const DRAWING_OPTIONS: AbcVisualParams = {
   ariaLabel: '',
@@ -46,21 +54,27 @@ function readEngraving(tune: TuneObject, svg: DrawnElement): Engraving {
   const width = Number(svg.getAttribute('width'));
   const lineGroups = listLineGroups(svg);
   const lines = measureLines(tune, width).flatMap((geometry, lineIndex) => {
+    assertWithinLimit('lineHeight', Math.round(geometry.height), MAX_LINE_HEIGHT);
     const lineGroup = lineGroups[lineIndex];
     return lineGroup ? { ...geometry, ...readShapes(lineGroup, width) } : [];
   });
   return { width, lines };
 }
 
+/** `layOutTune` modifies the tune between parsing and drawing. */
 function drawTune(
   notationDom: NotationDom,
   source: AbcSource,
-  options: AbcVisualParams,
+  layOutTune: (tune: TuneObject) => void,
 ): Engraving {
   return notationDom.runWithContainer(({ id, element }) => {
     const [tune] = abcjs.renderAbc(id, buildAbcDocument(source), {
       ...DRAWING_OPTIONS,
-      ...options,
+      afterParsing(parsedTune) {
+        assertWithinLimit('symbolCount', countSymbols(parsedTune.lines), MAX_SYMBOL_COUNT);
+        layOutTune(parsedTune);
+        return parsedTune;
+      },
     });
     const svg = element.children[0];
     if (!svg || tune.lines.length === 0) throw new InvalidAbcError('ABC contains no bars');
@@ -68,14 +82,12 @@ function drawTune(
   });
 }
 
-function replaceLines(
-  tune: TuneObject,
-  barsByLine: WrittenBar[][],
-  staffWidth: number,
-): TuneObject {
-  tune.lines = buildStaffLines(barsByLine);
+function setStaffWidth(tune: TuneObject, staffWidth: number): void {
   tune.formatting.staffwidth = staffWidth / UNITS_PER_FORMATTING_POINT;
-  return tune;
+}
+
+function isUnbarredPassage({ notes }: WrittenBar): boolean {
+  return notes.length > MAX_BAR_NOTE_COUNT;
 }
 
 function hasSeveralVoices(tune: TuneObject): boolean {
@@ -89,8 +101,8 @@ interface SettingLayout {
 }
 
 /**
- * Engraves a whole setting with its lines broken at phrases. A setting for several voices keeps
- * the lines that it was typed with.
+ * Engraves a whole setting with its lines broken at phrases. A setting for several voices, or
+ * without bar lines, keeps the lines that it was typed with.
  * @throws InvalidAbcError, or an error from abcjs, when `source` cannot be drawn.
  */
 export function engraveSetting(
@@ -101,27 +113,23 @@ export function engraveSetting(
   const maxLineWidth = layout.staffWidth * MAX_STAFF_WIDTH_RATIO;
   let staffWidth = layout.staffWidth;
 
-  function prepareLines(tune: TuneObject): TuneObject {
+  function layOutSetting(tune: TuneObject): void {
     tune.lines = transposeLines(tune.lines, layout.transpositionSemitones);
-    if (hasSeveralVoices(tune)) return tune;
-    const barsByLine = breakLinesAtPhrases(readWrittenBars(tune.lines), maxLineWidth);
-    const estimatedWidth = Math.max(...barsByLine.map(estimateLineWidth));
-    staffWidth = Math.max(staffWidth, estimatedWidth * ESTIMATE_MARGIN_RATIO);
-    return replaceLines(tune, barsByLine, staffWidth);
+    const bars = readWrittenBars(tune.lines);
+    if (!hasSeveralVoices(tune) && !bars.some(isUnbarredPassage)) {
+      const barsByLine = breakLinesAtPhrases(bars, maxLineWidth);
+      const estimatedWidth = Math.max(...barsByLine.map(estimateLineWidth));
+      staffWidth = Math.max(staffWidth, estimatedWidth * ESTIMATE_MARGIN_RATIO);
+      tune.lines = buildStaffLines(barsByLine);
+    }
+    setStaffWidth(tune, staffWidth);
   }
 
-  function drawSetting(): Engraving {
-    return drawTune(notationDom, source, {
-      staffwidth: staffWidth,
-      afterParsing: prepareLines,
-    });
-  }
-
-  const engraving = drawSetting();
+  const engraving = drawTune(notationDom, source, layOutSetting);
   if (engraving.width <= staffWidth + MAX_LINE_OVERFLOW) return engraving;
   // One line is wider than estimated, so the others are stretched to match it.
   staffWidth = engraving.width;
-  return drawSetting();
+  return drawTune(notationDom, source, layOutSetting);
 }
 
 /**
@@ -129,10 +137,9 @@ export function engraveSetting(
  * @throws InvalidAbcError, or an error from abcjs, when `source` cannot be drawn.
  */
 export function engraveIncipit(notationDom: NotationDom, source: AbcSource): Engraving {
-  return drawTune(notationDom, extractIncipitSource(source), {
-    afterParsing(tune) {
-      const bars = selectIncipitBars(readWrittenBars(tune.lines));
-      return replaceLines(tune, [bars], Math.max(INCIPIT_STAFF_WIDTH, estimateLineWidth(bars)));
-    },
+  return drawTune(notationDom, extractIncipitSource(source), (tune) => {
+    const bars = selectIncipitBars(readWrittenBars(tune.lines));
+    tune.lines = buildStaffLines([bars]);
+    setStaffWidth(tune, Math.max(INCIPIT_STAFF_WIDTH, estimateLineWidth(bars)));
   });
 }

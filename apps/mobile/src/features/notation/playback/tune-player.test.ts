@@ -22,7 +22,7 @@ function createPlayer() {
   return { player, audioOutput, clips: audioOutput.clips, onError };
 }
 
-async function playUntil(positionSeconds: number) {
+async function playToPosition(positionSeconds: number) {
   const fixture = createPlayer();
   fixture.player.play();
   await advanceToNextPoll();
@@ -32,13 +32,13 @@ async function playUntil(positionSeconds: number) {
 }
 
 test('reports the written bar during a repeat', async () => {
-  const { player } = await playUntil(3.5 * BAR_SECONDS);
+  const { player } = await playToPosition(3.5 * BAR_SECONDS);
 
   expect(player.getState()).toEqual({ status: 'playing', barIndex: 1 });
 });
 
 test('resumes from the start of the bar in which it was paused', async () => {
-  const { player, clips } = await playUntil(1.5 * BAR_SECONDS);
+  const { player, clips } = await playToPosition(1.5 * BAR_SECONDS);
 
   player.pause();
   player.play();
@@ -48,7 +48,7 @@ test('resumes from the start of the bar in which it was paused', async () => {
 });
 
 test('plays from a chosen bar', async () => {
-  const { player, clips } = await playUntil(0);
+  const { player, clips } = await playToPosition(0);
 
   player.play(2);
   await advanceToNextPoll();
@@ -57,7 +57,7 @@ test('plays from a chosen bar', async () => {
 });
 
 test('continues from the current bar at a new speed', async () => {
-  const { player, clips } = await playUntil(1.5 * BAR_SECONDS);
+  const { player, clips } = await playToPosition(1.5 * BAR_SECONDS);
 
   player.setAdjustments({ speedPercent: 50, transpositionSemitones: 0 });
   await advanceToNextPoll();
@@ -69,7 +69,7 @@ test('continues from the current bar at a new speed', async () => {
 });
 
 test('keeps looping in a new key', async () => {
-  const { player, clips } = await playUntil(0);
+  const { player, clips } = await playToPosition(0);
   player.setLooping(true);
 
   player.setAdjustments({ speedPercent: 100, transpositionSemitones: 2 });
@@ -79,7 +79,7 @@ test('keeps looping in a new key', async () => {
 });
 
 test('returns to the start when the tune ends', async () => {
-  const { player, clips } = await playUntil(4.5 * BAR_SECONDS);
+  const { player, clips } = await playToPosition(4.5 * BAR_SECONDS);
 
   clips[0]!.emitEnd();
   await advanceToNextPoll();
@@ -88,7 +88,7 @@ test('returns to the start when the tune ends', async () => {
 });
 
 test('pauses when the system interrupts it', async () => {
-  const { player, clips } = await playUntil(1.5 * BAR_SECONDS);
+  const { player, clips } = await playToPosition(1.5 * BAR_SECONDS);
 
   clips[0]!.emitInterrupt();
   await advanceToNextPoll();
