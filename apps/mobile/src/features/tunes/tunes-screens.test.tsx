@@ -52,6 +52,12 @@ describe('My Tunes', () => {
     expect(phone.queryByText('The Kesh')).toBeNull();
   });
 
+  test('ignores invalid parameters in a link', async () => {
+    const phone = await renderWithList({ 'The Kesh': 'known' }, '/tunes?status=all&sortOrder=key');
+
+    expect(await phone.findByText('The Kesh')).toBeOnTheScreen();
+  });
+
   test('changes the status of several tunes at once', async () => {
     const phone = await renderWithList({ 'The Kesh': 'want', "Cooley's": 'want' });
 
@@ -150,11 +156,21 @@ describe('offline after a restart', () => {
     expect(result).toHaveTextContent(/Also The Barmaid/);
   });
 
-  test('keeps a status change through another restart, and sends it on reconnecting', async () => {
+  async function restartWithQueuedChange() {
     const phone = await renderOfflineAfterRestart(`/tunes/${KESH_ID}`);
     await phone.pressControl('Known', 'radio');
     await phone.restartApp();
+    return phone;
+  }
+
+  test('shows a queued status change', async () => {
+    const phone = await restartWithQueuedChange();
+
     expect(await phone.findByRole('tab', { name: 'Known 1' })).toBeOnTheScreen();
+  });
+
+  test('sends a queued status change on reconnecting', async () => {
+    const phone = await restartWithQueuedChange();
 
     await phone.setNetworkState('online');
 

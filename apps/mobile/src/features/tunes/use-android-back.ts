@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While the screen is focused and `onBack` is set, Android's back calls it and leaves no screen. */
+/** While the screen is focused and `onBack` is set, it replaces Android's back navigation. */
 export function useAndroidBack(onBack: (() => void) | null): void {
   useFocusEffect(
     useCallback(() => {

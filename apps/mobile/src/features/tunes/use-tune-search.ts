@@ -18,9 +18,7 @@ export interface TuneSearch {
   results: TuneSearchResult[];
   /** More or other results may follow. */
   isSearching: boolean;
-  /** When set, `results` come from the saved tunes alone. */
-  error: Error | null;
-  /** The server is not expected to answer. Unlike `error`, this lasts between keystrokes. */
+  /** The phone is offline or the request failed, so `results` are from the saved tunes alone. */
   isSavedOnly: boolean;
   /** Undefined until the server answers; false when it found only approximate matches, or none. */
   hasGoodMatch: boolean | undefined;
@@ -61,7 +59,6 @@ export function useTuneSearch(text: string): TuneSearch {
   return {
     results: data?.tunes ?? savedResults ?? NO_RESULTS,
     isSearching: query !== '' && !data && (isWaitingForServer || savedResults === undefined),
-    error: data ? null : error,
     isSavedOnly: !data && !isWaitingForServer,
     hasGoodMatch: data?.hasGoodMatch,
   };

@@ -19,9 +19,10 @@ export function useTune(tuneId: string): TuneResult {
   );
   const { data, error, refetch } = useApiQuery(getTuneEndpoint, { params: { tuneId } });
   // A response cached before a tune's notation arrived must not hide the library's newer copy.
-  const isSavedTuneFuller = savedTune && savedTune.settings.length > (data?.settings.length ?? -1);
+  const hasMoreSavedSettings =
+    savedTune && savedTune.settings.length > (data?.settings.length ?? -1);
   return {
-    tune: isSavedTuneFuller ? savedTune : data,
+    tune: hasMoreSavedSettings ? savedTune : data,
     // Offline, the request fails before the library answers.
     error: savedTune === undefined ? null : error,
     refetch,

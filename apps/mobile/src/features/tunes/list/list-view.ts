@@ -3,7 +3,7 @@ import { getSortName } from '@tune-tracker/core/tunes/tune-name.ts';
 import type { TuneType } from '@tune-tracker/core/tunes/tune-types.ts';
 
 export const SORT_ORDERS = ['plays', 'name', 'added'] as const;
-export type SortOrder = (typeof SORT_ORDERS)[number];
+type SortOrder = (typeof SORT_ORDERS)[number];
 
 const DEFAULT_STATUS_PRIORITY = ['known', 'learning', 'want'] as const;
 

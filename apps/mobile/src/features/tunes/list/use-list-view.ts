@@ -1,4 +1,4 @@
-import type { UserTune } from '@tune-tracker/core/api/user-tunes.ts';
+import { TUNE_STATUSES, type UserTune } from '@tune-tracker/core/api/user-tunes.ts';
 import { useMemo, useState } from 'react';
 import { usePlayCounts } from '../../insights/use-play-counts.ts';
 import { useUserTunes } from '../../user-tunes/user-tunes-provider.tsx';
@@ -13,23 +13,32 @@ export interface ListViewState {
   updateView: (changes: Partial<ListView>) => void;
 }
 
-/** Each new `requestedView`, from a link to the screen, replaces the user's choices. */
-export function useListView(requestedView: Partial<ListView> | undefined): ListViewState {
+type RouteParams = { status: string } | undefined;
+
+/** A deep link can put any text in `routeParams`. */
+function parseRequestedView(routeParams: RouteParams): Partial<ListView> {
+  const status = TUNE_STATUSES.find((validStatus) => validStatus === routeParams?.status);
+  return status ? { status } : {};
+}
+
+/** Each new `routeParams` object replaces the user's choices. */
+export function useListView(routeParams: RouteParams): ListViewState {
   const { userTuneById } = useUserTunes();
   const playCountByTuneId = usePlayCounts();
   const [sortTunes] = useState(createTuneSorter);
-  const [state, setState] = useState({ requestedView, choices: requestedView });
+  const [state, setState] = useState({ routeParams, choices: parseRequestedView(routeParams) });
 
   return useMemo(() => {
     const allTunes = [...userTuneById.values()];
-    const choices = state.requestedView === requestedView ? state.choices : requestedView;
+    const choices =
+      state.routeParams === routeParams ? state.choices : parseRequestedView(routeParams);
     const view = { ...getDefaultView(allTunes), ...choices };
     return {
       allTunes,
       visibleTunes: sortTunes(filterTunes(allTunes, view), view.sortOrder, playCountByTuneId),
       playCountByTuneId,
       view,
-      updateView: (changes) => setState({ requestedView, choices: { ...view, ...changes } }),
+      updateView: (changes) => setState({ routeParams, choices: { ...view, ...changes } }),
     };
-  }, [userTuneById, state, requestedView, sortTunes, playCountByTuneId]);
+  }, [userTuneById, state, routeParams, sortTunes, playCountByTuneId]);
 }
