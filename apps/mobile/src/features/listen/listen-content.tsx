@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from '@xstate/react';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
-import { isListenProblem, ProblemView } from './problem-view.tsx';
+import { isListenProblem } from './listen-status.ts';
+import { ProblemView } from './problem-view.tsx';
 import { hasMatchableAudio } from './recording-progress.ts';
-import { ListenStage } from './recording/listen-stage.tsx';
+import { RecorderView } from './recording/recorder-view.tsx';
 import { ResultView } from './results/result-view.tsx';
 import type { LogDestination } from './results/use-result-logging.ts';
 import type { Listen } from './use-listen.ts';
@@ -48,7 +49,7 @@ function CurrentView({ listen, destination, idleFooter }: ListenContentProps): R
     );
   }
   return (
-    <ListenStage
+    <RecorderView
       phase={status}
       progress={progress}
       idleFooter={idleFooter}

@@ -12,13 +12,16 @@ import { BUFFER_TIMEOUT_MS, listenMachine } from './listen-machine.ts';
 const SAMPLE_RATE_HZ = 12_000;
 const [FIRST_ATTEMPT_SECONDS, SECOND_ATTEMPT_SECONDS] = ATTEMPT_SECONDS;
 const NO_MATCH = { candidates: [], searchScope: 'catalog' };
-const UNSURE_MATCH = { candidates: [{ confidence: 0.6 }], searchScope: 'catalog' };
-const SURE_MATCH = { candidates: [{ confidence: EARLY_STOP_CONFIDENCE }], searchScope: 'catalog' };
+const LOW_CONFIDENCE_MATCH = { candidates: [{ confidence: 0.6 }], searchScope: 'catalog' };
+const HIGH_CONFIDENCE_MATCH = {
+  candidates: [{ confidence: EARLY_STOP_CONFIDENCE }],
+  searchScope: 'catalog',
+};
 
 beforeEach(() => void jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
 afterEach(() => void jest.useRealTimers());
 
-function createListener(match = NO_MATCH) {
+function createFixture(match = NO_MATCH) {
   const microphone = new FakeMicrophone();
   const matchFeatures = jest.fn(async () => match);
   const endedSpans = [];
@@ -60,23 +63,23 @@ function createListener(match = NO_MATCH) {
   };
 }
 
-async function startListener(match) {
-  const listener = createListener(match);
-  await listener.sendEvent('START');
-  return listener;
+async function startRecording(match) {
+  const fixture = createFixture(match);
+  await fixture.sendEvent('START');
+  return fixture;
 }
 
-test('stops at the first attempt that is sure', async () => {
-  const { emitAudio, microphone, results } = await startListener(SURE_MATCH);
+test('stops at the first high-confidence attempt', async () => {
+  const { emitAudio, microphone, results } = await startRecording(HIGH_CONFIDENCE_MATCH);
 
   await emitAudio(FIRST_ATTEMPT_SECONDS);
 
-  expect(results).toMatchObject([SURE_MATCH]);
+  expect(results).toMatchObject([HIGH_CONFIDENCE_MATCH]);
   expect(microphone.isStreaming).toBe(false);
 });
 
-test('keeps recording and tries again after an unsure attempt', async () => {
-  const { emitAudio, microphone, matchFeatures } = await startListener(UNSURE_MATCH);
+test('keeps recording and tries again after a low-confidence attempt', async () => {
+  const { emitAudio, microphone, matchFeatures } = await startRecording(LOW_CONFIDENCE_MATCH);
 
   await emitAudio(SECOND_ATTEMPT_SECONDS);
 
@@ -85,26 +88,27 @@ test('keeps recording and tries again after an unsure attempt', async () => {
 });
 
 test('stops at the time limit even while an earlier attempt is unanswered', async () => {
-  const { emitAudio, microphone, matchFeatures, results } = await startListener(UNSURE_MATCH);
+  const { emitAudio, microphone, matchFeatures, results } =
+    await startRecording(LOW_CONFIDENCE_MATCH);
   matchFeatures.mockReturnValueOnce(new Promise(() => undefined));
 
   await emitAudio(MAX_LISTEN_SECONDS);
 
-  expect(results).toMatchObject([UNSURE_MATCH]);
+  expect(results).toMatchObject([LOW_CONFIDENCE_MATCH]);
   expect(microphone.isStreaming).toBe(false);
 });
 
-test('gives the unsure answer when the user stops early', async () => {
-  const { emitAudio, sendEvent, results } = await startListener(UNSURE_MATCH);
+test('emits a low-confidence match when the user stops early', async () => {
+  const { emitAudio, sendEvent, results } = await startRecording(LOW_CONFIDENCE_MATCH);
   await emitAudio(3);
 
   await sendEvent('IDENTIFY');
 
-  expect(results).toMatchObject([UNSURE_MATCH]);
+  expect(results).toMatchObject([LOW_CONFIDENCE_MATCH]);
 });
 
 test('gives no result when the user stops within the first second', async () => {
-  const { emitAudio, sendEvent, getState, results } = await startListener();
+  const { emitAudio, sendEvent, getState, results } = await startRecording();
   await emitAudio(1);
 
   await sendEvent('IDENTIFY');
@@ -113,27 +117,27 @@ test('gives no result when the user stops within the first second', async () => 
 });
 
 test('ends as tooQuiet after several seconds of silence', async () => {
-  const { emitAudio, getState, microphone } = await startListener();
+  const { emitAudio, getState, microphone } = await startRecording();
 
   await emitAudio(8, 0);
 
   expect([getState(), microphone.isStreaming]).toEqual(['tooQuiet', false]);
 });
 
-test('matches what it heard once the music has stopped', async () => {
-  const { emitAudio, results } = await startListener(UNSURE_MATCH);
+test('matches the recorded audio after trailing silence', async () => {
+  const { emitAudio, results } = await startRecording(LOW_CONFIDENCE_MATCH);
   await emitAudio(3);
 
   await emitAudio(8, 0);
 
-  expect(results).toMatchObject([UNSURE_MATCH]);
+  expect(results).toMatchObject([LOW_CONFIDENCE_MATCH]);
 });
 
 test.each([
   ['CANCEL', 'idle'],
   ['APP_BACKGROUNDED', 'interrupted'],
 ])('releases the microphone on %s', async (eventType, expectedState) => {
-  const { sendEvent, getState, microphone } = await startListener();
+  const { sendEvent, getState, microphone } = await startRecording();
 
   await sendEvent(eventType);
 
@@ -141,7 +145,7 @@ test.each([
 });
 
 test('releases the microphone when the actor stops', async () => {
-  const { actor, microphone } = await startListener();
+  const { actor, microphone } = await startRecording();
 
   actor.stop();
   await jest.advanceTimersByTimeAsync(0);
@@ -150,7 +154,7 @@ test('releases the microphone when the actor stops', async () => {
 });
 
 test('releases a stream that starts after the recording was cancelled', async () => {
-  const { sendEvent, microphone } = createListener();
+  const { sendEvent, microphone } = createFixture();
   const stream = { stop: jest.fn() };
   const { promise, resolve } = Promise.withResolvers();
   microphone.startStream = () => promise;
@@ -164,7 +168,7 @@ test('releases a stream that starts after the recording was cancelled', async ()
 });
 
 test('is interrupted when no buffer arrives for BUFFER_TIMEOUT_MS', async () => {
-  const { getState, microphone } = await startListener();
+  const { getState, microphone } = await startRecording();
 
   await jest.advanceTimersByTimeAsync(BUFFER_TIMEOUT_MS);
 
@@ -172,7 +176,7 @@ test('is interrupted when no buffer arrives for BUFFER_TIMEOUT_MS', async () => 
 });
 
 test('restarts the buffer timeout with each buffer', async () => {
-  const { emitAudio, microphone } = await startListener();
+  const { emitAudio, microphone } = await startRecording();
 
   await jest.advanceTimersByTimeAsync(BUFFER_TIMEOUT_MS - 1);
   await emitAudio(0.1);
@@ -182,17 +186,17 @@ test('restarts the buffer timeout with each buffer', async () => {
 });
 
 test('can match the audio from before an interruption', async () => {
-  const { emitAudio, sendEvent, results } = await startListener(UNSURE_MATCH);
+  const { emitAudio, sendEvent, results } = await startRecording(LOW_CONFIDENCE_MATCH);
   await emitAudio(3);
   await sendEvent('APP_BACKGROUNDED');
 
   await sendEvent('IDENTIFY');
 
-  expect(results).toMatchObject([UNSURE_MATCH]);
+  expect(results).toMatchObject([LOW_CONFIDENCE_MATCH]);
 });
 
 test('records after a permission prompt that sent the app to the background', async () => {
-  const { actor, sendEvent, microphone } = createListener();
+  const { actor, sendEvent, microphone } = createFixture();
 
   actor.send({ type: 'START' });
   await sendEvent('APP_BACKGROUNDED');
@@ -201,7 +205,7 @@ test('records after a permission prompt that sent the app to the background', as
 });
 
 test('returns to idle, without recording, once the permission is granted in the settings', async () => {
-  const { sendEvent, getState, microphone } = createListener();
+  const { sendEvent, getState, microphone } = createFixture();
   microphone.permissionStatus = 'blocked';
   await sendEvent('START');
 
@@ -212,7 +216,7 @@ test('returns to idle, without recording, once the permission is granted in the 
 });
 
 test('ends as microphoneUnavailable when the stream cannot start', async () => {
-  const { sendEvent, getState, microphone } = createListener();
+  const { sendEvent, getState, microphone } = createFixture();
   microphone.isBusy = true;
 
   await sendEvent('START');
@@ -221,27 +225,37 @@ test('ends as microphoneUnavailable when the stream cannot start', async () => {
 });
 
 test('ignores START while it is recording', async () => {
-  const { sendEvent, microphone } = await startListener();
+  const { sendEvent, microphone } = await startRecording();
 
   await sendEvent('START');
 
   expect(microphone.startCount).toBe(1);
 });
 
-test('reports an error in the final match and ends as failed', async () => {
-  const { emitAudio, sendEvent, getState, matchFeatures, monitoring } = await startListener();
-  const error = new Error('Unreadable library');
-  matchFeatures.mockRejectedValue(error);
-  await emitAudio(3);
+async function failFinalMatch(error) {
+  const fixture = await startRecording();
+  fixture.matchFeatures.mockRejectedValue(error);
+  await fixture.emitAudio(3);
+  await fixture.sendEvent('IDENTIFY');
+  return fixture;
+}
 
-  await sendEvent('IDENTIFY');
+test('ends as failed when the final match throws', async () => {
+  const { getState } = await failFinalMatch(new Error('Unreadable library'));
 
   expect(getState()).toBe('failed');
+});
+
+test('reports the error of the final match', async () => {
+  const error = new Error('Unreadable library');
+
+  const { monitoring } = await failFinalMatch(error);
+
   expect(monitoring.captureError).toHaveBeenCalledWith(error);
 });
 
 test('reports one span from the start of the recording to its result', async () => {
-  const { emitAudio, endedSpans } = await startListener(SURE_MATCH);
+  const { emitAudio, endedSpans } = await startRecording(HIGH_CONFIDENCE_MATCH);
   expect(endedSpans).toEqual([]);
 
   await emitAudio(FIRST_ATTEMPT_SECONDS);

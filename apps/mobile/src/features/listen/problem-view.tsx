@@ -10,21 +10,16 @@ import { Linking } from 'react-native';
 import { Button } from '../../components/button.tsx';
 import { showErrorToast } from '../../components/toast.tsx';
 import { useLocalization } from '../../i18n/localization-context.tsx';
+import type { ListenProblem } from './listen-status.ts';
 import { MessageView } from './message-view.tsx';
 
-const ICON_BY_PROBLEM = {
+const ICON_BY_PROBLEM: Record<ListenProblem, LucideIcon> = {
   permissionDenied: MicOff,
   microphoneUnavailable: MicOff,
   tooQuiet: VolumeX,
   interrupted: CirclePause,
   failed: TriangleAlert,
-} satisfies Record<string, LucideIcon>;
-
-export type ListenProblem = keyof typeof ICON_BY_PROBLEM;
-
-export function isListenProblem(status: string): status is ListenProblem {
-  return status in ICON_BY_PROBLEM;
-}
+};
 
 interface ProblemViewProps {
   problem: ListenProblem;

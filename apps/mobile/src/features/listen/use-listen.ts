@@ -8,8 +8,7 @@ import { playSuccessHaptic, playTapHaptic } from '../../components/haptics.ts';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { useTuneLibrary } from '../tune-library/tune-library-provider.tsx';
 import type { FinishedEvent } from './listen-machine.ts';
-import type { ListenProblem } from './problem-view.tsx';
-import type { ListenPhase } from './recording/listen-button.tsx';
+import type { ListenStatus } from './listen-status.ts';
 import type { ListenResult } from './results/listen-result.ts';
 import { useListenResults, useResultStore } from './results/result-context.ts';
 import { useCandidateRanking } from './results/use-candidate-ranking.ts';
@@ -17,10 +16,10 @@ import { useListenMachine, type ListenActor } from './use-listen-machine.ts';
 
 export interface Listen {
   actor: ListenActor;
-  status: ListenPhase | ListenProblem;
+  status: ListenStatus;
   /** The result on screen: the latest one, or one chosen from the recent results. */
   result: ListenResult | undefined;
-  showResult: (resultId: string | null) => void;
+  showResult: (resultId: string) => void;
   startListening: () => void;
 }
 

@@ -7,6 +7,7 @@ import { Pressable } from '../../../components/pressable.tsx';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import { useTheme } from '../../../theme/theme-context.tsx';
 import { RADIUS } from '../../../theme/tokens.ts';
+import type { ListenPhase } from '../listen-status.ts';
 import { useSmoothedValue } from './use-smoothed-value.ts';
 
 // Diameters, as fractions of the whole control's.
@@ -18,8 +19,6 @@ const HALOS = [
 ];
 const RING_WIDTH = 5;
 const IDLE_INPUT_LEVEL = 0.4;
-
-export type ListenPhase = 'idle' | 'requestingPermission' | 'recording' | 'identifying';
 
 function getCircleStyle(diameter: number): ViewStyle {
   return { width: diameter, height: diameter, borderRadius: RADIUS.pill };

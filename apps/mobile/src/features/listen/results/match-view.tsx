@@ -41,7 +41,7 @@ export function MatchView({
   const [sheetTune, setSheetTune] = useState<TuneSummary | null>(null);
   const { height, fontScale } = useWindowDimensions();
   const hasOthers = otherCandidates.length > 0;
-  const hasSpareRoom = !hasOthers && height / fontScale >= TALL_WINDOW_HEIGHT;
+  const canFitLargeButton = !hasOthers && height / fontScale >= TALL_WINDOW_HEIGHT;
 
   function buildListAction(tune: TuneSummary): Action {
     const status = userTuneById.get(tune.id)?.status;
@@ -69,7 +69,7 @@ export function MatchView({
             <ButtonRow actions={listActions(candidate)} />
           </OtherCandidateCard>
         ))}
-        {hasSpareRoom && <ListenAgainButton onPress={onListenAgain} />}
+        {canFitLargeButton && <ListenAgainButton onPress={onListenAgain} />}
       </ScrollContent>
       <BestCandidateActions
         caption={
@@ -79,7 +79,7 @@ export function MatchView({
         }
         actions={listActions(bestCandidate)}
         logging={logging}
-        onListenAgain={hasSpareRoom ? undefined : onListenAgain}
+        onListenAgain={canFitLargeButton ? undefined : onListenAgain}
       />
       {sheetTune && (
         <StatusSheet

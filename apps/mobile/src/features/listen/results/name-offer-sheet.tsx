@@ -12,12 +12,11 @@ import { SPACING } from '../../../theme/tokens.ts';
 import { useNightActions } from '../../live-log/use-night-actions.ts';
 import { useNight } from '../../live-log/use-night.ts';
 import { Incipit } from '../../notation/incipit.tsx';
-import { ConfidenceBadge } from './candidate-cards.tsx';
+import { ConfidenceBadge } from './confidence-badge.tsx';
 import { formatResultTime } from './format-result-time.ts';
-import type { ListenResult } from './listen-result.ts';
+import { findOwnEntry, type ListenResult } from './listen-result.ts';
 import { useResultStore } from './result-context.ts';
 import { useCandidateRanking } from './use-candidate-ranking.ts';
-import { findOwnEntry } from './use-result-logging.ts';
 
 interface NameOffer {
   result: ListenResult;

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Fragment, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Divider } from '../../../components/divider.tsx';
+import { useState, type ReactElement } from 'react';
+import { DividedList } from '../../../components/divided-list.tsx';
 import { Icon } from '../../../components/icon.tsx';
 import { NameRow } from '../../../components/name-row.tsx';
 import { ConfirmationSheet } from '../../../components/sheet/confirmation-sheet.tsx';
@@ -9,7 +8,7 @@ import { Sheet } from '../../../components/sheet/sheet.tsx';
 import { TextButton } from '../../../components/text-button.tsx';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import { joinCaption } from '../../../i18n/music-formatters.ts';
-import { ConfidenceBadge } from './candidate-cards.tsx';
+import { ConfidenceBadge } from './confidence-badge.tsx';
 import { formatResultTime } from './format-result-time.ts';
 import type { ListenResult } from './listen-result.ts';
 import { useResultStore } from './result-context.ts';
@@ -92,14 +91,11 @@ export function RecentResultsSheet({
       }
       onClose={onClose}
     >
-      <View>
-        {results.map((result, index) => (
-          <Fragment key={result.id}>
-            {index > 0 && <Divider />}
-            <ResultRow result={result} onPress={() => handleSelect(result.id)} />
-          </Fragment>
+      <DividedList>
+        {results.map((result) => (
+          <ResultRow key={result.id} result={result} onPress={() => handleSelect(result.id)} />
         ))}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

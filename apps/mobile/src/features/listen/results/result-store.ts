@@ -11,7 +11,7 @@ import {
 } from '../../../storage/stored-value.ts';
 import { isPendingResult, listenResultSchema, type ListenResult } from './listen-result.ts';
 
-/** Applies to pending results and to the others separately, so that a match never evicts one. */
+/** Applies to pending and finished results separately, so that a finished one never evicts a pending one. */
 export const MAX_RESULT_COUNT = 20;
 
 const RESULTS_FORMAT: StoredFormat<ListenResult[]> = {

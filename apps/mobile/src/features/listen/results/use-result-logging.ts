@@ -1,11 +1,10 @@
 import type { Entry, Night } from '@tune-tracker/core/api/nights.ts';
 import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
-import { listEntries } from '@tune-tracker/core/live-log/ordering.ts';
 import { useLocalization } from '../../../i18n/localization-context.tsx';
 import { useAccount } from '../../account/account-context.tsx';
 import { useSignedInAction } from '../../account/use-signed-in-action.ts';
 import { useNightActions } from '../../live-log/use-night-actions.ts';
-import type { ListenResult } from './listen-result.ts';
+import { findOwnEntry, type ListenResult } from './listen-result.ts';
 import { useResultStore } from './result-context.ts';
 
 export interface LogDestination {
@@ -22,16 +21,6 @@ export interface ResultLogging {
   logTune: (tune: TuneSummary | null, target?: 'newSet') => void;
   replaceTune: (entry: Entry, tune: TuneSummary) => void;
   removeEntry: (entry: Entry) => void;
-}
-
-export function findOwnEntry(
-  night: Night,
-  { loggedEntry }: ListenResult,
-  userId: string,
-): Entry | undefined {
-  return listEntries(night).find(
-    ({ id, loggedBy }) => id === loggedEntry?.entryId && loggedBy?.id === userId,
-  );
 }
 
 /** Returns null without a `destination`. */
