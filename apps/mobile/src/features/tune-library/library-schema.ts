@@ -3,7 +3,7 @@ import type { Sqlite, SqliteDatabase } from '../../adapters/sqlite/sqlite.ts';
 export const LIBRARY_FILE_NAME = 'tune-library.db';
 
 /** The library only copies the server, so a file of another version is emptied and refilled. */
-export const LIBRARY_FORMAT_VERSION = 1;
+const LIBRARY_FORMAT_VERSION = 1;
 
 /** Guests have the popular part only. The personal part is the user's tunes and their sessions'. */
 export type LibraryPart = 'popular' | 'personal';

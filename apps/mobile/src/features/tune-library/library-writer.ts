@@ -94,7 +94,7 @@ async function deletePersonalPart(transaction: SqliteConnection): Promise<void> 
   `);
 }
 
-/** Gives the library to `userId`. Returns true when that deleted another user's personal part. */
+/** Stores `userId` as the owner. Returns true when that deleted another user's personal part. */
 export async function setLibraryOwner(
   transaction: SqliteConnection,
   userId: string | null,

@@ -22,7 +22,7 @@ import {
   writeRefreshedAt,
 } from './library-writer.ts';
 
-/** Nobody waits for a refresh, and a timeout would mark the whole app as offline. */
+/** Longer than the default, because a timeout marks the whole app as offline. */
 const REFRESH_REQUEST_TIMEOUT_MS = 30_000;
 
 export interface RefreshOptions {
