@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
-import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
 import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
+import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
+import { signIn } from '@tune-tracker/mobile/i18n/en/sign-in.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { completeSignIn } from '../app/complete-sign-in.ts';
 import { logTunes, startNightServer, waitForCachedText } from '../app/live-log-phone.ts';
@@ -128,4 +129,20 @@ test('a deletion whose response was lost is completed on the phone after reconne
 
   expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();
   expect(phone.adapters.secureStorage.items.size).toBe(0);
+});
+
+test('an offline deletion with an expired authToken erases nothing', async () => {
+  const server = await startServer({ seed: 'none' });
+  const user = await server.signInUser(AOIFE);
+  await server.database.deleteFrom('authTokens').execute();
+  const phone = await renderApp(server, { user });
+  await phone.findByText(signIn.expiredReason);
+  await phone.pressControl('Close');
+  await phone.setNetworkState('offline');
+
+  await deleteAccount(phone);
+  await phone.findByText(errors.UNREACHABLE);
+  await phone.pressControl('Cancel');
+
+  expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
 });
