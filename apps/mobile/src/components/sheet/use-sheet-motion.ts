@@ -6,6 +6,7 @@ import {
   useWindowDimensions,
   type PanResponderInstance,
 } from 'react-native';
+import { useLatestCallback } from '../../hooks/use-latest-callback.ts';
 import { useTheme } from '../../theme/theme-context.tsx';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens.ts';
 
@@ -22,7 +23,7 @@ interface SheetMotionOptions {
 interface SheetMotion {
   translateY: Animated.Value;
   backdropOpacity: ReturnType<Animated.Value['interpolate']>;
-  dragHandlers: PanResponderInstance['panHandlers'];
+  dragHandlers: PanResponderInstance['panHandlers'] | undefined;
 }
 
 function createSlide(
@@ -53,6 +54,8 @@ export function useSheetMotion({ isOpen, onClose, onClosed }: SheetMotionOptions
     return () => slide.stop();
   }, [translateY, isOpen, height, duration]);
 
+  // A PanResponder holds the distance of its drag, so a new `onClose` must not replace it.
+  const handleDismiss = useLatestCallback(onClose);
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
@@ -60,15 +63,16 @@ export function useSheetMotion({ isOpen, onClose, onClosed }: SheetMotionOptions
         onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(dy, 0)),
         onPanResponderEnd(_event, { dy, vy }) {
           createSlide(translateY, 0, duration).start();
-          if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) onClose();
+          if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) handleDismiss();
         },
       }),
-    [translateY, duration, onClose],
+    [translateY, duration, handleDismiss],
   );
 
   const backdropOpacity = useMemo(
     () => translateY.interpolate({ inputRange: [0, height], outputRange: [1, 0] }),
     [translateY, height],
   );
-  return { translateY, backdropOpacity, dragHandlers: panHandlers };
+  // A drag that continued after closing would interrupt the slide, and the sheet would stay.
+  return { translateY, backdropOpacity, dragHandlers: isOpen ? panHandlers : undefined };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLatestCallback } from '../../hooks/use-latest-callback.ts';
 import { useAccount } from './account-context.tsx';
 
 /**
@@ -12,10 +12,7 @@ export function useSignedInAction<Arguments extends unknown[]>(
 ): (...parameters: Arguments) => void {
   const { user, openSignIn } = useAccount();
   // The guest's closure has no user, so the action that runs is that of the signed-in render.
-  const latestAction = useRef(action);
-  useEffect(() => {
-    latestAction.current = action;
-  });
+  const runLatestAction = useLatestCallback(action);
 
   return (...parameters) => {
     if (user !== null) {
@@ -24,7 +21,7 @@ export function useSignedInAction<Arguments extends unknown[]>(
     }
     openSignIn({
       reason: getReason(...parameters),
-      onSignedIn: () => latestAction.current(...parameters),
+      onSignedIn: () => runLatestAction(...parameters),
     });
   };
 }
