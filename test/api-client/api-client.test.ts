@@ -15,7 +15,7 @@ afterEach(() => {
   server.close();
 });
 
-async function createClientFor(handleRequest, options = {}) {
+async function createTestClient(handleRequest, options = {}) {
   server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const apiUrl = `http://127.0.0.1:${server.address().port}`;
@@ -27,7 +27,7 @@ function sendJson(response, statusCode, body, serverTimeMs = Date.now()) {
 }
 
 test('a request that gets no answer fails as unreachable at its timeout', async () => {
-  const client = await createClientFor(() => undefined);
+  const client = await createTestClient(() => undefined);
 
   await expect(client.sendRequest(getHealthEndpoint, { timeoutMs: 50 })).rejects.toThrow(
     UnreachableError,
@@ -35,7 +35,7 @@ test('a request that gets no answer fails as unreachable at its timeout', async 
 });
 
 test('the timeout also covers a body that stops arriving', async () => {
-  const client = await createClientFor((_request, response) =>
+  const client = await createTestClient((_request, response) =>
     response.writeHead(200, { [SERVER_TIME_HEADER]: 0 }).write('{'),
   );
 
@@ -45,7 +45,7 @@ test('the timeout also covers a body that stops arriving', async () => {
 });
 
 test("a captive portal's 401 counts as unreachable, not as an expired authToken", async () => {
-  const client = await createClientFor((_request, response) =>
+  const client = await createTestClient((_request, response) =>
     response.writeHead(401).end('<html>'),
   );
 
@@ -53,7 +53,7 @@ test("a captive portal's 401 counts as unreachable, not as an expired authToken"
 });
 
 test("a refusal carries the server's error code", async () => {
-  const client = await createClientFor((_request, response) =>
+  const client = await createTestClient((_request, response) =>
     sendJson(response, 403, { code: 'FORBIDDEN', message: '' }),
   );
 
@@ -66,7 +66,7 @@ test.each([
   [409, 'INVALID_REQUEST'],
   [503, 'INTERNAL_ERROR'],
 ])('an unknown error code with status %i becomes %s', async (statusCode, expectedCode) => {
-  const client = await createClientFor((_request, response) =>
+  const client = await createTestClient((_request, response) =>
     sendJson(response, statusCode, { code: 'FROM_A_LATER_RELEASE', message: '' }),
   );
 
@@ -78,16 +78,27 @@ test.each([
 test('a request that its caller aborts does not report the phone as offline', async () => {
   const controller = new AbortController();
   const onReachabilityChange = jest.fn();
-  const client = await createClientFor(() => controller.abort(), { onReachabilityChange });
+  const client = await createTestClient(() => controller.abort(), { onReachabilityChange });
 
   await client.sendRequest(getHealthEndpoint, { signal: controller.signal }).catch(() => undefined);
 
   expect(onReachabilityChange).not.toHaveBeenCalled();
 });
 
+test('a request whose signal is already aborted is not sent', async () => {
+  const handleRequest = jest.fn((_request, response) => sendJson(response, 200, { status: 'ok' }));
+  const client = await createTestClient(handleRequest);
+
+  await client
+    .sendRequest(getHealthEndpoint, { signal: AbortSignal.abort() })
+    .catch(() => undefined);
+
+  expect(handleRequest).not.toHaveBeenCalled();
+});
+
 test('a late response does not override the failure of a later request', async () => {
   const onReachabilityChange = jest.fn();
-  const client = await createClientFor(() => undefined, { onReachabilityChange });
+  const client = await createTestClient(() => undefined, { onReachabilityChange });
   const earlierRequest = client.sendRequest(getHealthEndpoint, {});
   const [, response] = await once(server, 'request');
   await client.sendRequest(getHealthEndpoint, { timeoutMs: 1 }).catch(() => undefined);
@@ -100,7 +111,7 @@ test('a late response does not override the failure of a later request', async (
 
 test('a response corrects a phone clock that is hours slow', async () => {
   const serverClock = createServerClock(0);
-  const client = await createClientFor(
+  const client = await createTestClient(
     (_request, response) => sendJson(response, 200, { status: 'ok' }, Date.now() + 3 * HOUR_MS),
     { serverClock },
   );

@@ -6,7 +6,7 @@ import type { ServerClock } from './server-clock.ts';
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
-/** No answer from our server: no network, a timeout, a proxy's error page or a captive portal. */
+/** No response from our server: no network, a timeout, a proxy's error page or a captive portal. */
 export class UnreachableError extends Error {
   override readonly name = 'UnreachableError';
 }
@@ -23,7 +23,7 @@ export interface ApiClient {
   apiUrl: string;
   userId: string | null;
   authToken: string | null;
-  /** Rejects with ApiError or UnreachableError. */
+  /** Rejects with ApiError or UnreachableError, or with ZodError when the response fails its schema. */
   sendRequest: <Definition extends Endpoint>(
     endpoint: Definition,
     input: EndpointInput<Definition> & RequestOptions,
@@ -51,6 +51,7 @@ async function fetchJson(
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
+  if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
   try {
     const sentAtMs = Date.now();
