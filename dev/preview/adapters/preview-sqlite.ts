@@ -1,9 +1,5 @@
-import { createSqliteDatabase } from '@tune-tracker/mobile/adapters/sqlite/create-sqlite-database.ts';
-import type {
-  Sqlite,
-  SqliteConnection,
-  SqliteValue,
-} from '@tune-tracker/mobile/adapters/sqlite/sqlite.ts';
+import { createSqlite } from '@tune-tracker/mobile/adapters/sqlite/create-sqlite.ts';
+import type { SqliteConnection, SqliteValue } from '@tune-tracker/mobile/adapters/sqlite/sqlite.ts';
 import type { Database } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
@@ -36,9 +32,7 @@ function createConnection(database: Database): SqliteConnection {
 }
 
 /** SQLite in memory: a database is empty again after the page reloads. */
-export const previewSqlite: Sqlite = {
-  async openDatabase() {
-    const { Database } = await initSqlJs();
-    return createSqliteDatabase(createConnection(new Database()));
-  },
-};
+export const previewSqlite = createSqlite(async () => {
+  const { Database } = await initSqlJs();
+  return createConnection(new Database());
+});

@@ -1,9 +1,8 @@
 import { DatabaseSync } from 'node:sqlite';
-import { createSqliteDatabase } from '@tune-tracker/mobile/adapters/sqlite/create-sqlite-database.ts';
+import { createSqlite } from '@tune-tracker/mobile/adapters/sqlite/create-sqlite.ts';
 import type {
   Sqlite,
   SqliteConnection,
-  SqliteDatabase,
   SqliteValue,
 } from '@tune-tracker/mobile/adapters/sqlite/sqlite.ts';
 
@@ -16,7 +15,8 @@ function copyRow(row: object) {
   return Object.fromEntries(entries);
 }
 
-function createConnection(database: DatabaseSync): SqliteConnection {
+async function openMemoryConnection(): Promise<SqliteConnection> {
+  const database = new DatabaseSync(':memory:');
   return {
     executeScript: async (sql) => database.exec(sql),
     runStatement: async (sql, parameters = []) => void database.prepare(sql).run(...parameters),
@@ -31,13 +31,5 @@ function createConnection(database: DatabaseSync): SqliteConnection {
 
 /** Real SQLite, in memory. A database keeps its contents when the app restarts. */
 export class FakeSqlite implements Sqlite {
-  readonly #databases = new Map<string, SqliteDatabase>();
-
-  openDatabase = async (fileName: string) => {
-    const database =
-      this.#databases.get(fileName) ??
-      createSqliteDatabase(createConnection(new DatabaseSync(':memory:')));
-    this.#databases.set(fileName, database);
-    return database;
-  };
+  openDatabase = createSqlite(openMemoryConnection).openDatabase;
 }

@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { createSqliteDatabase } from './create-sqlite-database.ts';
-import type { Sqlite, SqliteConnection } from './sqlite.ts';
+import { createSqlite } from './create-sqlite.ts';
+import type { SqliteConnection } from './sqlite.ts';
 
 function createConnection(database: SQLiteDatabase): SqliteConnection {
   return {
@@ -20,7 +20,6 @@ function createConnection(database: SQLiteDatabase): SqliteConnection {
   };
 }
 
-export const nativeSqlite: Sqlite = {
-  openDatabase: async (fileName) =>
-    createSqliteDatabase(createConnection(await openDatabaseAsync(fileName))),
-};
+export const nativeSqlite = createSqlite((fileName) =>
+  openDatabaseAsync(fileName).then(createConnection),
+);

@@ -21,6 +21,6 @@ export interface SqliteDatabase extends SqliteConnection {
 }
 
 export interface Sqlite {
-  /** Opens or creates the file. Open each file once; it stays open while the app runs. */
+  /** Opens or creates the file. It stays open, and later calls return the same database. */
   openDatabase: (fileName: string) => Promise<SqliteDatabase>;
 }

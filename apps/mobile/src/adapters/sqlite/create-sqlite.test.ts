@@ -1,5 +1,6 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { FakeSqlite } from '../../../../../test/app/fakes/fake-sqlite.ts';
+import { createSqlite } from './create-sqlite.ts';
 import type { SqliteDatabase } from './sqlite.ts';
 
 const INSERT_NAME = 'INSERT INTO tunes VALUES (?)';
@@ -38,4 +39,18 @@ test('delays a read until the open transaction has committed', async () => {
   });
 
   expect(await concurrentRead).toEqual([{ name: 'The Butterfly' }]);
+});
+
+test('returns the same database when a file is opened twice', async () => {
+  const sqlite = createSqlite(jest.fn(async () => ({})));
+
+  expect(await sqlite.openDatabase('test.db')).toBe(await sqlite.openDatabase('test.db'));
+});
+
+test('opens a file again after a failed attempt', async () => {
+  const openConnection = jest.fn(async () => ({})).mockRejectedValueOnce(new Error('Disk is full'));
+  const sqlite = createSqlite(openConnection);
+  await sqlite.openDatabase('test.db').catch(() => undefined);
+
+  await expect(sqlite.openDatabase('test.db')).resolves.toBeDefined();
 });

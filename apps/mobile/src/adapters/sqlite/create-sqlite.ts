@@ -1,10 +1,10 @@
-import type { SqliteConnection, SqliteDatabase } from './sqlite.ts';
+import type { Sqlite, SqliteConnection, SqliteDatabase } from './sqlite.ts';
 
 /**
  * Adds transactions to `connection` and runs its operations one at a time. Without the queue, a
  * read issued during a transaction would run inside it and see half-written data.
  */
-export function createSqliteDatabase(connection: SqliteConnection): SqliteDatabase {
+function createQueuedDatabase(connection: SqliteConnection): SqliteDatabase {
   let lastOperation: Promise<unknown> = Promise.resolve();
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -36,5 +36,24 @@ export function createSqliteDatabase(connection: SqliteConnection): SqliteDataba
       enqueueOperation(() => connection.runBatch(sql, parameterRows)),
     selectRows: (sql, parameters) => enqueueOperation(() => connection.selectRows(sql, parameters)),
     runTransaction: (callback) => enqueueOperation(() => runTransaction(callback)),
+  };
+}
+
+/**
+ * Calls `openConnection` once for each file. The app mounts again after a crash or a new Android
+ * activity, and a second queue on expo-sqlite's shared connection would interleave transactions.
+ */
+export function createSqlite(
+  openConnection: (fileName: string) => Promise<SqliteConnection>,
+): Sqlite {
+  const databaseByFileName = new Map<string, Promise<SqliteDatabase>>();
+  return {
+    openDatabase(fileName) {
+      const database =
+        databaseByFileName.get(fileName) ?? openConnection(fileName).then(createQueuedDatabase);
+      databaseByFileName.set(fileName, database);
+      database.catch(() => databaseByFileName.delete(fileName));
+      return database;
+    },
   };
 }
