@@ -15,9 +15,9 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     if (isMotionReduced) return;
-    const fadeTo = (toValue: number) =>
+    const createFade = (toValue: number) =>
       Animated.timing(opacity, { toValue, duration: PULSE_DURATION_MS, useNativeDriver: true });
-    const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    const animation = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     animation.start();
     return () => animation.stop();
   }, [opacity, isMotionReduced]);

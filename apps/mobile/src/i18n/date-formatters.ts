@@ -35,6 +35,8 @@ export interface DateFormatters {
   formatMonth: (monthIndex: number, length?: NameLength) => string;
   /** long: "Thursday 7 January 2027"; medium: "7 Jan 2027"; short: "Thu 7 Jan". */
   formatDate: (date: string, length?: NameLength | 'medium') => string;
+  /** "7 Jan 2027" for an ISO `timestamp`, in the phone's time zone. */
+  formatTimestamp: (timestamp: string) => string;
   /** "today", "yesterday", "2 weeks ago". */
   formatTimeSince: (date: string, today: string) => string;
 }
@@ -88,6 +90,10 @@ export function createDateFormatters(formatMessage: FormatMessage): DateFormatte
     return parts.join(' ');
   }
 
+  function formatTimestamp(timestamp: string): string {
+    return formatDate(getLocalDate(new Date(timestamp)), 'medium');
+  }
+
   function formatTimeSince(date: string, today: string): string {
     const dayCount = parseEpochDay(today) - parseEpochDay(date);
     if (dayCount < 1) return formatMessage('dates.today');
@@ -99,5 +105,5 @@ export function createDateFormatters(formatMessage: FormatMessage): DateFormatte
     return formatMessage('dates.yearsAgo', { count: Math.floor(dayCount / 365) });
   }
 
-  return { formatWeekday, formatMonth, formatDate, formatTimeSince };
+  return { formatWeekday, formatMonth, formatDate, formatTimestamp, formatTimeSince };
 }

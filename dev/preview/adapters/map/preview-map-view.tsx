@@ -1,4 +1,4 @@
-import type { Coordinates } from '@tune-tracker/mobile/adapters/location/device-location.ts';
+import type { Position } from '@tune-tracker/core/geography/position.ts';
 import type { MapViewProps } from '@tune-tracker/mobile/adapters/map/map-adapter.ts';
 import {
   DotPin,
@@ -19,7 +19,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   const { latitudeDelta, longitudeDelta } = getMapRegion(center, radiusKm);
   const regionSize = Math.min(width, height);
 
-  function getMarkerStyle({ lat, lng }: Coordinates, anchorY = '100%'): CSSProperties {
+  function getMarkerStyle({ lat, lng }: Position, anchorY = '100%'): CSSProperties {
     return {
       position: 'absolute',
       left: width / 2 + ((lng - center.lng) / longitudeDelta) * regionSize,
@@ -29,7 +29,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     };
   }
 
-  function getPointerCoordinates({ currentTarget, clientX, clientY }: MouseEvent): Coordinates {
+  function getPointerPosition({ currentTarget, clientX, clientY }: MouseEvent): Position {
     const { left, top } = currentTarget.getBoundingClientRect();
     return {
       lat: center.lat - ((clientY - top - height / 2) / regionSize) * latitudeDelta,
@@ -45,9 +45,9 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     >
       <div
         style={{ position: 'absolute', inset: 0, overflow: 'clip' }}
-        onClick={(event) => props.onMapPress?.(getPointerCoordinates(event))}
+        onClick={(event) => props.onMapPress?.(getPointerPosition(event))}
         onDragOver={(event) => event.preventDefault()}
-        onDrop={(event) => draggablePin?.onDragEnd(getPointerCoordinates(event))}
+        onDrop={(event) => draggablePin?.onDragEnd(getPointerPosition(event))}
       >
         <DrawnTerrain />
         {userCoordinates && (

@@ -1,12 +1,8 @@
+import type { Position } from '@tune-tracker/core/geography/position.ts';
 import type { PermissionAdapter } from '../permission-status.ts';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
-
 export type PositionResult =
-  | { status: 'found'; coordinates: Coordinates }
+  | { status: 'found'; coordinates: Position }
   | { status: 'servicesOff' }
   /** No fix arrived before the timeout, or the system could not compute one. */
   | { status: 'noFix' };

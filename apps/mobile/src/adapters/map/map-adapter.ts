@@ -1,10 +1,10 @@
+import type { Position } from '@tune-tracker/core/geography/position.ts';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { Coordinates } from '../location/device-location.ts';
 
 export interface MapPin {
   id: string;
-  coordinates: Coordinates;
+  coordinates: Position;
   /** Short text on the pin, such as "Thu 21:30". */
   label: string;
   accessibilityLabel: string;
@@ -16,26 +16,26 @@ export interface MapPin {
 }
 
 export interface DraggableMapPin {
-  coordinates: Coordinates;
+  coordinates: Position;
   accessibilityLabel: string;
-  onDragEnd: (coordinates: Coordinates) => void;
+  onDragEnd: (coordinates: Position) => void;
 }
 
 export interface MapViewProps {
   /** The camera fits this circle on mount and whenever `center` or `radiusKm` changes in value. */
-  center: Coordinates;
+  center: Position;
   radiusKm: number;
   accessibilityLabel: string;
   /** Most important first: where labels would overlap, a later pin is a dot until zoomed in. */
   pins?: readonly MapPin[];
   draggablePin?: DraggableMapPin;
   /** Draws the "you are here" dot. */
-  userCoordinates?: Coordinates;
+  userCoordinates?: Position;
   /** Height in points of any overlay at the bottom edge; the map's legal notice moves above it. */
   bottomInset?: number;
   onPinPress?: (pinId: string) => void;
   /** Not called for a press on a pin. */
-  onMapPress?: (coordinates: Coordinates) => void;
+  onMapPress?: (coordinates: Position) => void;
   style?: StyleProp<ViewStyle>;
 }
 

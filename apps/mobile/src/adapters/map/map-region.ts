@@ -1,4 +1,4 @@
-import type { Coordinates } from '../location/device-location.ts';
+import type { Position } from '@tune-tracker/core/geography/position.ts';
 
 const KM_PER_DEGREE_OF_LATITUDE = 111.2;
 /** Leaves room for the label of a pin at the edge of the circle. */
@@ -13,7 +13,7 @@ export interface MapRegion {
 }
 
 /** Returns the square region that contains the circle, with a margin. */
-export function getMapRegion({ lat, lng }: Coordinates, radiusKm: number): MapRegion {
+export function getMapRegion({ lat, lng }: Position, radiusKm: number): MapRegion {
   const latitudeDelta = (2 * radiusKm * MARGIN_FACTOR) / KM_PER_DEGREE_OF_LATITUDE;
   const longitudeDelta = Math.min(
     latitudeDelta / Math.cos((lat * Math.PI) / 180),

@@ -1,3 +1,4 @@
+import type { Position } from '@tune-tracker/core/geography/position.ts';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import MapView, {
@@ -8,7 +9,6 @@ import MapView, {
 } from 'react-native-maps';
 import { useTheme } from '../../theme/theme-context.tsx';
 import { ANIMATION_DURATION_MS } from '../../theme/tokens.ts';
-import type { Coordinates } from '../location/device-location.ts';
 import type { DraggableMapPin, MapViewProps } from './map-adapter.ts';
 import { useMapColors, type MapColors } from './map-colors.ts';
 import {
@@ -22,11 +22,11 @@ import {
 import { getMapRegion } from './map-region.ts';
 import { layOutPins, type PinLayout } from './pin-layout.ts';
 
-function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+function convertToLatLng({ lat, lng }: Position): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
-function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
+function convertToPosition({ latitude, longitude }: LatLng): Position {
   return { lat: latitude, lng: longitude };
 }
 
@@ -76,7 +76,7 @@ function DraggableMarker({ pin }: { pin: DraggableMapPin }): ReactElement {
       accessibilityLabel={pin.accessibilityLabel}
       stopPropagation
       draggable
-      onDragEnd={({ nativeEvent }) => pin.onDragEnd(convertToCoordinates(nativeEvent.coordinate))}
+      onDragEnd={({ nativeEvent }) => pin.onDragEnd(convertToPosition(nativeEvent.coordinate))}
     >
       <VenuePin />
     </Marker>
@@ -108,7 +108,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
-    props.onMapPress?.(convertToCoordinates(nativeEvent.coordinate));
+    props.onMapPress?.(convertToPosition(nativeEvent.coordinate));
   }
 
   return (

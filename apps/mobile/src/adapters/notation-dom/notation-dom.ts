@@ -7,7 +7,7 @@ export interface DrawnElement {
 }
 
 /** An empty element that `document.getElementById(id)` returns. */
-export interface NotationContainer {
+interface NotationContainer {
   id: string;
   element: DrawnElement;
 }

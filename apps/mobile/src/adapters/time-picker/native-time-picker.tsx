@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Pressable } from '../../components/pressable.tsx';
+import { formatLocalTime } from '../../i18n/date-formatters.ts';
 import { useTheme } from '../../theme/theme-context.tsx';
 import { TOUCH_TARGET } from '../../theme/tokens.ts';
 import { TimeLabel } from './time-label.tsx';
@@ -13,12 +14,6 @@ const REFERENCE_DATE = '2025-01-15';
 /** The iOS picker has no 24-hour option; it follows the locale. */
 const LOCALE_WITH_24_HOUR_CLOCK = 'en-IE';
 
-function formatTime(date: Date): string {
-  return [date.getHours(), date.getMinutes()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
-}
-
 export function NativeTimePicker({
   value,
   onChange,
@@ -28,7 +23,7 @@ export function NativeTimePicker({
   const pickerProps = {
     mode: 'time',
     value: new Date(`${REFERENCE_DATE}T${value}:00`),
-    onValueChange: (_event: unknown, date: Date) => onChange(formatTime(date)),
+    onValueChange: (_event: unknown, date: Date) => onChange(formatLocalTime(date)),
   } as const;
 
   // Android has only a dialog, which the app must open.

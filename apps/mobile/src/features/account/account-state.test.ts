@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { createAccountState, reduceAccountState } from './account-state.ts';
 
 const CREDENTIALS = { authToken: 'current', user: { id: 'aoife', displayName: 'Aoife' } };

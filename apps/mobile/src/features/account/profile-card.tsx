@@ -7,7 +7,6 @@ import { Card } from '../../components/card.tsx';
 import { IconButton } from '../../components/icon-button.tsx';
 import { Sheet } from '../../components/sheet/sheet.tsx';
 import { Text } from '../../components/text.tsx';
-import { getLocalDate } from '../../i18n/date-formatters.ts';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { SPACING } from '../../theme/tokens.ts';
 import { useUpdateUserMutation } from './account-queries.ts';
@@ -32,16 +31,15 @@ function DisplayNameSheet({ user, onClose }: { user: User; onClose: () => void }
 }
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
-  const { formatMessage, formatDate } = useLocalization();
+  const { formatMessage, formatTimestamp } = useLocalization();
   const [isEditing, setIsEditing] = useState(false);
-  const date = formatDate(getLocalDate(new Date(user.createdAt)), 'medium');
   return (
     <Card style={styles.card}>
       <Avatar displayName={user.displayName} size={AVATAR_SIZE} />
       <View style={styles.text}>
         <Text variant="name">{user.displayName}</Text>
         <Text variant="caption" color="textSecondary">
-          {formatMessage('account.memberSince', { date })}
+          {formatMessage('account.memberSince', { date: formatTimestamp(user.createdAt) })}
         </Text>
       </View>
       <IconButton

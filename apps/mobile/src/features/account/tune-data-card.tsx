@@ -8,7 +8,6 @@ import { MenuCard } from '../../components/menu-card.tsx';
 import { MenuRow } from '../../components/menu-row.tsx';
 import { NavigationRow } from '../../components/navigation-row.tsx';
 import { Spinner } from '../../components/spinner.tsx';
-import { getLocalDate } from '../../i18n/date-formatters.ts';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { joinCaption } from '../../i18n/music-formatters.ts';
 import { useAppNavigation } from '../../navigation/use-app-navigation.ts';
@@ -20,12 +19,10 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 
 function TunebookSyncRow(): ReactElement {
   const navigation = useAppNavigation();
-  const { formatMessage, formatDate } = useLocalization();
+  const { formatMessage, formatTimestamp } = useLocalization();
   const lastSyncAt = useAccount().user?.lastSyncAt;
   const caption = lastSyncAt
-    ? formatMessage('account.lastSynced', {
-        date: formatDate(getLocalDate(new Date(lastSyncAt)), 'medium'),
-      })
+    ? formatMessage('account.lastSynced', { date: formatTimestamp(lastSyncAt) })
     : formatMessage('account.neverSynced');
   return (
     <NavigationRow
@@ -38,7 +35,7 @@ function TunebookSyncRow(): ReactElement {
 }
 
 function TuneLibraryRow(): ReactElement {
-  const { formatMessage, formatDate, formatError } = useLocalization();
+  const { formatMessage, formatTimestamp, formatError } = useLocalization();
   const { status, isRefreshing, error, refresh } = useTuneLibraryStatus();
 
   function getSummary(): string {
@@ -49,7 +46,7 @@ function TuneLibraryRow(): ReactElement {
     return joinCaption([
       formatMessage('common.tuneCount', { count: status.tuneCount }),
       formatMessage('account.librarySize', { megabytes }),
-      formatDate(getLocalDate(new Date(status.refreshedAt)), 'medium'),
+      formatTimestamp(status.refreshedAt),
     ]);
   }
 
