@@ -77,6 +77,7 @@ export async function openBrowserPhone(
         .and(page.locator('input, textarea'))
         .last()
         .fill(text),
+    dismissSheet: () => page.mouse.click(0, 0),
     scrollToText: (text) =>
       page
         .getByText(text, { exact: true })

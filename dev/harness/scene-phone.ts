@@ -23,6 +23,8 @@ export interface ScenePhone {
   /** The default `matchIndex` is -1: a sheet or a pushed screen follows what it covers. */
   pressControl: (name: TextPattern, role?: Role, matchIndex?: number) => Promise<void>;
   enterText: (label: TextPattern, text: string) => Promise<void>;
+  /** Closes the top sheet without choosing anything in it. */
+  dismissSheet: () => Promise<void>;
   /** Brings the element that holds `text` to the top of the screen. */
   scrollToText: (text: string) => Promise<void>;
   /** Scrolls the list that has a button named `rowName` from its start to `offset` points. */

@@ -111,6 +111,7 @@ export function createNativeScenePhone(
       await phone.enterText(label, text);
       audit.recordScreen(phone.element);
     },
+    dismissSheet: () => phone.pressAndroidBack(),
     scrollToText: waitForText,
     async scrollList(rowName, offset) {
       const nativeEvent = { contentOffset: { x: 0, y: offset } };
