@@ -23,6 +23,4 @@ export class MemoryStorage implements KeyValueStorage {
   };
 
   removeItem = (key: string): Promise<void> => this.multiRemove([key]);
-
-  clear = (): Promise<void> => this.multiRemove([...this.items.keys()]);
 }

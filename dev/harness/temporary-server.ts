@@ -8,7 +8,7 @@ import { createMemoryMailer, type MemoryMailer } from '../server/fakes/mailers.t
 import { createSettableClock, type SettableClock } from '../server/fakes/settable-clock.ts';
 import { createServerClient, type ServerClient } from './server-client.ts';
 
-export interface TemporaryServerOptions extends Pick<DevServerOptions, 'seed' | 'environment'> {
+export interface TemporaryServerOptions extends Pick<DevServerOptions, 'seed'> {
   /** ISO timestamp at which the clock starts and to which the demo data is relative. */
   now?: string;
 }
@@ -70,7 +70,6 @@ export async function startTemporaryServer(
     seed: 'none',
     clock,
     mailer,
-    environment: options.environment,
   });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
 

@@ -18,7 +18,7 @@ export interface SceneContext extends Localization {
 }
 
 /** Brings the phone to one state. The screenshots and acceptance check 11 run every scene. */
-export type Scene = (context: SceneContext) => Promise<void>;
+type Scene = (context: SceneContext) => Promise<void>;
 
 /** The type of the `scenes` export of each file in scenes/. */
 export type Scenes = Record<string, Scene>;

@@ -37,7 +37,7 @@ async function sendCommand<Name extends keyof ServerCommands>(
 }
 
 /** Sets `Date` for every phone in this test. It keeps running, and timers stay real. */
-export function setPhoneTime(now: string) {
+function setPhoneTime(now: string) {
   jest.useFakeTimers({
     now: new Date(now),
     advanceTimers: true,
@@ -82,7 +82,7 @@ export async function startServer(options: Partial<TemporaryServerOptions> = {})
       setFault: (fault: ArchiveFault, urlPattern?: RegExp) =>
         sendCommand('setArchiveFault', url, fault, urlPattern),
     },
-    /** Sets the clocks of the server and the phones. Follow it with setPhoneTime for a skew. */
+    /** Sets the clocks of the server and the phones. */
     async setTime(now: string) {
       await sendCommand('setNow', url, now);
       setPhoneTime(now);

@@ -23,13 +23,9 @@ class FakeFileSharing implements FileSharing {
 
 class FakeMonitoring implements Monitoring {
   readonly capturedErrors: unknown[] = [];
-  readonly operationNames: string[] = [];
 
   captureError = (error: unknown) => void this.capturedErrors.push(error);
-  traceOperation = <Result>(name: string, callback: () => Promise<Result>) => {
-    this.operationNames.push(name);
-    return callback();
-  };
+  traceOperation = <Result>(_name: string, callback: () => Promise<Result>) => callback();
 }
 
 class FakeSystemTheme implements SystemTheme {

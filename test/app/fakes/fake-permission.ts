@@ -7,13 +7,11 @@ export class FakePermission implements PermissionAdapter {
   permissionStatus: PermissionStatus = 'undetermined';
   /** What the user chooses when the system prompt appears. */
   promptAnswer: PermissionStatus = 'granted';
-  promptCount = 0;
 
   getPermissionStatus = async () => this.permissionStatus;
 
   requestPermission = async () => {
     if (this.permissionStatus === 'undetermined' || this.permissionStatus === 'denied') {
-      this.promptCount += 1;
       this.permissionStatus = this.promptAnswer;
     }
     return this.permissionStatus;

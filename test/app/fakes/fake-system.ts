@@ -33,7 +33,6 @@ export class FakeSystem {
 
   readonly netInfo = {
     configure: () => undefined,
-    fetch: async () => this.#getNetInfoState(),
     addEventListener: (listener: (state: object) => void) => {
       // NetInfo reports the current state to each new listener.
       listener(this.#getNetInfoState());

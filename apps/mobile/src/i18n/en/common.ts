@@ -30,8 +30,6 @@ export const common = {
   tuneCount_other: '{{count}} tunes',
   setCount_one: '1 set',
   setCount_other: '{{count}} sets',
-  nightCount_one: '1 night',
-  nightCount_other: '{{count}} nights',
   playCount_one: '1 play',
   playCount_other: '{{count}} plays',
   timeCount_one: 'Once',
