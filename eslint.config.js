@@ -120,6 +120,10 @@ export default defineConfig(
   {
     files: ['**/*.test.{ts,tsx}'],
     extends: [jest.configs['flat/recommended']],
-    rules: { 'jest/expect-expect': 'error', 'jest/no-disabled-tests': 'error' },
+    rules: {
+      'jest/expect-expect': 'error',
+      'jest/no-disabled-tests': 'error',
+      'jest/prefer-importing-jest-globals': 'error',
+    },
   },
 );

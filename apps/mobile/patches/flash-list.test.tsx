@@ -1,3 +1,4 @@
+import { expect, jest, test } from '@jest/globals';
 import { FlashList } from '@shopify/flash-list';
 import { render } from '@testing-library/react-native';
 import { Text, View } from 'react-native';

@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { QUERY_CACHE_MAX_LENGTH, serializeQueryCache } from './query-cache-format.ts';
 
 const LARGE_DATA = 'x'.repeat(QUERY_CACHE_MAX_LENGTH * 0.6);

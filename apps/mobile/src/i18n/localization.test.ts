@@ -1,3 +1,4 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
 import { listStrings } from '../../../../dev/strings/list-strings.ts';
 import { ENGLISH_TABLE } from './english-table.ts';
 import { IRISH_TABLE } from './irish-table.ts';

@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { DARK_COLORS, LIGHT_COLORS, TONES } from './tokens.ts';
 
 /** WCAG 2 relative luminance. */

@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import Papa from 'papaparse';
 import { createLocalization } from '../../i18n/localization.ts';
 import { formatEntriesCsv } from './csv-files.ts';
