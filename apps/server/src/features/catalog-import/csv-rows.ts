@@ -11,12 +11,6 @@ const DELIMITER = /[,;\t|]/;
 
 type RowSchema = z.ZodObject<Record<string, z.ZodType>>;
 
-interface CsvRow<Values> {
-  values: Values;
-  /** The line on which the row ends. */
-  lineNumber: number;
-}
-
 interface CsvRecord {
   record: Record<string, string>;
   info: Info;
@@ -88,9 +82,9 @@ async function* readRecords(source: string, schema: RowSchema): AsyncGenerator<C
 function parseRecord<Schema extends RowSchema>(
   { record, info }: CsvRecord,
   schema: Schema,
-): CsvRow<z.output<Schema>> {
+): z.output<Schema> {
   const result = schema.safeParse(record);
-  if (result.success) return { values: result.data, lineNumber: info.lines };
+  if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const column = String(path[0]);
     return `${column}=${JSON.stringify(record[column])} (${message})`;
@@ -100,14 +94,20 @@ function parseRecord<Schema extends RowSchema>(
 
 /**
  * Streams the rows of the CSV file at `source`, a path or URL. The keys of `schema` are lower-case
- * column names; other columns are ignored. Throws at the first row that `schema` rejects.
+ * column names; other columns are ignored. Throws at the first row that `schema` rejects, and for a
+ * file without rows.
  */
 export async function* readCsvRows<Schema extends RowSchema>(
   source: string,
   schema: Schema,
-): AsyncGenerator<CsvRow<z.output<Schema>>> {
+): AsyncGenerator<z.output<Schema>> {
   try {
-    for await (const record of readRecords(source, schema)) yield parseRecord(record, schema);
+    let hasRows = false;
+    for await (const record of readRecords(source, schema)) {
+      hasRows = true;
+      yield parseRecord(record, schema);
+    }
+    if (!hasRows) throw new Error('File has a header and no rows');
   } catch (error) {
     throw new Error(`Cannot read ${source}`, { cause: error });
   }

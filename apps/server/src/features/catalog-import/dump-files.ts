@@ -67,7 +67,7 @@ export async function* readDumpTunes(
   source: string,
   reportWarning: (message: string) => void,
 ): AsyncGenerator<CatalogTune> {
-  for await (const { values: row } of readCsvRows(source, settingRowSchema)) {
+  for await (const row of readCsvRows(source, settingRowSchema)) {
     const key = parseKey(row.mode);
     if (key === null || row.name === '') {
       const details = describeRow(source, row, ['name', 'mode']);
@@ -85,7 +85,7 @@ export async function* readDumpTunes(
 /** Returns aliases by tune id. */
 export async function readAliases(source: string): Promise<Map<string, string[]>> {
   const aliasesByTuneId = new Map<string, string[]>();
-  for await (const { values: row } of readCsvRows(source, aliasRowSchema)) {
+  for await (const row of readCsvRows(source, aliasRowSchema)) {
     const tuneId = deriveTuneId(row.tune_id);
     const aliases = aliasesByTuneId.get(tuneId) ?? [];
     aliases.push(row.alias);
@@ -97,7 +97,7 @@ export async function readAliases(source: string): Promise<Map<string, string[]>
 /** Returns tunebook counts by tune id. */
 export async function readPopularity(source: string): Promise<Map<string, number>> {
   const popularityByTuneId = new Map<string, number>();
-  for await (const { values: row } of readCsvRows(source, popularityRowSchema)) {
+  for await (const row of readCsvRows(source, popularityRowSchema)) {
     popularityByTuneId.set(deriveTuneId(row.tune_id), row.tunebooks);
   }
   return popularityByTuneId;

@@ -99,6 +99,7 @@ describe('an unusable source', () => {
     ['missingColumns=mode', CSV.replace('mode', 'key')],
     ['no CSV header', '<!doctype html><title>Not found</title>'],
     ['File is empty', ''],
+    ['no rows', DUMP_HEADER],
     ['truncated', CSV.slice(0, CSV.indexOf('GBdB'))],
     ['truncated', CSV.slice(0, CSV.indexOf(',"Dmajor'))],
     ['tune_id="seven"', CSV.replace('"7"', 'seven')],
@@ -118,8 +119,14 @@ describe('an unusable source', () => {
     });
   });
 
-  test('is refused when it has only a header', async () => {
-    await expect(readDump(DUMP_HEADER)).rejects.toThrow('no usable tunes');
+  test('is refused when every setting is skipped', async () => {
+    await expect(readDump(buildDumpCsv([{ mode: 'Hmajor' }]))).rejects.toThrow('no usable tunes');
+  });
+
+  test('is refused when it is an alias file without rows, which would erase every alias', async () => {
+    const aliasSource = await createFile('aliases.csv', 'tune_id,alias\n');
+
+    await expect(readDump(CSV, { aliasSource })).rejects.toThrow('aliases.csv');
   });
 
   test.each([

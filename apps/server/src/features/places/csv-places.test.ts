@@ -1,20 +1,15 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { afterAll, expect, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
+import { setUpCatalogDirectory } from '../../../../../test/support/catalog-files.ts';
 import { readCsvPlaces } from './csv-places.ts';
 
 const TOWN_HEADER =
   'id,name,irish_name,alternate_names,region,country,latitude,longitude,population';
 const VENUE_HEADER = 'id,name,address,town,country,latitude,longitude';
 
-const directory = await mkdtemp(path.join(tmpdir(), 'csv-places-'));
-afterAll(() => rm(directory, { recursive: true }));
+const { createFile } = await setUpCatalogDirectory();
 
 async function readLines(...lines) {
-  const filePath = path.join(directory, 'places.csv');
-  await writeFile(filePath, lines.join('\n'));
-  return readCsvPlaces(filePath);
+  return readCsvPlaces(await createFile('places.csv', lines.join('\n')));
 }
 
 test('reads a row of a town file', async () => {
@@ -55,6 +50,12 @@ test('a row of a venue file without an address is still a venue', async () => {
   ]);
 });
 
+test('reads a name with a line break or a no-break space as one line', async () => {
+  const places = await readLines(VENUE_HEADER, 'v1,"The\u00A0Old\nBow",,,IE,53.1,-9.2');
+
+  expect(places).toMatchObject([{ name: 'The Old Bow' }]);
+});
+
 test('reads decimal commas in a semicolon-separated file', async () => {
   const places = await readLines('id;name;latitude;longitude', 't1;Ballyreel;53,1;-9,2');
 
@@ -81,5 +82,7 @@ test.each([
 });
 
 test('rejects a file without rows', async () => {
-  await expect(readLines(VENUE_HEADER)).rejects.toThrow('no rows');
+  await expect(readLines(VENUE_HEADER)).rejects.toMatchObject({
+    cause: { message: expect.stringContaining('no rows') },
+  });
 });

@@ -1,4 +1,4 @@
-import { createTextSchema } from '@tune-tracker/core/api/common.ts';
+import { createNameSchema, createTextSchema } from '@tune-tracker/core/api/common.ts';
 import {
   ADDRESS_MAX_LENGTH,
   PLACE_ID_MAX_LENGTH,
@@ -10,8 +10,8 @@ import { readCsvRows } from '../catalog-import/csv-rows.ts';
 import { formatAddress, getCountryName } from './place-address.ts';
 import type { PlaceRecord } from './place-terms.ts';
 
-const nameSchema = createTextSchema(PLACE_NAME_MAX_LENGTH).normalize();
-const addressPartSchema = createTextSchema(ADDRESS_MAX_LENGTH).normalize().optional();
+const nameSchema = createNameSchema(PLACE_NAME_MAX_LENGTH).normalize();
+const addressPartSchema = createNameSchema(ADDRESS_MAX_LENGTH).normalize().optional();
 
 /** Degrees have no thousands separator, so a comma is a decimal comma. */
 const degreesSchema = z
@@ -57,10 +57,6 @@ function convertRowToPlace(row: z.infer<typeof rowSchema>): PlaceRecord {
 }
 
 /** A file with an `address` or `town` column holds venues; any other holds towns. */
-export async function readCsvPlaces(source: string): Promise<PlaceRecord[]> {
-  const places = await Array.fromAsync(readCsvRows(source, rowSchema), ({ values }) =>
-    convertRowToPlace(values),
-  );
-  if (places.length === 0) throw new Error(`File has a header and no rows: source=${source}`);
-  return places;
+export function readCsvPlaces(source: string): Promise<PlaceRecord[]> {
+  return Array.fromAsync(readCsvRows(source, rowSchema), convertRowToPlace);
 }
