@@ -48,7 +48,9 @@ export async function updateSync(
     .execute();
 }
 
+/** Waits for a page that is being imported, so that the sync adds no tune afterwards. */
 export async function deleteSync(transaction: DatabaseTransaction, userId: string): Promise<void> {
+  await lockUserTunes(transaction, userId);
   await transaction.deleteFrom('tunebookSyncs').where('userId', '=', userId).execute();
 }
 

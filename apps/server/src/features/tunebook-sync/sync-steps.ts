@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import { isSyncRunning } from '@tune-tracker/core/api/tunebook-sync.ts';
 import { ArchiveUnavailableError } from '../../adapters/tune-archive/tune-archive.ts';
@@ -52,7 +51,7 @@ async function fetchNextNotation(
     listPendingArchiveTuneIds(transaction, sync.userId),
   );
   // In a fixed order, one tune that always fails would block those after it.
-  const archiveTuneId = pendingIds[randomInt(Math.max(pendingIds.length, 1))];
+  const archiveTuneId = pendingIds[Math.floor(Math.random() * pendingIds.length)];
   if (archiveTuneId !== undefined) {
     await cacheArchiveTune(context, archiveTuneId, { priority: 'background', signal });
   }

@@ -6,6 +6,7 @@ import {
   DEMO_MEMBER_ID,
   EMPTY_MEMBER_ID,
 } from '../../../../../dev/server/fakes/archive/archive-content.ts';
+import { waitForBlockedQueries } from '../../../../../test/support/blocked-queries.ts';
 import {
   addArchiveMember,
   addArchiveTune,
@@ -191,6 +192,23 @@ describe('starting', () => {
 
     expect(body.code).toBe('SYNC_IN_PROGRESS');
   });
+});
+
+test('stopping a sync waits for the page that is being imported', async () => {
+  archive.setFault({ statusCode: 503 }, SECOND_PAGE_URL);
+  await startSync(testServer, user, COLLECTOR_MEMBER_ID);
+  let stopRequest;
+  await database.transaction().execute(async (transaction) => {
+    await sql`lock table user_tunes in share mode`.execute(transaction);
+    archive.clearFault();
+    await waitForBlockedQueries(database, 1);
+
+    stopRequest = sendRequest('DELETE', '/sync-tunebook', { user });
+    await waitForBlockedQueries(database, 2);
+  });
+  await stopRequest;
+
+  expect(await listOwnTunes(testServer, user)).toHaveLength(100);
 });
 
 describe('archive failures', () => {

@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals';
 import { sql } from 'kysely';
+import { waitForBlockedQueries } from '../../../../../test/support/blocked-queries.ts';
 import { createNight } from '../../../../../test/support/factories/nights.ts';
 import { createSession } from '../../../../../test/support/factories/sessions.ts';
 import { createTune } from '../../../../../test/support/factories/tunes.ts';
 import { addUserTune } from '../../../../../test/support/factories/user-tunes.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
-import { waitUntil } from '../../../../../test/support/wait-until.ts';
 import { lockNight } from '../live-log/night-repository.ts';
 import { mergeTunes } from './merge-tunes.ts';
 import { findTune, resolveTuneId } from './tune-repository.ts';
@@ -24,20 +24,13 @@ async function logBothTunes({ mergedTuneId, tuneId }) {
   return createNight(database, { sessionId: session.id, sets: [[mergedTuneId], [tuneId]] });
 }
 
-async function hasBlockedQuery() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length > 0;
-}
-
 /** Takes addTune's two locks in its order, and starts `merge` between them. */
 async function mergeWhileLogging(merge, night) {
   let merging;
   await database.transaction().execute(async (transaction) => {
     await lockNight(transaction, { nightId: night.id, clientId: crypto.randomUUID() });
     merging = Promise.allSettled([mergeTunes(database, merge)]);
-    await waitUntil(hasBlockedQuery);
+    await waitForBlockedQueries(database, 1);
     await sql`
       insert into set_tunes (id, client_id, set_id, tune_id, position, logged_at)
       values (
