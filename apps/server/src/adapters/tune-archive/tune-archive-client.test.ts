@@ -10,7 +10,6 @@ import { setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { createTuneArchiveClient } from './tune-archive-client.ts';
 
 const INTERACTIVE = { priority: 'interactive' };
-const UNAVAILABLE = { code: 'ARCHIVE_UNAVAILABLE' };
 
 const { archive, database } = await setUpTestServer();
 
@@ -110,16 +109,19 @@ describe('tunebooks', () => {
 
 describe('requests', () => {
   test.each([
-    ['HTML in place of JSON', { statusCode: 200 }],
-    ['status 403', { statusCode: 403 }],
-    ['status 429', { statusCode: 429 }],
-    ['status 502', { statusCode: 502 }],
-    ['a dropped connection', 'connectionReset'],
-    ['a timeout', 'timeout'],
-  ])('reports %s as ARCHIVE_UNAVAILABLE', async (_description, fault) => {
+    ['HTML in place of JSON', { statusCode: 200 }, /expected JSON/],
+    ['status 403', { statusCode: 403 }, /status=403/],
+    ['status 429', { statusCode: 429 }, /status=429/],
+    ['status 502', { statusCode: 502 }, /status=502/],
+    ['a dropped connection', 'connectionReset', /errorCode=(ECONNRESET|UND_ERR_SOCKET)/],
+    ['a timeout', 'timeout', /errorCode=TimeoutError/],
+  ])('reports %s as ARCHIVE_UNAVAILABLE', async (_description, fault, expectedMessage) => {
     archive.setFault(fault);
 
-    await expect(fetchNewTune()).rejects.toMatchObject(UNAVAILABLE);
+    await expect(fetchNewTune()).rejects.toMatchObject({
+      code: 'ARCHIVE_UNAVAILABLE',
+      message: expect.stringMatching(expectedMessage),
+    });
   });
 
   test("names the app and the operator's contact", async () => {

@@ -1,5 +1,6 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
-import type { z } from 'zod';
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
+import { z } from 'zod';
 import type { Config } from '../../config.ts';
 import type { Database } from '../../database/connection.ts';
 import { pauseRequests, waitForRateLimit } from './archive-rate-limit.ts';
@@ -23,7 +24,12 @@ const MISSING_STATUSES = [404, 410, 451];
 const TOO_MANY_REQUESTS_STATUS = 429;
 /** The pause after a 429 that has no Retry-After header, in request intervals. */
 const DEFAULT_PAUSE_INTERVAL_COUNT = 30;
-const MAX_PAUSE_MS = 10 * 60 * 1000;
+const MAX_PAUSE_MS = 10 * MINUTE_MS;
+
+const fetchErrorSchema = z.object({
+  name: z.string(),
+  cause: z.object({ code: z.string() }).optional(),
+});
 
 type ArchiveConfig = Pick<
   Config,
@@ -32,6 +38,12 @@ type ArchiveConfig = Pick<
 
 interface ArchiveResponse extends Pick<Response, 'status' | 'headers'> {
   text: string;
+}
+
+/** Returns a code such as "ENOTFOUND" or "TimeoutError". A message could contain the URL. */
+function getFetchErrorCode(error: unknown): string {
+  const result = fetchErrorSchema.safeParse(error);
+  return result.data?.cause?.code ?? result.data?.name ?? 'unknown';
 }
 
 async function fetchResponse(
@@ -50,9 +62,8 @@ async function fetchResponse(
     });
     return { status: response.status, headers: response.headers, text: await response.text() };
   } catch (error) {
-    throw new ArchiveUnavailableError(`Archive did not answer: timeoutMs=${timeoutMs}`, {
-      cause: error,
-    });
+    const details = `errorCode=${getFetchErrorCode(error)}, timeoutMs=${timeoutMs}`;
+    throw new ArchiveUnavailableError(`Archive did not answer: ${details}`, { cause: error });
   }
 }
 
