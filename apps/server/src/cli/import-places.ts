@@ -21,6 +21,21 @@ function reportSource(source: string, places: PlaceRecord[]): void {
   console.log(`Read ${source}: towns=${townCount}, venues=${places.length - townCount}`);
 }
 
+async function readSources(
+  files: string[],
+  countryCodes: string[],
+  overpassUrl: string,
+): Promise<PlaceRecord[]> {
+  const placesBySource = new Map<string, PlaceRecord[]>();
+  for (const file of files) placesBySource.set(file, await readCsvPlaces(file));
+  for (const countryCode of countryCodes) {
+    console.log(`Fetching ${countryCode} from Overpass, which can take several minutes`);
+    placesBySource.set(countryCode, await fetchOverpassPlaces(overpassUrl, countryCode));
+  }
+  for (const [source, places] of placesBySource) reportSource(source, places);
+  return [...placesBySource.values()].flat();
+}
+
 await runCommand(async () => {
   const { values, positionals: files } = parseArgs({
     allowPositionals: true,
@@ -38,18 +53,14 @@ await runCommand(async () => {
   const database = createDatabase(readDatabaseUrl(process.env));
   await migrateDatabase(database);
 
-  const placesBySource = new Map<string, PlaceRecord[]>();
-  for (const file of files) placesBySource.set(file, await readCsvPlaces(file));
-  for (const country of values.country) {
-    console.log(`Fetching ${country} from Overpass, which can take several minutes`);
-    placesBySource.set(
-      country,
-      await fetchOverpassPlaces(values['overpass-url'], country.toUpperCase()),
+  const countryCodes = values.country.map((countryCode) => countryCode.toUpperCase());
+  const places = await readSources(files, countryCodes, values['overpass-url']);
+  const placeCount = await importPlaces(database, places);
+  if (placeCount < places.length) {
+    console.warn(
+      `Warning: Skipped places whose id a later row or file repeats: skippedPlaces=${places.length - placeCount}`,
     );
   }
-  for (const [source, places] of placesBySource) reportSource(source, places);
-
-  const placeCount = await importPlaces(database, [...placesBySource.values()].flat());
   await analyzePlaces(database);
   await database.destroy();
   console.log(`Import finished: places=${placeCount}`);
