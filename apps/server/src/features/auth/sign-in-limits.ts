@@ -1,4 +1,5 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 
@@ -14,6 +15,10 @@ export const SIGN_IN_LIMITS = {
 
 type LimitName = keyof typeof SIGN_IN_LIMITS;
 
+function buildCounterKey(limitName: LimitName, subjectHash: string): string {
+  return `${limitName}:${subjectHash}`;
+}
+
 /** Counts one event for `subjectHash`, and throws SIGN_IN_RATE_LIMITED when it exceeds the limit. */
 export async function enforceSignInLimit(
   database: Database,
@@ -21,11 +26,11 @@ export async function enforceSignInLimit(
   subjectHash: string,
   now: Date,
 ): Promise<void> {
-  const expiresAt = new Date(now.getTime() + WINDOW_MINUTES * 60_000);
+  const expiresAt = new Date(now.getTime() + WINDOW_MINUTES * MINUTE_MS);
   const isExpired = sql`sign_in_counters.expires_at <= ${now}`;
   const { eventCount } = await database
     .insertInto('signInCounters')
-    .values({ key: `${limitName}:${subjectHash}`, eventCount: 1, expiresAt })
+    .values({ key: buildCounterKey(limitName, subjectHash), eventCount: 1, expiresAt })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         eventCount: sql`case when ${isExpired} then 1 else sign_in_counters.event_count + 1 end`,
@@ -51,7 +56,7 @@ export async function decrementSignInCounter(
   await database
     .updateTable('signInCounters')
     .set((expression) => ({ eventCount: expression('eventCount', '-', 1) }))
-    .where('key', '=', `${limitName}:${subjectHash}`)
+    .where('key', '=', buildCounterKey(limitName, subjectHash))
     .execute();
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@tune-tracker/core/api/auth.ts';
 import type { EndpointResponse, ParsedEndpointInput } from '@tune-tracker/core/api/endpoint.ts';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { findUserByEmail, insertUser } from '../accounts/account-repository.ts';
@@ -63,7 +64,7 @@ export async function sendSignInCode(
     emailHash,
     codeHash: computeHmac(context, `${email}:${code}`),
     failedAttemptCount: 0,
-    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000),
+    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
   });
 }
 
@@ -94,11 +95,15 @@ export async function redeemSignInCode(
   await enforceSignInLimit(database, 'attemptsPerEmail', emailHash, now);
 
   const result = await database.transaction().execute(async (transaction) => {
-    const stored = await lockSignInCode(transaction, emailHash);
-    if (!stored || stored.expiresAt <= now || stored.failedAttemptCount >= MAX_ATTEMPTS_PER_CODE) {
+    const storedCode = await lockSignInCode(transaction, emailHash);
+    if (
+      !storedCode ||
+      storedCode.expiresAt <= now ||
+      storedCode.failedAttemptCount >= MAX_ATTEMPTS_PER_CODE
+    ) {
       throw new ApiError('SIGN_IN_CODE_EXPIRED', 'The sign-in code is expired, used or exhausted');
     }
-    if (!timingSafeEqual(Buffer.from(stored.codeHash), Buffer.from(codeHash))) {
+    if (!timingSafeEqual(Buffer.from(storedCode.codeHash), Buffer.from(codeHash))) {
       // Throwing here would roll back the increment.
       await incrementFailedAttemptCount(transaction, emailHash);
       return null;

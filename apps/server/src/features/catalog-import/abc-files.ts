@@ -17,11 +17,11 @@ import { readTextChunks } from './source-text.ts';
 const STORED_UNIT_LENGTH = '1/8';
 /** Tunes with these titles are unrelated to each other. */
 const PLACEHOLDER_NAMES = ['gan ainm', 'unknown', 'untitled'];
-const TYPE_BY_METER: Partial<Record<string, TuneType>> = {
-  '6/8': 'jig',
-  '9/8': 'slip jig',
-  '12/8': 'slide',
-};
+const TYPE_BY_METER = new Map<string | null, TuneType>([
+  ['6/8', 'jig'],
+  ['9/8', 'slip jig'],
+  ['12/8', 'slide'],
+]);
 /** K: values that name no tonic: no key signature, and the Highland pipes' scale. */
 const KEY_BY_KEYWORD = new Map([
   ['', 'Cmajor'],
@@ -38,8 +38,10 @@ function findFinalType(text: string): TuneType | undefined {
 }
 
 function inferType(rhythm: string, name: string, meter: string | null): TuneType {
-  const type = findFinalType(rhythm || name) ?? (rhythm ? undefined : TYPE_BY_METER[meter ?? '']);
-  return type === 'jig' && meter === '9/8' ? 'slip jig' : (type ?? 'other');
+  const impliedType = findFinalType(name) ?? TYPE_BY_METER.get(meter);
+  const type = rhythm === '' ? impliedType : findFinalType(rhythm);
+  if (type === 'jig' && meter === '9/8') return 'slip jig';
+  return type ?? 'other';
 }
 
 /** A K: value can continue with a clef or accidentals: "D dor clef=treble". */

@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 
-const DOWNLOAD_TIMEOUT_MS = 10 * 60 * 1000;
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 /** About ten times the size of the archive's dump. */
 const MAX_SOURCE_BYTES = 200 * 1024 * 1024;
 

@@ -13,7 +13,7 @@ export interface PlaceRecord extends Place {
 }
 
 /** A place matches a query when one of its terms starts with the query's term. */
-export interface PlaceTerm {
+interface PlaceTerm {
   placeId: string;
   term: string;
   /** False for a term that starts at a later word, or comes from an alternate name. */
