@@ -24,7 +24,24 @@ test('every table that the restricted role can write has row-level security', as
   expect(rows.filter(({ isSecured }) => !isSecured)).toEqual([]);
 });
 
-test.each(['email_addresses', 'sign_in_codes', 'sign_in_counters', 'auth_tokens'])(
+test('only public data is readable without row-level security', async () => {
+  const { rows } = await sql`
+    select relname as name from pg_class
+    where relkind = 'r' and relnamespace = 'public'::regnamespace and not relrowsecurity
+      and has_any_column_privilege('tune_tracker_restricted', oid, 'select')
+    order by name
+  `.execute(database);
+
+  expect(rows.map(({ name }) => name)).toEqual([
+    'session_tune_totals',
+    'session_tune_transitions',
+    'settings',
+    'tune_merges',
+    'tunes',
+  ]);
+});
+
+test.each(['email_addresses', 'sign_in_codes', 'sign_in_counters', 'auth_tokens', 'pgboss.job'])(
   'the restricted role cannot read %s',
   async (table) => {
     await expect(executeAsUser(sql`select * from ${sql.table(table)}`)).rejects.toThrow(

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { buildRequestPath } from '@tune-tracker/core/api/request-path.ts';
-import * as fc from 'fast-check';
+import { convertIntervalsToScores } from '@tune-tracker/core/recognition/quaver-scores.ts';
+import * as fastCheck from 'fast-check';
 import { SAMPLE_REQUESTS } from '../../dev/api-samples/sample-requests.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 import { createRouteFixture, sendEndpointRequest } from './route-fixture.ts';
@@ -28,11 +29,11 @@ const BOUNDARY_VALUES = [
   ...[0, -1, 1.5, 90, -180, 5e-324, 2 ** 31, 2 ** 53, 1e308, null, true, [], [null], {}],
 ];
 
-const valueArbitrary = fc.oneof(
-  fc.constantFrom(...BOUNDARY_VALUES),
-  fc.string({ unit: 'binary' }),
-  fc.double(),
-  fc.jsonValue({ maxDepth: 2 }),
+const valueArbitrary = fastCheck.oneof(
+  fastCheck.constantFrom(...BOUNDARY_VALUES),
+  fastCheck.string({ unit: 'binary' }),
+  fastCheck.double(),
+  fastCheck.jsonValue({ maxDepth: 2 }),
 );
 
 const testServer = await setUpTestServer({ seed: 'catalog', environment: { LOG_LEVEL: 'error' } });
@@ -62,32 +63,77 @@ function replaceField(input, path, value) {
   return copy;
 }
 
+function createSampleVariant(sampleName, variant, buildOverrides) {
+  const { endpoint, buildInput } = SAMPLE_REQUESTS.find(({ name }) => name === sampleName);
+  return {
+    name: `${sampleName} with ${variant}`,
+    endpoint,
+    buildInput(subject) {
+      const input = buildInput(subject);
+      return { ...input, body: { ...input.body, ...buildOverrides(input.body) } };
+    },
+  };
+}
+
+/** These reach the fields that the samples omit, or that the server ignores in them. */
+const sampleVariants = [
+  createSampleVariant('POST /mutations addTune', 'an unknown tune', ({ createdAt }) => ({
+    tuneId: null,
+    loggedAt: createdAt,
+  })),
+  createSampleVariant('PUT /sessions/:sessionId', 'an anchorDate', () => ({
+    frequency: 'fortnightly',
+    anchorDate: '2027-01-07',
+  })),
+  createSampleVariant('PUT /sessions/:sessionId', 'weeksOfMonth', () => ({
+    frequency: 'monthly_weeks',
+    weeksOfMonth: [2],
+  })),
+  createSampleVariant('PUT /sessions/:sessionId', 'a note', () => ({
+    frequency: 'other',
+    note: 'In summer',
+  })),
+  createSampleVariant('POST /me/tunes/changes', 'an addedAt', ({ changes: [change] }) => ({
+    changes: [{ ...change, addedAt: change.createdAt }],
+  })),
+  createSampleVariant('POST /me/tunes/changes', 'a preferred setting', ({ changes: [change] }) => ({
+    changes: [{ ...change, type: 'setPreferredSetting', settingId: null }],
+  })),
+  createSampleVariant('POST /match-tune', 'hypotheses', ({ intervals }) => ({
+    hypotheses: [convertIntervalsToScores(intervals)],
+  })),
+];
+
 const samplesWithInput = SAMPLE_REQUESTS.filter(
   ({ endpoint }) => endpoint.params ?? endpoint.query ?? endpoint.body,
 );
 
-test.each(samplesWithInput)(
+test.each([...samplesWithInput, ...sampleVariants])(
   '$name answers no malformed field with a server error',
   async ({ endpoint, buildInput }) => {
     let fixture = await createRouteFixture(testServer);
     const paths = listFieldPaths(endpoint, buildInput(fixture.subject));
     const examples = paths.flatMap((path) => BOUNDARY_VALUES.map((value) => [path, value]));
 
-    await fc.assert(
-      fc.asyncProperty(fc.constantFrom(...paths), valueArbitrary, async (path, value) => {
-        const input = replaceField(buildInput(fixture.subject), path, value);
-        const response = await sendEndpointRequest(
-          testServer,
-          endpoint,
-          input,
-          fixture.users.owner,
-        );
-        expect(response.statusCode).toBeLessThan(500);
-        // An accepted write can use up the fixture's code, entry or open night.
-        if (response.statusCode !== 400 && endpoint.method !== 'GET') {
-          fixture = await createRouteFixture(testServer);
-        }
-      }),
+    await fastCheck.assert(
+      fastCheck.asyncProperty(
+        fastCheck.constantFrom(...paths),
+        valueArbitrary,
+        async (path, value) => {
+          const input = replaceField(buildInput(fixture.subject), path, value);
+          const response = await sendEndpointRequest(
+            testServer,
+            endpoint,
+            input,
+            fixture.users.owner,
+          );
+          expect(response.statusCode).toBeLessThan(500);
+          // An accepted write can use up the fixture's code, entry or open night.
+          if (response.statusCode !== 400 && endpoint.method !== 'GET') {
+            fixture = await createRouteFixture(testServer);
+          }
+        },
+      ),
       { seed: 9, examples, numRuns: examples.length + 50 },
     );
   },

@@ -1,4 +1,5 @@
-import { describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { sql } from 'kysely';
 import {
   OCCASIONAL_READS,
   SAMPLE_REQUESTS,
@@ -15,6 +16,10 @@ const testServer = await setUpTestServer({
   logStream: { write: (line) => logRecords.push(JSON.parse(line)) },
 });
 
+beforeEach(() => {
+  logRecords = [];
+});
+
 function listCredentials({ subject, users: { other, regular, owner } }) {
   const authTokens = [other, regular, owner].map(({ authToken }) => authToken);
   return [
@@ -25,10 +30,21 @@ function listCredentials({ subject, users: { other, regular, owner } }) {
   ];
 }
 
+function listPrivateValues(fixture) {
+  const { tuneQuery, placeQuery, position } = fixture.subject;
+  return [...listCredentials(fixture), tuneQuery, placeQuery, position.lat, position.lng];
+}
+
 function listContainedValues(json, values) {
   // A random id, a hash or a long number can contain the six digits of a code by chance.
   const text = JSON.stringify(json).replace(/[\da-f-]{36,}|\d{7,}|"archive\w+Id":\d+/g, '');
   return values.filter((value) => text.includes(value));
+}
+
+function listLoggedValues(values) {
+  // These fields are numbers, which can contain any six digits by chance.
+  const records = logRecords.map(({ time, pid, responseTime, ...record }) => record);
+  return listContainedValues(records, values);
 }
 
 describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
@@ -45,9 +61,7 @@ describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
   });
 
   test('logs its route, and no credential, search text or coordinate', async () => {
-    logRecords = [];
     const fixture = await createRouteFixture(testServer);
-    const { tuneQuery, placeQuery, position } = fixture.subject;
 
     await sendEndpointRequest(
       testServer,
@@ -56,19 +70,43 @@ describe.each(SAMPLE_REQUESTS)('$name', ({ endpoint, buildInput }) => {
       fixture.users.owner,
     );
 
-    // These fields are numbers, which can contain any six digits by chance.
-    const records = logRecords.map(({ time, pid, responseTime, ...record }) => record);
-    const privateValues = [
-      ...listCredentials(fixture),
-      tuneQuery,
-      placeQuery,
-      position.lat,
-      position.lng,
-    ];
-    expect(listContainedValues(records, [endpoint.path, ...privateValues])).toEqual([
+    expect(listLoggedValues([endpoint.path, ...listPrivateValues(fixture)])).toEqual([
       endpoint.path,
     ]);
   });
+});
+
+test("an SMTP server's reply that quotes the recipient is not logged", async () => {
+  const email = 'aoife@example.com';
+  jest.spyOn(testServer.mailer, 'sendEmail').mockRejectedValueOnce(new Error(`550 ${email}`));
+
+  await testServer.sendRequest('POST', '/auth/code', { body: { email } });
+
+  expect(listLoggedValues(['MAIL_UNAVAILABLE', email])).toEqual(['MAIL_UNAVAILABLE']);
+});
+
+test('a PostgreSQL error is logged without the row that caused it', async () => {
+  const { database, mailer, sendRequest } = testServer;
+  const email = 'refused@example.com';
+  await sql`
+    alter table email_addresses add constraint simulated_defect check (email <> ${sql.lit(email)})
+  `.execute(database);
+  await sendRequest('POST', '/auth/code', { body: { email } });
+
+  await sendRequest('POST', '/auth/token', {
+    body: { email, code: mailer.getLastCode(email), displayName: 'Aoife' },
+  });
+
+  expect(listLoggedValues(['simulated_defect', email])).toEqual(['simulated_defect']);
+});
+
+test.each([
+  ['an invalid query string', '/places?query=lisdoonvarna&lat=north'],
+  ['an unknown path', '/unknown?query=lisdoonvarna'],
+])('a request with %s is logged without its URL', async (_description, url) => {
+  await testServer.sendRequest('GET', url);
+
+  expect(listLoggedValues(['GET', 'lisdoonvarna'])).toEqual(['GET']);
 });
 
 test.each([...SCREEN_READS, ...OCCASIONAL_READS])(

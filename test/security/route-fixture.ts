@@ -62,10 +62,16 @@ function createRemoteAddress() {
   return `127.${randomInt(256)}.${randomInt(256)}.${randomInt(256)}`;
 }
 
-export function sendEndpointRequest({ sendRequest }, endpoint, input, user) {
+export function sendEndpointRequest(
+  { sendRequest },
+  endpoint,
+  input,
+  user,
+  remoteAddress = createRemoteAddress(),
+) {
   return sendRequest(endpoint.method, buildRequestPath(endpoint, input), {
     user,
     body: input.body,
-    remoteAddress: createRemoteAddress(),
+    remoteAddress,
   });
 }

@@ -1,25 +1,33 @@
 import { once } from 'node:events';
 import { afterEach, describe, expect, test } from '@jest/globals';
-import { SOCKET_PATH } from '@tune-tracker/core/api/night-channel.ts';
+import { getCloseCode, SOCKET_PATH } from '@tune-tracker/core/api/night-channel.ts';
+import * as fastCheck from 'fast-check';
 import { setUpTestServer } from '../support/test-server.ts';
 import { createRouteFixture } from './route-fixture.ts';
 
-const testServer = await setUpTestServer({ seed: 'catalog' });
+const logLines = [];
+const testServer = await setUpTestServer({
+  seed: 'catalog',
+  environment: { LOG_LEVEL: 'debug' },
+  logStream: { write: (line) => logLines.push(line) },
+});
 const serverUrl = await testServer.server.listen({ host: '127.0.0.1', port: 0 });
 
 let socket;
 afterEach(() => socket.close());
 
-async function receiveFirstMessage(nightId, user) {
+async function sendFirstMessage(message) {
   socket = new WebSocket(serverUrl + SOCKET_PATH);
   await once(socket, 'open');
-  socket.send(
-    JSON.stringify({
-      type: 'subscribe',
-      channel: `night:${nightId}`,
-      authToken: user?.authToken ?? null,
-    }),
-  );
+  socket.send(message);
+}
+
+function buildSubscription(nightId, authToken) {
+  return JSON.stringify({ type: 'subscribe', channel: `night:${nightId}`, authToken });
+}
+
+async function receiveFirstMessage(nightId, user) {
+  await sendFirstMessage(buildSubscription(nightId, user?.authToken ?? null));
   const [{ data }] = await once(socket, 'message');
   return JSON.parse(data);
 }
@@ -45,4 +53,34 @@ describe.each([
 
     expect(participantCount).toBe(expectedParticipantCount);
   });
+});
+
+test("a socket's authToken is not logged", async () => {
+  const { subject, users } = await createRouteFixture(testServer);
+
+  await receiveFirstMessage(subject.nightId, users.owner);
+
+  expect(logLines.join()).toContain(SOCKET_PATH);
+  expect(logLines.join()).not.toContain(users.owner.authToken);
+});
+
+test('no malformed first message closes a socket with a server error', async () => {
+  const { subject } = await createRouteFixture(testServer);
+  const textArbitrary = fastCheck.string({
+    unit: fastCheck.constantFrom('a', '%', "'", '\0', '\uD800'),
+  });
+  const messageArbitrary = fastCheck.oneof(
+    fastCheck.uint8Array(),
+    fastCheck.json({ maxDepth: 1 }),
+    textArbitrary.map((nightId) => buildSubscription(nightId, null)),
+    textArbitrary.map((authToken) => buildSubscription(subject.nightId, authToken)),
+  );
+
+  const property = fastCheck.asyncProperty(messageArbitrary, async (message) => {
+    await sendFirstMessage(message);
+    const [{ code }] = await once(socket, 'close');
+
+    expect([getCloseCode('INVALID_REQUEST'), getCloseCode('UNAUTHENTICATED')]).toContain(code);
+  });
+  await fastCheck.assert(property, { seed: 9, numRuns: 100 });
 });

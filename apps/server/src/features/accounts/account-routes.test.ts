@@ -7,6 +7,7 @@ import { addUserTune } from '../../../../../test/support/factories/user-tunes.ts
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { waitUntil } from '../../../../../test/support/wait-until.ts';
+import { eraseFormerAuthors } from '../live-log/author-repository.ts';
 
 const { database, sendRequest } = await setUpTestServer();
 const tune = await createTune(database);
@@ -78,6 +79,7 @@ test('deleting an account keeps its logged entries, without an author', async ()
   const { user, night } = await createActiveUser();
 
   await sendRequest('DELETE', '/me', { user });
+  await eraseFormerAuthors(database);
 
   const { body } = await sendRequest('GET', `/nights/${night.id}`);
   expect(body.sets[0].entries).toMatchObject([{ tune: { id: tune.id }, loggedBy: null }]);

@@ -131,6 +131,24 @@ describe('limits', () => {
     expect(response.body.code).toBe('SIGN_IN_RATE_LIMITED');
   });
 
+  test('an email that could not be sent does not count towards the limit of its address', async () => {
+    for (let index = 0; index < SIGN_IN_LIMITS.codesPerEmail; index++) {
+      jest.spyOn(mailer, 'sendEmail').mockRejectedValueOnce(new Error('Simulated SMTP failure'));
+      await requestCode();
+    }
+
+    expect((await requestCode()).statusCode).toBe(200);
+  });
+
+  test('attempts from one IP address are limited across email addresses', async () => {
+    for (let index = 0; index < SIGN_IN_LIMITS.attemptsPerIp; index++) {
+      await submitCode({ email: `${index}.${email}`, code: '000000' });
+    }
+    await requestCode();
+
+    expect((await submitCode()).body.code).toBe('SIGN_IN_RATE_LIMITED');
+  });
+
   test('a limited address can request a code an hour later', async () => {
     for (let index = 0; index <= SIGN_IN_LIMITS.codesPerEmail; index++) await requestCode();
     clock.advanceTime(60 * MINUTE_MS);

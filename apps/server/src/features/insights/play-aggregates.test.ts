@@ -8,6 +8,8 @@ import { createTune } from '../../../../../test/support/factories/tunes.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { setUpTestServer } from '../../../../../test/support/test-server.ts';
 import { runTransactionAsUser } from '../../database/transactions.ts';
+import { deleteUser } from '../accounts/account-repository.ts';
+import { eraseFormerAuthors } from '../live-log/author-repository.ts';
 
 const { database } = await setUpTestServer();
 const tunes = await Promise.all([1, 2, 3, 4].map(() => createTune(database)));
@@ -152,7 +154,8 @@ test('keeps the plays of a deleted account', async () => {
     sets: [[TUNE_IDS[0]]],
   });
 
-  await database.deleteFrom('users').where('id', '=', user.id).execute();
+  await deleteUser(database, user.id);
+  await eraseFormerAuthors(database);
 
   expect(await readAggregates([sessionId])).toEqual([`${sessionId} ${TUNE_IDS[0]} on 2026-12-03`]);
 });

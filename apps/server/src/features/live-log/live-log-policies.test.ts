@@ -55,6 +55,22 @@ test('a player cannot log an entry in another player’s name', async () => {
   await expect(executeAs(fixture.visitor, statement)).rejects.toThrow(POLICY_VIOLATION);
 });
 
+test('a player cannot store a mutation result for another player', async () => {
+  const statement = sql`
+    insert into processed_mutations (user_id, client_id, result, processed_at)
+    values (${fixture.opener.id}, ${randomUUID()}, '{}', now())`;
+
+  await expect(executeAs(fixture.visitor, statement)).rejects.toThrow(POLICY_VIOLATION);
+});
+
+test('a player cannot remove another player’s empty set', async () => {
+  const setId = randomUUID();
+  await fixture.mutateNight(fixture.opener, { type: 'addSet', setId });
+  const statement = sql`update sets set removed_at = now() where id = ${setId}`;
+
+  await expect(executeAs(fixture.visitor, statement)).rejects.toThrow(POLICY_VIOLATION);
+});
+
 test('a guest cannot add a set', async () => {
   const statement = sql`
     insert into sets (id, night_id, position, created_at)

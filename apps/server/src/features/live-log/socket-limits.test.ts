@@ -1,21 +1,41 @@
 import { EventEmitter } from 'node:events';
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { getCloseCode } from '@tune-tracker/core/api/night-channel.ts';
+import { readSubscription } from './socket-handshake.ts';
 import {
+  createSocketCounter,
   MAX_BUFFERED_BYTES,
   PING_INTERVAL_MS,
   sendUnlessCongested,
+  SUBSCRIBE_TIMEOUT_MS,
   terminateWhenUnresponsive,
 } from './socket-limits.ts';
 
 function createSocket(bufferedAmount = 0) {
-  const methods = { ping: jest.fn(), send: jest.fn(), terminate: jest.fn() };
+  const methods = { close: jest.fn(), ping: jest.fn(), send: jest.fn(), terminate: jest.fn() };
   return Object.assign(new EventEmitter(), { bufferedAmount }, methods);
 }
 
-describe('terminateWhenUnresponsive', () => {
-  beforeEach(() => void jest.useFakeTimers());
-  afterEach(() => void jest.useRealTimers());
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
 
+test('a socket that sends no message within SUBSCRIBE_TIMEOUT_MS is closed', () => {
+  const socket = createSocket();
+  void readSubscription(socket);
+
+  jest.advanceTimersByTime(SUBSCRIBE_TIMEOUT_MS);
+
+  expect(socket.close).toHaveBeenCalledWith(getCloseCode('INVALID_REQUEST'), 'INVALID_REQUEST');
+});
+
+test('a process that has 10,000 sockets refuses one from any address', () => {
+  const countSocket = createSocketCounter(Infinity);
+  for (let index = 0; index < 10_000; index++) countSocket(createSocket(), '127.0.0.2');
+
+  expect(() => countSocket(createSocket(), '127.0.0.3')).toThrow('limit=10000');
+});
+
+describe('terminateWhenUnresponsive', () => {
   test('terminates a socket that has not answered a ping by the next interval', () => {
     const socket = createSocket();
     terminateWhenUnresponsive(socket);

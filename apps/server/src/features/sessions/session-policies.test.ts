@@ -72,6 +72,13 @@ test.each([
     "add the venue of another user's session",
     async (transaction) => updateSessionVenue(transaction, await createSession(database)),
   ],
+  [
+    "add a search term to the venue of another user's session",
+    (transaction) =>
+      sql`insert into place_terms (place_id) values (${`session:${sessionId}`})`.execute(
+        transaction,
+      ),
+  ],
 ])('a user cannot %s', async (_action, writeRows) => {
   await expect(runTransactionAsUser(database, otherUser.id, writeRows)).rejects.toThrow(
     POLICY_VIOLATION,

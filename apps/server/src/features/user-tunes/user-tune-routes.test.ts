@@ -242,3 +242,14 @@ describe.each([
     await expect(runAsOtherUser(statement)).rejects.toThrow('row-level security');
   });
 });
+
+test("row-level security stops a user from deleting another user's list", async () => {
+  await postChanges(buildStatusChange('known'));
+  const otherUser = await createUser(database);
+
+  await runTransactionAsUser(database, otherUser.id, (transaction) =>
+    transaction.deleteFrom('userTunes').execute(),
+  );
+
+  expect(await getList()).toHaveLength(1);
+});
