@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { afterAll, beforeEach, expect, test } from '@jest/globals';
+import { runTransactionAsUser } from '@tune-tracker/server/database/transactions.ts';
 import { OCCASIONAL_READS, SCREEN_READS, WRITES } from '../../dev/api-samples/sample-requests.ts';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases.ts';
 import { createRouteFixture, sendEndpointRequest } from '../security/route-fixture.ts';
@@ -51,4 +52,12 @@ test.each(WRITES)('a restored database accepts $name', async ({ endpoint, buildI
   );
 
   expect(response.statusCode).toBe(200);
+});
+
+test("a restored database hides a user's tune list from another user's SQL", async () => {
+  const rows = await runTransactionAsUser(restored.database, users.other.id, (transaction) =>
+    transaction.selectFrom('userTunes').selectAll().execute(),
+  );
+
+  expect(rows).toEqual([]);
 });

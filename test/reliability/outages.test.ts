@@ -1,9 +1,12 @@
 import { afterAll, afterEach, describe, expect, test } from '@jest/globals';
 import { createSmtpMailer } from '@tune-tracker/server/adapters/mailer.ts';
+import { createDatabase } from '@tune-tracker/server/database/connection.ts';
 import { startNetworkProxy } from '../../dev/harness/network-proxy.ts';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { DEMO_MEMBER_ID } from '../../dev/server/fakes/archive/archive-content.ts';
+import { waitForBlockedQueries } from '../support/blocked-queries.ts';
+import { createUser } from '../support/factories/users.ts';
 import { startSmtpServer } from '../support/smtp-server.ts';
 import { createTestServer } from '../support/test-server.ts';
 import { waitUntil } from '../support/wait-until.ts';
@@ -20,9 +23,11 @@ const { server, archive, sendRequest } = await createTestServer({
   mailer: createSmtpMailer(smtpProxy.url.replace('http', 'smtp'), 'tunes@example.com'),
   environment: { QUERY_TIMEOUT_MS: '5000' },
 });
+const directDatabase = createDatabase(directUrl.href);
 
 afterAll(async () => {
   await server.close();
+  await directDatabase.destroy();
   databaseProxy.close();
   smtpProxy.close();
   await smtpServer.close();
@@ -52,6 +57,13 @@ describe.each([
     callService: () => sendRequest('POST', '/auth/code', { body: { email: 'aoife@example.com' } }),
   },
   {
+    outage: 'SMTP silent',
+    expectedCode: 'MAIL_UNAVAILABLE',
+    stopService: () => smtpProxy.setState('unresponsive'),
+    startService: () => smtpProxy.setState('online'),
+    callService: () => sendRequest('POST', '/auth/code', { body: { email: 'sean@example.com' } }),
+  },
+  {
     outage: 'the archive down',
     expectedCode: 'ARCHIVE_UNAVAILABLE',
     stopService: () => archive.setFault('connectionReset'),
@@ -78,3 +90,32 @@ describe.each([
     );
   });
 });
+
+describe.each(['offline', 'unresponsive'])(
+  'when PostgreSQL goes %s during a transaction',
+  (state) => {
+    afterEach(async () => {
+      databaseProxy.setState('online');
+      await waitUntil(async () => (await sendRequest('GET', '/health')).statusCode === 200);
+    });
+
+    test('the write gets DATABASE_UNAVAILABLE', async () => {
+      const user = await createUser(directDatabase);
+      let request;
+      await directDatabase.transaction().execute(async (transaction) => {
+        await transaction
+          .selectFrom('users')
+          .select('id')
+          .where('id', '=', user.id)
+          .forUpdate()
+          .execute();
+        request = sendRequest('PATCH', '/me', { user, body: { locale: 'ga' } });
+        await waitForBlockedQueries(directDatabase, 1);
+
+        databaseProxy.setState(state);
+      });
+
+      expect((await request).body.code).toBe('DATABASE_UNAVAILABLE');
+    });
+  },
+);
