@@ -1,5 +1,6 @@
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import { UserDeletedError } from '../database/transactions.ts';
 import { enqueueSyncJob, SYNC_QUEUE_NAME } from '../features/tunebook-sync/sync-queue.ts';
 import type { SyncKey } from '../features/tunebook-sync/sync-repository.ts';
 import {
@@ -42,6 +43,11 @@ async function runSyncJob(
   await enqueueSyncJob(context.jobQueue, updatedSync, failureCount > 0 ? 2 ** failureCount : 0);
 }
 
+/** A sync is deleted with its user, so its job needs no retry. */
+function ignoreDeletedUser(error: unknown): void {
+  if (!(error instanceof UserDeletedError)) throw error;
+}
+
 export async function registerSyncTunebookJob(
   server: FastifyInstance,
   context: ServerContext,
@@ -50,7 +56,9 @@ export async function registerSyncTunebookJob(
   const shutdown = new AbortController();
   await jobQueue.createQueue(SYNC_QUEUE_NAME, QUEUE_OPTIONS);
   const workerId = await jobQueue.work<SyncKey>(SYNC_QUEUE_NAME, async (jobs) => {
-    for (const { data } of jobs) await runSyncJob(context, data, server.log, shutdown.signal);
+    for (const { data } of jobs) {
+      await runSyncJob(context, data, server.log, shutdown.signal).catch(ignoreDeletedUser);
+    }
     // Skips the polling delay before the next step.
     jobQueue.notifyWorker(workerId);
   });

@@ -26,12 +26,19 @@ export function registerAccountRoutes(
     }),
   );
 
-  registerEndpoint(server, deleteAccountEndpoint, async ({ userId }) => {
-    await runTransactionAsUser(database, userId, async (transaction) => {
-      await deleteUser(transaction, userId);
-      await sendNotification(transaction, 'auth_token_revoked', userId);
+  registerEndpoint(server, deleteAccountEndpoint, async ({ userId, request }) => {
+    await runTransactionAsUser(
+      database,
+      userId,
+      async (transaction) => {
+        await deleteUser(transaction, userId);
+        await sendNotification(transaction, 'auth_token_revoked', userId);
+      },
+      { deletesUser: true },
+    );
+    await jobQueue.send(ERASE_FORMER_AUTHORS_QUEUE).catch((error: unknown) => {
+      request.log.warn({ err: error }, 'Could not enqueue the erasure; its daily run covers it');
     });
-    await jobQueue.send(ERASE_FORMER_AUTHORS_QUEUE);
     return {};
   });
 }

@@ -1,5 +1,18 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/connection.ts';
+import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+
+/** Every writer of several nights locks them first, in id order, so that none deadlocks. */
+async function lockAuthorNights(transaction: DatabaseTransaction, authorId: string): Promise<void> {
+  await sql`
+    select from nights
+    where id in (
+      select id from nights where opened_by = ${authorId}
+      union select night_id from sets where created_by = ${authorId}
+      union select night_id from sets join set_tunes on set_id = sets.id where logged_by = ${authorId}
+    )
+    order by id for no key update
+  `.execute(transaction);
+}
 
 /** Sets the author of each night, set and entry of a deleted user to null, through foreign keys. */
 export async function eraseFormerAuthors(database: Database): Promise<void> {
@@ -11,14 +24,7 @@ export async function eraseFormerAuthors(database: Database): Promise<void> {
 
   for (const { id } of formerAuthors) {
     await database.transaction().execute(async (transaction) => {
-      // Every writer of several nights locks them in id order, so that none deadlocks.
-      await transaction
-        .selectFrom('nights')
-        .select('id')
-        .where('openedBy', '=', id)
-        .orderBy('id')
-        .forNoKeyUpdate()
-        .execute();
+      await lockAuthorNights(transaction, id);
       await transaction.deleteFrom('authors').where('id', '=', id).execute();
     });
   }

@@ -63,17 +63,24 @@ export async function closeStaleNights(
   now: Date,
   sessionId?: string,
 ): Promise<void> {
-  const query = database
+  let staleNightIds = database
+    .selectFrom('nights')
+    .select('id')
+    .where('status', '=', 'open')
+    .where('openedAt', '<=', getExpiryThreshold(now))
+    .orderBy('id')
+    .forNoKeyUpdate();
+  if (sessionId !== undefined) staleNightIds = staleNightIds.where('sessionId', '=', sessionId);
+  await database
     .updateTable('nights')
     .set({
       status: 'closed',
       closedAt: sql`opened_at + ${MAX_NIGHT_DURATION_MS} * interval '1 millisecond'`,
       version: sql`version + 1`,
     })
-    .where('status', '=', 'open')
-    .where('openedAt', '<=', getExpiryThreshold(now))
-    .returning(sql`pg_notify('night_changed', id::text)`.as('notification'));
-  await (sessionId === undefined ? query : query.where('sessionId', '=', sessionId)).execute();
+    .where('id', 'in', staleNightIds)
+    .returning(sql`pg_notify('night_changed', id::text)`.as('notification'))
+    .execute();
 }
 
 /**
