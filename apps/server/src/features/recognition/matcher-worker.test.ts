@@ -61,6 +61,7 @@ test.each([
   ['with notation', [{}]],
   ['without notation', []],
 ])('a rebuild reads past a full page of tunes %s', async (_title, settings) => {
+  await createTune(database);
   const initialSettingCount = await refreshIndex(databaseUrl);
   const tunes = Array.from({ length: TUNES_PER_PAGE }, () =>
     convertToCatalogTune(buildArchiveTune({ settings })),

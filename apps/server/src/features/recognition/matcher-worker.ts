@@ -13,26 +13,32 @@ import { listChangedSettings } from './recognition-repository.ts';
 
 /** Successive indexes share these, so a rebuild reads only the settings that changed. */
 const melodyBySettingId = new Map<string, IndexedMelody>();
-let lastRevision = 0;
+let loadedRevision = 0;
+let indexedRevision: number | undefined;
 let index: TuneIndex | undefined;
 
 async function loadChangedMelodies(database: Database): Promise<void> {
-  let settings = await listChangedSettings(database, lastRevision);
+  let settings = await listChangedSettings(database, loadedRevision);
   while (settings.length > 0) {
     for (const { revision, firstPitch, ...setting } of settings) {
       if (firstPitch === null) melodyBySettingId.delete(setting.settingId);
       else melodyBySettingId.set(setting.settingId, buildMelody({ ...setting, firstPitch }));
-      lastRevision = Math.max(lastRevision, revision);
+      loadedRevision = Math.max(loadedRevision, revision);
     }
-    settings = await listChangedSettings(database, lastRevision);
+    settings = await listChangedSettings(database, loadedRevision);
   }
 }
 
-/** Rebuilds the index, and returns its setting count. Matches use the old one in the meantime. */
+/**
+ * Rebuilds the index if the catalogue has changed. Matches use the old one in the meantime.
+ * Returns the number of settings indexed, which is 0 without a rebuild.
+ */
 export async function refreshIndex(databaseUrl: string): Promise<number> {
   const database = createDatabase(databaseUrl);
   await loadChangedMelodies(database).finally(() => database.destroy());
+  if (indexedRevision === loadedRevision) return 0;
   index = await runStepsInSlices(indexMelodies([...melodyBySettingId.values()]));
+  indexedRevision = loadedRevision;
   return index.melodies.length;
 }
 

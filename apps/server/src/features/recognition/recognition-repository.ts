@@ -34,7 +34,7 @@ export async function listChangedSettings(
   return rows;
 }
 
-/** Adds each candidate's tune and setting. Omits a setting deleted since the index was built. */
+/** Adds each candidate's tune and setting, and keeps their order. */
 export async function listTuneCandidates(
   database: Database,
   candidates: MatchCandidate[],

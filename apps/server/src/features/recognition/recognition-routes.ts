@@ -21,6 +21,8 @@ export function registerRecognitionRoutes(
   matcher.on('failure', (error) => server.log.error({ err: error }, 'Matcher failed'));
   notifications.onNotification('catalog_changed', () => matcher.invalidateIndex());
   notifications.onReconnect(() => matcher.invalidateIndex());
+  // The first build began before this process received notifications.
+  matcher.invalidateIndex();
   server.addHook('onClose', () => matcher.close());
 
   registerEndpoint(
