@@ -77,6 +77,12 @@ function insertMatch<Tune extends SearchableTune>(
   if (bestMatches.length > MAX_SEARCH_RESULT_COUNT) bestMatches.pop();
 }
 
+/** In a full list, a tune that is no more popular can displace only a match by alias. */
+function canAdmitApproximateMatch(bestMatches: TuneMatch<unknown>[]): boolean {
+  const lastMatch = bestMatches[MAX_SEARCH_RESULT_COUNT - 1];
+  return lastMatch === undefined || (!isGoodMatch(lastMatch) && lastMatch.matchedAlias !== null);
+}
+
 /** An inverted index of names and aliases. The server and the phone both search with it. */
 export class TuneSearchIndex<Tune extends SearchableTune> {
   private readonly slotById = new Map<string, number>();
@@ -148,11 +154,11 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
     for (const slot of this.getSortedSlots().filter((slot) => isCandidate[slot] === 1)) {
       // A one-letter query matches most tunes, but the less popular cannot displace these results.
       if (goodMatchCount >= MAX_SEARCH_RESULT_COUNT && !isPromoted[slot]) continue;
-      // Nor can an approximate match displace any result of a full list.
-      const needsGoodMatch = bestMatches.length === MAX_SEARCH_RESULT_COUNT && !isPromoted[slot];
-      const minQuality = needsGoodMatch ? MATCH_QUALITY.partial : MATCH_QUALITY.approximate;
       const indexedTune = this.tunesBySlot[slot];
-      const match = indexedTune && matchTune(query, indexedTune, minQuality);
+      if (!indexedTune) continue;
+      const needsGoodMatch = !isPromoted[slot] && !canAdmitApproximateMatch(bestMatches);
+      const minQuality = needsGoodMatch ? MATCH_QUALITY.partial : MATCH_QUALITY.approximate;
+      const match = matchTune(query, indexedTune, minQuality);
       if (!match) continue;
       insertMatch(bestMatches, rankMatch(match, ranking));
       if (isGoodMatch(match)) goodMatchCount++;
