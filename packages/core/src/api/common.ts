@@ -12,16 +12,17 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Text contains NUL or a lone surrogate');
 }
 
-/** Zero-width spaces, and the controls that reverse the direction of the text around them. */
-const INVISIBLE_CHARACTERS = /[\u200B\u2060\u202A-\u202E\u2066-\u2069]/g;
+/** Zero-width spaces, blank letters, and the controls that reverse the direction of the text around them. */
+const INVISIBLE_CHARACTERS =
+  /[\u200B\u2060\u115F\u1160\u2800\u3164\uFFA0\u202A-\u202E\u2066-\u2069]/g;
 const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u;
 
 function convertToSingleLine(text: string): string {
-  if (!VISIBLE_CHARACTER.test(text)) return '';
-  return text
+  const line = text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim();
+  return VISIBLE_CHARACTER.test(line) ? line : '';
 }
 
 /** Returns the schema for a name that other users see. It parses to one line of visible text, or to "". */

@@ -3,6 +3,7 @@ import { publicUserSchema } from './accounts.ts';
 import { dateSchema, timestampSchema } from './common.ts';
 import { cursorQuerySchema, nextCursorSchema } from './cursor.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { sessionParamsSchema } from './sessions.ts';
 import { tuneSummarySchema } from './tunes.ts';
 
 export const NIGHTS_PAGE_SIZE = 20;
@@ -70,7 +71,7 @@ export const getOpenNightEndpoint = defineEndpoint({
   path: '/sessions/:sessionId/open-night',
   summary: 'Get the night that is open at a session, if any',
   access: 'public',
-  params: z.object({ sessionId: z.uuid() }),
+  params: sessionParamsSchema,
   response: z.object({ night: nightSchema.nullable(), participantCount: z.int() }),
 });
 
@@ -79,7 +80,7 @@ export const listNightsEndpoint = defineEndpoint({
   path: '/sessions/:sessionId/nights',
   summary: 'List a page of a session’s nights, newest first',
   access: 'public',
-  params: z.object({ sessionId: z.uuid() }),
+  params: sessionParamsSchema,
   query: cursorQuerySchema,
   response: z.object({ nights: z.array(nightSummarySchema), nextCursor: nextCursorSchema }),
 });

@@ -12,9 +12,14 @@ export const positionSchema = z.object({
   lng: z.number().min(-180).max(180),
 });
 
+/** z.coerce would read an empty parameter as 0. */
+function parseDegrees(value: number | string): number {
+  return String(value).trim() === '' ? NaN : Number(value);
+}
+
 export const positionQuerySchema = z.object({
-  lat: z.coerce.number<number>().pipe(positionSchema.shape.lat),
-  lng: z.coerce.number<number>().pipe(positionSchema.shape.lng),
+  lat: z.preprocess(parseDegrees, positionSchema.shape.lat),
+  lng: z.preprocess(parseDegrees, positionSchema.shape.lng),
 });
 
 const placeKindSchema = z.enum(['town', 'venue']);
