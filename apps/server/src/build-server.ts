@@ -25,7 +25,7 @@ import { registerOpenApi } from './http/openapi.ts';
 import { logSerializers, RequestLogController } from './http/request-logging.ts';
 import { compileResponseSerializer } from './http/response-serializer.ts';
 import { registerCloseStaleNightsJob } from './jobs/close-stale-nights-job.ts';
-import { registerDeleteExpiredCredentialsJob } from './jobs/delete-expired-credentials-job.ts';
+import { registerDeleteExpiredRowsJob } from './jobs/delete-expired-rows-job.ts';
 import { registerEraseFormerAuthorsJob } from './jobs/erase-former-authors-job.ts';
 import { startJobQueue } from './jobs/job-queue.ts';
 import { registerRefreshCatalogJob } from './jobs/refresh-catalog-job.ts';
@@ -56,7 +56,7 @@ const FEATURES: RegisterFeature[] = [
   registerInsightRoutes,
   registerRecognitionRoutes,
   registerCloseStaleNightsJob,
-  registerDeleteExpiredCredentialsJob,
+  registerDeleteExpiredRowsJob,
   registerEraseFormerAuthorsJob,
   registerRefreshCatalogJob,
   registerSyncTunebookJob,
@@ -65,7 +65,13 @@ const FEATURES: RegisterFeature[] = [
 async function createHttpServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const { config, clock, logStream, monitoring } = dependencies;
   const server = Fastify({
-    logger: { level: config.LOG_LEVEL, stream: logStream, serializers: logSerializers },
+    logger: {
+      level: config.LOG_LEVEL,
+      stream: logStream,
+      serializers: logSerializers,
+      // @fastify/websocket logs the URL, with its query string, of an upgrade on a plain route.
+      redact: ['path'],
+    },
     logController: new RequestLogController(),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -4,7 +4,7 @@ import type {
   ParsedEndpointInput,
 } from '@tune-tracker/core/api/endpoint.ts';
 import { errorResponseSchema } from '@tune-tracker/core/api/errors.ts';
-import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 
 interface UserIdByAccess {
   public: null;
@@ -16,7 +16,6 @@ type EndpointRequest<Definition extends Endpoint> = ParsedEndpointInput<Definiti
   /** From the authToken, and from nothing else. Null for a guest. */
   userId: UserIdByAccess[Definition['access']];
   request: FastifyRequest;
-  reply: FastifyReply;
 };
 
 /** Adds a route that enforces `endpoint`'s access level and its request and response schemas. */
@@ -40,17 +39,10 @@ export function registerEndpoint<Definition extends Endpoint>(
       response: { 200: endpoint.response, default: errorResponseSchema },
     },
     config: { ...routeOptions.config, access: endpoint.access },
-    handler(request, reply) {
+    handler(request) {
       const { params, query, body, userId } = request;
       // Fastify has replaced each part with the output of its schema.
-      return handleRequest({
-        params,
-        query,
-        body,
-        userId,
-        request,
-        reply,
-      } as EndpointRequest<Definition>);
+      return handleRequest({ params, query, body, userId, request } as EndpointRequest<Definition>);
     },
   });
 }

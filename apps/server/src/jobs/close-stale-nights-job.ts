@@ -1,11 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { closeStaleNights } from '../features/live-log/night-repository.ts';
-import { deleteExpiredPresences } from '../features/live-log/presence-repository.ts';
-import { deleteExpiredMutationResults } from '../features/live-log/processed-mutation-repository.ts';
 import type { ServerContext } from '../server-context.ts';
 import { scheduleRecurringJob } from './job-queue.ts';
 
-/** Every write enforces the 6-hour limit itself. This job records the close, and deletes expired rows. */
+/** Every write enforces the 6-hour limit itself. This job records the close. */
 export function registerCloseStaleNightsJob(
   server: FastifyInstance,
   context: ServerContext,
@@ -14,10 +12,6 @@ export function registerCloseStaleNightsJob(
   return scheduleRecurringJob(context, server.log, {
     name: 'close-stale-nights',
     cron: '*/15 * * * *',
-    async runJob() {
-      await closeStaleNights(database, clock.getNow());
-      await deleteExpiredPresences(database, clock.getNow());
-      await deleteExpiredMutationResults(database, clock.getNow());
-    },
+    runJob: () => closeStaleNights(database, clock.getNow()),
   });
 }

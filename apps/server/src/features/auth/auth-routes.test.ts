@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { DAY_MS, MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { createUser } from '../../../../../test/support/factories/users.ts';
 import { createTestServer, setUpTestServer } from '../../../../../test/support/test-server.ts';
-import { deleteExpiredCredentials } from '../../jobs/delete-expired-credentials-job.ts';
+import { deleteExpiredRows } from '../../jobs/delete-expired-rows-job.ts';
 import { SIGN_IN_LIMITS } from './sign-in-limits.ts';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-service.ts';
 
@@ -206,7 +206,7 @@ describe('authToken', () => {
     const idleUser = await createUser(database, { createdAt: new Date(now - 91 * DAY_MS) });
     const activeUser = await createUser(database, { createdAt: new Date(now - 89 * DAY_MS) });
 
-    await deleteExpiredCredentials(database, now);
+    await deleteExpiredRows(database, now);
 
     const rows = await database
       .selectFrom('authTokens')

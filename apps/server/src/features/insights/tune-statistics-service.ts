@@ -1,5 +1,4 @@
 import type { TuneStatistics } from '@tune-tracker/core/api/insights.ts';
-import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { Database } from '../../database/connection.ts';
 import { resolveTuneId } from '../tunes/tune-repository.ts';
 import { get12MonthCutoffDate, get90DayCutoffDate, listRecentMonths } from './periods.ts';
@@ -11,10 +10,6 @@ export async function getTuneStatistics(
   now: Date,
 ): Promise<TuneStatistics> {
   const tuneId = await resolveTuneId(database, requestedTuneId);
-  if (tuneId === undefined) {
-    throw new ApiError('TUNE_NOT_FOUND', `No such tune: tuneId=${requestedTuneId}`);
-  }
-
   const sessions = await listTuneSessions(database, tuneId, get12MonthCutoffDate(now));
   const ownSessions = sessions.filter(({ isRegular }) => isRegular);
   const playDates = ownSessions.flatMap((session) => session.playDates);

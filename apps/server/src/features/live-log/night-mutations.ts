@@ -26,14 +26,14 @@ interface NightContext extends MutationContext {
   night: NightRow;
 }
 
+/** Returns `earliest` when it is after `latest`. */
 function clampTime(time: Date, earliest: Date, latest: Date): Date {
-  return new Date(Math.min(Math.max(time.getTime(), earliest.getTime()), latest.getTime()));
+  return new Date(Math.max(Math.min(time.getTime(), latest.getTime()), earliest.getTime()));
 }
 
 /** A phone that started offline can have logged before `openedAt`, but not a day before. */
 function clampPlayedTime({ night, createdAt }: NightContext, playedAt: Date): Date {
-  const earliestMs = night.openedAt.getTime() - DAY_MS;
-  return new Date(Math.max(Math.min(playedAt.getTime(), createdAt.getTime()), earliestMs));
+  return clampTime(playedAt, new Date(night.openedAt.getTime() - DAY_MS), createdAt);
 }
 
 function assertChangeAllowed(
@@ -67,11 +67,7 @@ async function resolveTuneFields(
   { tuneId, typedName }: TuneFields,
 ): Promise<TuneFields> {
   if (tuneId === null) return { tuneId, typedName };
-  const currentTuneId = await resolveTuneId(transaction, tuneId);
-  if (currentTuneId === undefined) {
-    throw new ApiError('TUNE_NOT_FOUND', `No such tune: tuneId=${tuneId}`);
-  }
-  return { tuneId: currentTuneId, typedName: null };
+  return { tuneId: await resolveTuneId(transaction, tuneId), typedName: null };
 }
 
 async function createOrRestoreSet(

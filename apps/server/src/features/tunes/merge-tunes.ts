@@ -84,7 +84,6 @@ async function replaceTune(transaction: DatabaseTransaction, merge: TuneMerge): 
 export function mergeTunes(database: Database, { mergedTuneId, tuneId }: TuneMerge): Promise<void> {
   return runCatalogTransaction(database, async (transaction) => {
     const currentTuneId = await resolveTuneId(transaction, tuneId);
-    if (currentTuneId === undefined) throw new Error(`Unknown merge target: tuneId=${tuneId}`);
     if (currentTuneId === mergedTuneId) return;
     await replaceTune(transaction, { mergedTuneId, tuneId: currentTuneId });
   });

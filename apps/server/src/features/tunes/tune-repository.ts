@@ -1,3 +1,4 @@
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { Tune } from '@tune-tracker/core/api/tunes.ts';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -5,6 +6,10 @@ import type { Database } from '../../database/connection.ts';
 
 export interface StoredTune extends Tune {
   isNotationPending: boolean;
+}
+
+export function createTuneNotFoundError(tuneId: string): ApiError {
+  return new ApiError('TUNE_NOT_FOUND', `No such tune: tuneId=${tuneId}`);
 }
 
 /** Maps each of `tuneIds` to itself, or to the tune it was merged into. Omits an unknown id. */
@@ -21,11 +26,11 @@ export async function resolveTuneIds(
   return new Map(rows.map(({ requestedId, id }) => [requestedId, id]));
 }
 
-export async function resolveTuneId(
-  database: Database,
-  tuneId: string,
-): Promise<string | undefined> {
-  return (await resolveTuneIds(database, [tuneId])).get(tuneId);
+/** Throws TUNE_NOT_FOUND. */
+export async function resolveTuneId(database: Database, tuneId: string): Promise<string> {
+  const currentTuneId = (await resolveTuneIds(database, [tuneId])).get(tuneId);
+  if (currentTuneId === undefined) throw createTuneNotFoundError(tuneId);
+  return currentTuneId;
 }
 
 /** Returns the tune with `tuneId`, or the tune it was merged into. */

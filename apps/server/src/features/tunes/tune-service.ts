@@ -4,7 +4,7 @@ import { ArchiveUnavailableError } from '../../adapters/tune-archive/tune-archiv
 import type { ServerContext } from '../../server-context.ts';
 import { cacheArchiveTune } from './cache-archive-tune.ts';
 import { deriveTuneId } from './catalog-ids.ts';
-import { findTune, type StoredTune } from './tune-repository.ts';
+import { createTuneNotFoundError, findTune, type StoredTune } from './tune-repository.ts';
 
 function findPublicTune(context: ServerContext, tuneId: string): Promise<StoredTune | undefined> {
   return context.reader.readAsGuest((connection) => findTune(connection, tuneId));
@@ -13,7 +13,7 @@ function findPublicTune(context: ServerContext, tuneId: string): Promise<StoredT
 async function fetchArchiveTune(context: ServerContext, archiveTuneId: number): Promise<Tune> {
   await cacheArchiveTune(context, archiveTuneId, { priority: 'interactive' });
   const tune = await findPublicTune(context, deriveTuneId(archiveTuneId));
-  if (!tune) throw new ApiError('TUNE_NOT_FOUND', `Unknown tune: archiveTuneId=${archiveTuneId}`);
+  if (!tune) throw new ApiError('TUNE_NOT_FOUND', `No such tune: archiveTuneId=${archiveTuneId}`);
   return tune;
 }
 
@@ -30,7 +30,7 @@ async function completeNotation(context: ServerContext, tune: StoredTune): Promi
 
 export async function getTune(context: ServerContext, tuneId: string): Promise<Tune> {
   const tune = await findPublicTune(context, tuneId);
-  if (!tune) throw new ApiError('TUNE_NOT_FOUND', `Unknown tune: tuneId=${tuneId}`);
+  if (!tune) throw createTuneNotFoundError(tuneId);
   return completeNotation(context, tune);
 }
 
