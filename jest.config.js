@@ -59,4 +59,6 @@ export default {
   maxWorkers: Math.min(availableParallelism(), 4),
   // Node.js never frees the ES modules of a finished test file.
   workerIdleMemoryLimit: '1GB',
+  // Freeing a heap of that size can exceed the default of 500 ms, which Jest reports as a leak.
+  workerGracefulExitTimeout: 5000,
 };
