@@ -2,8 +2,6 @@ import Fastify, { type FastifyReply } from 'fastify';
 import { createArchiveContent, type ArchiveContent } from './archive-content.ts';
 import { registerArchiveRoutes, sendHtmlPage } from './archive-routes.ts';
 
-export { DEMO_MEMBER_ID } from './archive-content.ts';
-
 /** With `statusCode` 200, the answer is an HTML page in place of JSON. */
 export type ArchiveFault =
   { statusCode: number; retryAfterSeconds?: number } | 'timeout' | 'connectionReset';
