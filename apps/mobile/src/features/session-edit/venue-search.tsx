@@ -1,5 +1,5 @@
-import type { Venue } from '@tune-tracker/core/api/sessions.ts';
 import type { Place } from '@tune-tracker/core/api/places.ts';
+import type { Venue } from '@tune-tracker/core/api/sessions.ts';
 import { getPlacePosition, type Position } from '@tune-tracker/core/geography/position.ts';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactElement } from 'react';
