@@ -25,11 +25,13 @@ export function NightHeading({ night }: { night: Night }): ReactElement {
   const localization = useLocalization();
   const { data: session } = useSessionQuery(night.sessionId);
   const weekday = localization.formatWeekday(getWeekday(parseEpochDay(night.date)));
+  // With non-breaking spaces, a narrow screen wraps after the weekday and not before the year.
+  const date = localization.formatDate(night.date, 'medium').replaceAll(' ', '\u00A0');
   const size = { setCount: listPlayedSets(night).length, tuneCount: listEntries(night).length };
   return (
     <View>
       <Text role="heading" variant="headline">
-        {`${weekday} ${localization.formatDate(night.date, 'medium')}`}
+        {`${weekday} ${date}`}
       </Text>
       <Text color="textSecondary">{formatNightSize(localization, size)}</Text>
       <View style={styles.sessionLink}>

@@ -41,8 +41,8 @@ test.each([
 });
 
 test.each([
-  [0.42, '0.4 km'],
-  [12.4, '12 km'],
+  [0.42, '0.4\u00A0km'],
+  [12.4, '12\u00A0km'],
 ])('formats distanceKm=%d as "%s"', (distanceKm, expectedLabel) => {
   expect(formatDistance(localization.formatMessage, distanceKm)).toBe(expectedLabel);
 });

@@ -59,7 +59,7 @@ export const sessionEdit = {
   anchorDate: { label: 'Next date', error: 'Choose the next date that it’s on.' },
   note: {
     label: 'When is it on?',
-    placeholder: 'Bank holiday weekends, from 19:00',
+    placeholder: 'Bank holidays, from 19:00',
     error: 'Say when the session is on.',
   },
   startTime: 'Start time',

@@ -17,7 +17,7 @@ export const sessions = {
   nearTown: 'Near {{town}}',
   radius: 'Search radius',
   radiusValue: 'Search radius: {{distance}}',
-  distance: '{{kilometers}} km',
+  distance: '{{kilometers}}\u00A0km',
   group: {
     inProgress: 'On now',
     tonight: 'Tonight',
@@ -67,7 +67,8 @@ export const sessions = {
   places: {
     noResults: 'Nothing found for “{{query}}”',
     noResultsHint: 'Check the spelling, or try the nearest town.',
-    credits: '© OpenStreetMap contributors (ODbL)\nTown data adapted from GeoNames (CC BY 4.0)',
+    credits:
+      '© OpenStreetMap contributors (ODbL)\nTown data adapted from GeoNames (CC\u00A0BY\u00A04.0)',
   },
   timeWithOffset: '{{time}} GMT{{offset}}',
   onNow: 'On now',

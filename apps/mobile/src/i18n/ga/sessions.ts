@@ -10,7 +10,7 @@ export const sessions: IrishStrings<typeof english> = {
   nearTown: '{{town}}',
   radius: 'Raon an chuardaigh',
   radiusValue: 'Raon an chuardaigh: {{distance}}',
-  distance: '{{kilometers}} km',
+  distance: '{{kilometers}}\u00A0km',
   group: {
     inProgress: 'Ar siúl anois',
     tonight: 'Anocht',
@@ -63,7 +63,7 @@ export const sessions: IrishStrings<typeof english> = {
     noResults: 'Gan toradh: “{{query}}”',
     noResultsHint: 'Seiceáil an litriú, nó cuardaigh an baile is gaire.',
     credits:
-      '© rannpháirtithe OpenStreetMap (ODbL)\nSonraí bailte bunaithe ar GeoNames (CC BY 4.0)',
+      '© rannpháirtithe OpenStreetMap (ODbL)\nSonraí bailte bunaithe ar GeoNames (CC\u00A0BY\u00A04.0)',
   },
   timeWithOffset: '{{time}} GMT{{offset}}',
   onNow: 'Ar siúl anois',

@@ -54,5 +54,10 @@ export function LogNotices({
 const styles = StyleSheet.create({
   // At large text sizes, several notices would otherwise leave no room for the log.
   container: { flexGrow: 0, maxHeight: '30%' },
-  notices: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  notices: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });

@@ -107,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     minHeight: TOUCH_TARGET.large,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   content: {
     flex: 1,
