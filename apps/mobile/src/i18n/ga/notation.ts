@@ -4,7 +4,7 @@ import type { IrishStrings } from '../irish-strings.ts';
 export const notation: IrishStrings<typeof english> = {
   scoreLabel: 'Nodaireacht, {{key}}',
   cannotDraw: 'Ní féidir an leagan seo a tharraingt. Seo é mar ABC.',
-  tooLargeToDraw: 'Tá an leagan seo rómhór le tarraingt. Seo é mar ABC.',
+  tooLargeToDraw: 'Tá an iomarca nótaí sa leagan seo le tarraingt. Seo é mar ABC.',
   noSettings: 'Níl aon nodaireacht ag an bhfonn seo fós',
   settingPosition: 'Leagan {{position}} as {{total}}',
   previousSetting: 'An leagan roimhe seo',
