@@ -16,6 +16,10 @@ test('strips markings but keeps rolls and triplets', () => {
   expect(extractAbc('"D"{g}vA!trill!(Bc) ~d2 ((3efg)')).toBe('ABc ~d2 (3efg');
 });
 
+test.each(['%', 'N:'])('skips a long "%s" line before the music', (prefix) => {
+  expect(extractAbc(`${prefix}${'words '.repeat(20)}\nABcd|`)).toBe('\nABcd|');
+});
+
 test('keeps a field that changes the unit length', () => {
   expect(extractAbc('L:1/16\nABcd')).toBe('L:1/16\nABcd');
 });
