@@ -20,7 +20,9 @@ import type { SceneContext, Scenes } from '../scene.ts';
 
 const TUNE_NAME = 'The Silver Spear';
 const TUNE_SOURCE = getDemoSource(TUNE_NAME);
+const LONG_TUNE_NAME = 'The Humours of the New Road to Ballyvaughan';
 const FAST_SPEED = 10;
+const SLOW_SPEED = 0.1;
 
 async function waitUntilMatchable(
   { server }: SceneContext,
@@ -91,6 +93,11 @@ async function matchInNight(context: SceneContext): Promise<void> {
   await context.phone.waitForText(context.formatMessage('listen.bestMatch'));
 }
 
+async function matchTwoTunes(context: SceneContext): Promise<void> {
+  await addCatalogTune(context, LONG_TUNE_NAME, TUNE_SOURCE);
+  await matchInNight(context);
+}
+
 async function matchAsGuest(context: SceneContext): Promise<void> {
   await waitUntilMatchable(context, TUNE_NAME, TUNE_SOURCE);
   await context.phone.launchApp('/listen');
@@ -119,6 +126,19 @@ export const scenes: Scenes = {
     await phone.launchApp('/listen');
     await phone.waitForText(formatMessage('listen.tapToListen'));
   },
+  async 'idle-offline'(context) {
+    const { phone, formatMessage } = context;
+    await addCatalogTune(context, LONG_TUNE_NAME, UNCATALOGUED_SOURCE);
+    await openTabInNight(context);
+    await startListening(context, UNCATALOGUED_SOURCE);
+    await phone.waitForText(LONG_TUNE_NAME);
+    await phone.setNetworkState('offline');
+    await setAudio(context, TUNE_SOURCE, SLOW_SPEED);
+    await phone.pressControl(formatMessage('listen.again'));
+    await phone.waitForText(formatMessage('listen.recording.title'));
+    await phone.pressControl(formatMessage('listen.stop'));
+    await phone.waitForText(formatMessage('listen.idleOffline'));
+  },
   recording: recordInRealTime,
   async identifying(context) {
     await recordInRealTime(context);
@@ -132,9 +152,12 @@ export const scenes: Scenes = {
     await context.phone.pressControl(context.formatMessage('listen.logToTonight'));
     await context.phone.waitForText(context.formatMessage('listen.logged', { name: TUNE_NAME }));
   },
-  async 'match-several'(context) {
-    await addCatalogTune(context, 'The Humours of the New Road to Ballyvaughan', TUNE_SOURCE);
-    await matchInNight(context);
+  'match-several': matchTwoTunes,
+  async 'match-other-candidate'(context) {
+    const { phone, formatMessage } = context;
+    await matchTwoTunes(context);
+    await phone.pressControl(formatMessage('listen.logToTonight'));
+    await phone.scrollToText(formatMessage('listen.logInstead'));
   },
   async 'match-offline'(context) {
     await openTabInNight(context);

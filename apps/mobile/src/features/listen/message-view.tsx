@@ -1,11 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/empty-state.tsx';
 import { ScrollContent } from '../../components/scroll-content.tsx';
 import { ActionBar } from './action-bar.tsx';
-
-/** In a shorter window, or with larger text, the illustration is omitted so that the message fits. */
-const MIN_HEIGHT_WITH_ILLUSTRATION = 640;
+import { useIsShortWindow } from './use-is-short-window.ts';
 
 /** An EmptyState whose buttons, `children`, are at the bottom of the screen. */
 export function MessageView({
@@ -14,8 +12,7 @@ export function MessageView({
   message,
   ...illustrationProps
 }: ComponentProps<typeof EmptyState>): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION;
+  const hasIllustration = !useIsShortWindow();
   return (
     <>
       <ScrollContent alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -35,16 +35,18 @@ function OfferCard({ offer, isFirst, onAccept }: OfferCardProps): ReactElement {
   const { result, candidate } = offer;
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.summary}>
-        <View style={styles.text}>
-          <Text variant="caption" color="textSecondary">
-            {formatMessage('listen.nameOffer.loggedAt', {
-              time: formatResultTime(formatDate, result),
-            })}
+      <View accessible>
+        <Text variant="caption" color="textSecondary">
+          {formatMessage('listen.nameOffer.loggedAt', {
+            time: formatResultTime(formatDate, result),
+          })}
+        </Text>
+        <View style={styles.nameRow}>
+          <Text variant="title" style={styles.name}>
+            {candidate.tune.name}
           </Text>
-          <Text variant="title">{candidate.tune.name}</Text>
+          <ConfidenceBadge candidate={candidate} />
         </View>
-        <ConfidenceBadge candidate={candidate} />
       </View>
       <Incipit source={candidate.setting} size="wide" />
       <Button
@@ -112,6 +114,6 @@ export function NameOfferSheet({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  name: { flex: 1 },
 });
