@@ -20,7 +20,7 @@ async function findTunebook(
   await phone.pressControl(formatMessage('tunebookSync.findTunebook'));
 }
 
-async function launchAndFind(context: SceneContext, memberId: number): Promise<void> {
+async function launchAndFindTunebook(context: SceneContext, memberId: number): Promise<void> {
   await context.phone.launchApp(PATH, await context.server.signInUser());
   await findTunebook(context, memberId);
 }
@@ -67,27 +67,27 @@ export const scenes: Scenes = {
   },
   async finding(context) {
     await context.phone.hangEndpoint(previewTunebookEndpoint);
-    await launchAndFind(context, DEMO_MEMBER_ID);
+    await launchAndFindTunebook(context, DEMO_MEMBER_ID);
   },
   async 'unknown-member'(context) {
-    await launchAndFind(context, 40412);
+    await launchAndFindTunebook(context, 40412);
     await context.phone.waitForText(context.formatMessage('errors.TUNEBOOK_NOT_FOUND'));
   },
   async 'archive-unavailable'(context) {
     context.server.archive.setFault({ statusCode: 503 });
-    await launchAndFind(context, DEMO_MEMBER_ID);
+    await launchAndFindTunebook(context, DEMO_MEMBER_ID);
     await context.phone.waitForText(context.formatMessage('errors.ARCHIVE_UNAVAILABLE'));
   },
   async preview(context) {
-    await launchAndFind(context, DEMO_MEMBER_ID);
+    await launchAndFindTunebook(context, DEMO_MEMBER_ID);
     await context.phone.waitForText(context.formatMessage('tunebookSync.statusLabel'));
   },
   async 'preview-long'(context) {
-    await launchAndFind(context, COLLECTOR_MEMBER_ID);
+    await launchAndFindTunebook(context, COLLECTOR_MEMBER_ID);
     await context.phone.waitForText(context.formatMessage('tunebookSync.statusLabel'));
   },
   async 'preview-empty'(context) {
-    await launchAndFind(context, EMPTY_MEMBER_ID);
+    await launchAndFindTunebook(context, EMPTY_MEMBER_ID);
     await context.phone.waitForText(context.formatMessage('tunebookSync.emptyTitle'));
   },
   async 'guest-import'(context) {
@@ -103,7 +103,7 @@ export const scenes: Scenes = {
   async 'notation-retrying'(context) {
     const { phone, server, formatMessage } = context;
     server.archive.setFault({ statusCode: 503 }, /^\/tunes\//);
-    await launchAndFind(context, DEMO_MEMBER_ID);
+    await launchAndFindTunebook(context, DEMO_MEMBER_ID);
     await phone.pressControl(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.retrying'));
   },
@@ -119,7 +119,7 @@ export const scenes: Scenes = {
   },
   async done(context) {
     const { phone, formatMessage } = context;
-    await launchAndFind(context, DEMO_MEMBER_ID);
+    await launchAndFindTunebook(context, DEMO_MEMBER_ID);
     await phone.pressControl(formatMessage('tunebookSync.import', { count: 12 }));
     await phone.waitForText(formatMessage('tunebookSync.syncAgain'));
     await phone.waitForOpeningBars();

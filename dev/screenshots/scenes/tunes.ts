@@ -40,6 +40,13 @@ async function copyUserTunes(database: Database, userId: string): Promise<void> 
   `.execute(database);
 }
 
+async function openReels(context: SceneContext): Promise<void> {
+  const { phone, formatMessage } = context;
+  await openList(context);
+  await phone.pressControl(formatMessage('tunes.typeFilter'));
+  await phone.pressControl(new RegExp(formatMessage('music.tuneTypePlural.reel')), 'radio');
+}
+
 async function openSearch(context: SceneContext, query: string): Promise<void> {
   await openList(context);
   await context.phone.enterText(context.formatMessage('tunes.searchLabel'), query);
@@ -121,11 +128,18 @@ const listScenes: Scenes = {
   },
   async 'list-key-filter'(context) {
     const { phone, formatMessage } = context;
-    await openList(context);
-    await phone.pressControl(formatMessage('tunes.typeFilter'));
-    await phone.pressControl(new RegExp(formatMessage('music.tuneTypePlural.reel')), 'radio');
+    await openReels(context);
     await phone.pressControl(formatMessage('tunes.keyFilter'));
     await phone.waitForText(formatMessage('tunes.allKeys'));
+  },
+  async 'list-no-filter-match'(context) {
+    const { phone, formatMessage } = context;
+    await openReels(context);
+    await phone.pressControl(formatMessage('tunes.selectTunes'));
+    await phone.pressControl(formatMessage('tunes.selectAll'));
+    await phone.pressControl(formatMessage('tunes.changeStatus'));
+    await phone.pressControl(formatMessage('music.status.learning'), 'radio');
+    await phone.waitForText(formatMessage('tunes.noFilterMatch'));
   },
   async 'list-sort'(context) {
     const { phone, formatMessage } = context;

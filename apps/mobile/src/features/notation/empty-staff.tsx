@@ -21,5 +21,11 @@ export function EmptyStaff(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', width: '100%', maxWidth: 326, height: 88, opacity: 0.55 },
+  illustration: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 326,
+    aspectRatio: 4,
+    opacity: 0.55,
+  },
 });

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Pressable } from '../../../components/pressable.tsx';
 import type { Option } from '../../../components/segmented-control.tsx';
 import { Sheet } from '../../../components/sheet/sheet.tsx';
 import { Text } from '../../../components/text.tsx';
 import { createThemedStyles } from '../../../theme/theme-context.tsx';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../../theme/tokens.ts';
+
+/** At the default text size, three fit side by side on the narrowest phone. */
+const MIN_OPTION_WIDTH = 80;
 
 interface OptionGridSheetProps {
   title: string;
@@ -24,6 +27,7 @@ export function OptionGridSheet({
   onClose,
 }: OptionGridSheetProps): ReactElement {
   const styles = useStyles();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <Sheet title={title} onClose={onClose}>
       <View role="radiogroup" style={styles.grid}>
@@ -39,7 +43,7 @@ export function OptionGridSheet({
                 onClose();
                 onChange(option.value);
               }}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, { flexBasis }, isSelected && styles.selected]}
             >
               <Text variant="button" color={isSelected ? 'accent' : 'text'} align="center">
                 {option.label}

@@ -87,7 +87,7 @@ export function TuneList({ listView, selection, onSearch }: TuneListProps): Reac
           <OfflineNotice isRefetchError={error !== null} />
           <StatusTabs {...listView} />
           {listView.view.status !== 'known' && <LearnNextEntry />}
-          <SortAndFilterChips {...listView} />
+          {listView.hasTunesWithStatus && <SortAndFilterChips {...listView} />}
         </View>
       }
       ListEmptyComponent={<EmptyView {...listView} onSearch={onSearch} />}

@@ -8,6 +8,8 @@ export interface ListViewState {
   allTunes: UserTune[];
   /** Filtered and sorted by `view`. */
   visibleTunes: UserTune[];
+  /** Whether any tune has `view.status`, whatever the other filters. */
+  hasTunesWithStatus: boolean;
   playCountByTuneId: ReadonlyMap<string, number>;
   view: ListView;
   updateView: (changes: Partial<ListView>) => void;
@@ -36,6 +38,7 @@ export function useListView(routeParams: RouteParams): ListViewState {
     return {
       allTunes,
       visibleTunes: sortTunes(filterTunes(allTunes, view), view.sortOrder, playCountByTuneId),
+      hasTunesWithStatus: allTunes.some(({ status }) => status === view.status),
       playCountByTuneId,
       view,
       updateView: (changes) => setState({ routeParams, choices: { ...view, ...changes } }),
