@@ -1,7 +1,7 @@
 import type { CountedTune } from '@tune-tracker/core/api/insights.ts';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Badge } from '../../components/badge.tsx';
-import { Divider } from '../../components/divider.tsx';
+import { DividedList } from '../../components/divided-list.tsx';
 import { NameRow } from '../../components/name-row.tsx';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { useAppNavigation } from '../../navigation/use-app-navigation.ts';
@@ -19,10 +19,10 @@ export function AdjacentTunesCard({ title, tunes }: AdjacentTunesCardProps): Rea
 
   return (
     <InsightCard title={title}>
-      {tunes.map((tune, index) => (
-        <Fragment key={tune.id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {tunes.map((tune) => (
           <NameRow
+            key={tune.id}
             name={tune.name}
             caption={formatTypeAndKey(tune)}
             trailing={
@@ -30,8 +30,8 @@ export function AdjacentTunesCard({ title, tunes }: AdjacentTunesCardProps): Rea
             }
             onPress={() => navigation.push('TuneDetail', { tuneId: tune.id })}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </InsightCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { TuneSession } from '@tune-tracker/core/api/insights.ts';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Badge } from '../../components/badge.tsx';
-import { Divider } from '../../components/divider.tsx';
+import { DividedList } from '../../components/divided-list.tsx';
 import { NameRow } from '../../components/name-row.tsx';
 import { useNow } from '../../hooks/use-now.ts';
 import { getLocalDate } from '../../i18n/date-formatters.ts';
@@ -22,10 +22,10 @@ export function TuneSessionsCard({ title, sessions }: TuneSessionsCardProps): Re
 
   return (
     <InsightCard title={title}>
-      {sessions.map(({ id, name, isRegular, playCount, lastPlayedDate }, index) => (
-        <Fragment key={id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {sessions.map(({ id, name, isRegular, playCount, lastPlayedDate }) => (
           <NameRow
+            key={id}
             name={name}
             caption={formatMessage('insights.lastPlayed', {
               timeSince: formatTimeSince(lastPlayedDate, today),
@@ -38,8 +38,8 @@ export function TuneSessionsCard({ title, sessions }: TuneSessionsCardProps): Re
             }
             onPress={() => navigation.push('SessionDetail', { sessionId: id })}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </InsightCard>
   );
 }

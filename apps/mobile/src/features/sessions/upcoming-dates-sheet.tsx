@@ -1,7 +1,7 @@
 import { setDateCancelledEndpoint, type Session } from '@tune-tracker/core/api/sessions.ts';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../components/divider.tsx';
+import { DividedList } from '../../components/divided-list.tsx';
 import { Pressable } from '../../components/pressable.tsx';
 import { Sheet } from '../../components/sheet/sheet.tsx';
 import { Text } from '../../components/text.tsx';
@@ -81,18 +81,16 @@ export function UpcomingDatesSheet({ session, onClose }: UpcomingDatesSheetProps
       {isCreator && (
         <Text color="textSecondary">{formatMessage('sessions.upcoming.creatorHint')}</Text>
       )}
-      <View>
-        {dates.map((date, index) => (
-          <Fragment key={date}>
-            {index > 0 && <Divider />}
-            <DateRow
-              session={session}
-              date={date}
-              isCancelled={session.cancelledDates.includes(date)}
-            />
-          </Fragment>
+      <DividedList>
+        {dates.map((date) => (
+          <DateRow
+            key={date}
+            session={session}
+            date={date}
+            isCancelled={session.cancelledDates.includes(date)}
+          />
         ))}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

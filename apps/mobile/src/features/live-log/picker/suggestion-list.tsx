@@ -1,9 +1,9 @@
 import type { RepertoireTune } from '@tune-tracker/core/api/insights.ts';
 import type { TuneSummary } from '@tune-tracker/core/api/tunes.ts';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/badge.tsx';
-import { Divider } from '../../../components/divider.tsx';
+import { DividedList } from '../../../components/divided-list.tsx';
 import { EmptyState } from '../../../components/empty-state.tsx';
 import { NameRow } from '../../../components/name-row.tsx';
 import { Text } from '../../../components/text.tsx';
@@ -37,10 +37,10 @@ function Section<Tune extends TuneSummary>({
       <Text role="heading" variant="captionStrong" color="textSecondary">
         {title}
       </Text>
-      {tunes.map((tune, index) => (
-        <Fragment key={tune.id}>
-          {index > 0 && <Divider />}
+      <DividedList>
+        {tunes.map((tune, index) => (
           <NameRow
+            key={tune.id}
             name={tune.name}
             caption={formatTypeAndKey(tune)}
             trailing={
@@ -50,8 +50,8 @@ function Section<Tune extends TuneSummary>({
           >
             {hasOpeningBars && index === 0 && <OpeningBars tuneId={tune.id} />}
           </NameRow>
-        </Fragment>
-      ))}
+        ))}
+      </DividedList>
     </View>
   );
 }
@@ -64,7 +64,7 @@ interface SuggestionListProps {
 export function SuggestionList({ repertoire, target }: SuggestionListProps): ReactElement {
   const { formatMessage, formatTimeSince } = useLocalization();
   const { userTuneById } = useUserTunes();
-  // Computed once, so that another player's entry never moves a row under the thumb.
+  // Computed once, so that another player's entry does not reorder the rows during a press.
   const [{ usuallyNext, recent, ownTunes }] = useState(() =>
     buildSuggestions(repertoire, [...userTuneById.values()], target),
   );

@@ -1,10 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button.tsx';
 import { Chip } from '../../../components/chip.tsx';
-import { Divider } from '../../../components/divider.tsx';
+import { DividedList } from '../../../components/divided-list.tsx';
 import { IconButton } from '../../../components/icon-button.tsx';
 import { Sheet } from '../../../components/sheet/sheet.tsx';
 import { Text } from '../../../components/text.tsx';
@@ -110,14 +110,11 @@ export function UnsyncedSheet({ onClose }: { onClose: () => void }): ReactElemen
       {lateMutation?.type === 'addTune' && (
         <NewNightButton nightId={lateMutation.nightId} onClose={onClose} />
       )}
-      <View>
-        {items.map((item, index) => (
-          <Fragment key={item.mutation.clientId}>
-            {index > 0 && <Divider />}
-            <UnsyncedRow item={item} />
-          </Fragment>
+      <DividedList>
+        {items.map((item) => (
+          <UnsyncedRow key={item.mutation.clientId} item={item} />
         ))}
-      </View>
+      </DividedList>
       {failedItems.length > 1 && (
         <Button
           tone="danger"
