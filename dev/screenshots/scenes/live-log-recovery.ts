@@ -19,6 +19,12 @@ async function launchRejectedStart({ phone, server, formatMessage }: SceneContex
   await phone.waitForText(formatMessage('liveLog.sync.failedCount', { count: 2 }));
 }
 
+async function reviewRejectedStart(context: SceneContext): Promise<void> {
+  await launchRejectedStart(context);
+  await context.phone.pressControl(context.formatMessage('liveLog.sync.review'));
+  await context.phone.waitForText(context.formatMessage('liveLog.sync.discardFailed'));
+}
+
 export const scenes: Scenes = {
   async 'late-entry'(context) {
     const { phone, formatMessage } = context;
@@ -27,11 +33,11 @@ export const scenes: Scenes = {
     await phone.waitForText(formatMessage('liveLog.sync.logToNewNight'));
   },
   'rejected-start': launchRejectedStart,
+  'rejected-start-review': reviewRejectedStart,
   async 'discarded-start'(context) {
     const { phone, formatMessage } = context;
     const name = formatMessage('liveLog.mutation.startNight');
-    await launchRejectedStart(context);
-    await phone.pressControl(formatMessage('liveLog.sync.review'));
+    await reviewRejectedStart(context);
     await phone.pressControl(formatMessage('liveLog.sync.discardNamed', { name }));
     await phone.waitForText(formatMessage('liveLog.sync.discarded', { count: 2 }));
     await phone.waitForSheetToClose();

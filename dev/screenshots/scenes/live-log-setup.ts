@@ -10,7 +10,7 @@ import { SCENE_TIME, type SceneContext } from '../scene.ts';
 
 const params = { sessionId: DEMO_SESSIONS.anchor.id };
 
-export interface OpenNight {
+interface OpenNight {
   nightId: string;
   /** The current set. */
   setId: string;

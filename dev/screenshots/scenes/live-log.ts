@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { postMutationEndpoint } from '@tune-tracker/core/api/live-log-mutations.ts';
 import { getNightEndpoint } from '@tune-tracker/core/api/nights.ts';
 import { postMutation } from '../../harness/night-client.ts';
@@ -12,6 +13,7 @@ import {
   openPicker,
 } from './live-log-setup.ts';
 
+const FIRST_SET_TIME = '21:30';
 const LONG_TYPED_NAME = 'The one Paddy got from the fiddler in Kilfenora last summer';
 
 async function pressStartAsNewPlayer({
@@ -46,6 +48,15 @@ export const scenes: Scenes = {
   },
   'join-and-start': pressStartAsNewPlayer,
   empty: launchEmptyNight,
+  async 'empty-set'(context) {
+    const { nightId, opener } = await launchLiveLog(context);
+    await postMutation(context.server, opener, { type: 'addSet', nightId, setId: randomUUID() });
+    await context.phone.waitForText(context.formatMessage('liveLog.emptySet'));
+  },
+  async 'scrolled-up'(context) {
+    await launchLiveLog(context);
+    await context.phone.scrollToText(FIRST_SET_TIME);
+  },
   async picker(context) {
     await launchLiveLog(context);
     await openPicker(context);
