@@ -42,10 +42,15 @@ describe('a night whose offline start is rejected', () => {
     return phone;
   }
 
-  test('takes no more entries, and gives the reason', async () => {
+  test('gives the reason', async () => {
     const phone = await startRejectedNight();
 
     expect(phone.getByText(/^This night wasn’t started.*only regulars/)).toBeOnTheScreen();
+  });
+
+  test('takes no more entries', async () => {
+    const phone = await startRejectedNight();
+
     expect(phone.queryByText('Add tune')).toBeNull();
   });
 

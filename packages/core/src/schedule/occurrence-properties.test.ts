@@ -99,7 +99,7 @@ test('getNextOccurrence agrees with the day-by-day reference for any schedule an
   const cases = generateInstantNear('2028-01-01', 3 * 366).chain((now) => generateCase(now));
 
   await fastCheck.assert(
-    fastCheck.asyncProperty(cases, async ({ schedule, now }) => {
+    fastCheck.property(cases, ({ schedule, now }) => {
       expect(getNextOccurrence(schedule, now)).toEqual(findNextDayByDay(schedule, now));
     }),
     RUN_OPTIONS,
@@ -118,7 +118,7 @@ test('getNextOccurrence agrees with the reference for starts in the hours of a c
     .chain((now) => generateCase(now, earlySundays));
 
   await fastCheck.assert(
-    fastCheck.asyncProperty(cases, async ({ schedule, now }) => {
+    fastCheck.property(cases, ({ schedule, now }) => {
       expect(getNextOccurrence(schedule, now)).toEqual(findNextDayByDay(schedule, now));
     }),
     RUN_OPTIONS,

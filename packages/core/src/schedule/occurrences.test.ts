@@ -9,7 +9,7 @@ const THURSDAYS = {
   timezone: 'Europe/Dublin',
 };
 
-function getNext(overrides, now) {
+function findOccurrence(overrides, now) {
   return getNextOccurrence({ ...THURSDAYS, ...overrides }, new Date(now));
 }
 
@@ -20,7 +20,7 @@ function listDates(overrides, now) {
 
 describe('a weekly session', () => {
   test('is today when viewed before its start', () => {
-    expect(getNext({}, '2027-01-07T20:00Z')).toEqual({
+    expect(findOccurrence({}, '2027-01-07T20:00Z')).toEqual({
       date: '2027-01-07',
       startsAt: new Date('2027-01-07T21:30Z'),
       isInProgress: false,
@@ -28,31 +28,31 @@ describe('a weekly session', () => {
   });
 
   test('is in progress from the instant that it starts', () => {
-    expect(getNext({}, '2027-01-07T21:30Z').isInProgress).toBe(true);
+    expect(findOccurrence({}, '2027-01-07T21:30Z').isInProgress).toBe(true);
   });
 
   test("is in progress with yesterday's date when viewed on Friday at 00:30", () => {
-    expect(getNext({}, '2027-01-08T00:30Z')).toMatchObject({
+    expect(findOccurrence({}, '2027-01-08T00:30Z')).toMatchObject({
       date: '2027-01-07',
       isInProgress: true,
     });
   });
 
   test('moves to the next week 4 hours after its start', () => {
-    expect(getNext({}, '2027-01-08T01:30Z')).toMatchObject({
+    expect(findOccurrence({}, '2027-01-08T01:30Z')).toMatchObject({
       date: '2027-01-14',
       isInProgress: false,
     });
   });
 
   test('skips a cancelled date', () => {
-    expect(getNext({ cancelledDates: ['2027-01-07'] }, '2027-01-07T20:00Z').date).toBe(
+    expect(findOccurrence({ cancelledDates: ['2027-01-07'] }, '2027-01-07T20:00Z').date).toBe(
       '2027-01-14',
     );
   });
 
   test("keeps the session's date for a viewer whose own date is a day ahead", () => {
-    expect(getNext({ timezone: 'America/Los_Angeles' }, '2027-01-08T15:00+13:00')).toEqual({
+    expect(findOccurrence({ timezone: 'America/Los_Angeles' }, '2027-01-08T15:00+13:00')).toEqual({
       date: '2027-01-07',
       startsAt: new Date('2027-01-07T21:30-08:00'),
       isInProgress: false,
@@ -70,7 +70,7 @@ describe('when the clocks change', () => {
   ])(
     '22:00 on 2027-03-27 lasts 4 elapsed hours: at %s local, the date is %s',
     (time, expectedDate) => {
-      expect(getNext(saturdays, `2027-03-28T${time}+01:00`).date).toBe(expectedDate);
+      expect(findOccurrence(saturdays, `2027-03-28T${time}+01:00`).date).toBe(expectedDate);
     },
   );
 
@@ -88,7 +88,7 @@ describe('when the clocks change', () => {
   });
 
   test('a start inside the repeated hour is its first instance', () => {
-    expect(getNext(earlySundays, '2027-10-30').startsAt).toEqual(
+    expect(findOccurrence(earlySundays, '2027-10-30').startsAt).toEqual(
       new Date('2027-10-31T01:30+01:00'),
     );
   });
@@ -126,15 +126,15 @@ describe('recurrence rules', () => {
   });
 
   test('frequency "other" has no next occurrence', () => {
-    expect(getNext({ frequency: 'other' }, '2027-01-07')).toBeNull();
+    expect(findOccurrence({ frequency: 'other' }, '2027-01-07')).toBeNull();
   });
 
   test('a schedule without weekdays has no next occurrence', () => {
-    expect(getNext({ weekdays: [] }, '2027-01-07')).toBeNull();
+    expect(findOccurrence({ weekdays: [] }, '2027-01-07')).toBeNull();
   });
 
   test('an unknown time zone throws an error that names it', () => {
-    expect(() => getNext({ timezone: 'Europe/Doolin' }, '2027-01-07')).toThrow(
+    expect(() => findOccurrence({ timezone: 'Europe/Doolin' }, '2027-01-07')).toThrow(
       'timezone=Europe/Doolin',
     );
   });
