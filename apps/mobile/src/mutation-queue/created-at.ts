@@ -24,7 +24,6 @@ export function getNextCreatedAt(
 ): string {
   const timeMs = Math.max(Date.parse(clockTime), getFollowingTimeMs(lastPending));
   const correctionMs = Math.max(0, getFollowingTimeMs(lastEnqueued) - timeMs);
-  return new Date(
-    correctionMs > MAX_CLOCK_CORRECTION_MS ? timeMs : timeMs + correctionMs,
-  ).toISOString();
+  const createdAtMs = correctionMs > MAX_CLOCK_CORRECTION_MS ? timeMs : timeMs + correctionMs;
+  return new Date(createdAtMs).toISOString();
 }

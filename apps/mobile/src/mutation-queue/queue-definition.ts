@@ -19,7 +19,7 @@ export interface QueueDefinition<Mutation, Result> {
   name: string;
   mutationSchema: z.ZodType<Mutation>;
   resultSchema: z.ZodType<Result>;
-  /** The most mutations that one request carries. */
+  /** The maximum number of mutations in one request. */
   batchSize: number;
   /** Must be idempotent: a batch whose response is lost is sent again. */
   sendMutations: (apiClient: ApiClient, mutations: [Mutation, ...Mutation[]]) => Promise<Result>;

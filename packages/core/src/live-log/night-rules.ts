@@ -38,7 +38,7 @@ interface NightChange {
   isNamingUnknownTune: boolean;
 }
 
-/** The closed-night rule. Whose entry it is is checked separately. */
+/** The closed-night rule. The caller checks the entry's author. */
 export function isChangeAllowed(night: NightTimes, change: NightChange, now: Date): boolean {
   if (now > getEditDeadline(night)) return false;
   return (

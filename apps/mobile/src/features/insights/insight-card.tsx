@@ -6,7 +6,7 @@ import { SPACING } from '../../theme/tokens.ts';
 
 interface InsightCardProps {
   title: string;
-  /** Rows or buttons, which bring their own bottom padding. */
+  /** Rows or buttons, which have their own bottom padding. */
   children: ReactNode;
 }
 

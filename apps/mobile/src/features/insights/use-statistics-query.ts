@@ -5,7 +5,7 @@ import { useApiQuery, type ESSENTIAL_QUERY_OPTIONS } from '../../api/queries.ts'
 
 /**
  * Fetches only while its screen is focused. Every logged tune invalidates the statistics, and the
- * screens under Live log would otherwise all refetch each time, on every phone in the pub.
+ * screens under Live log would otherwise all refetch each time, on every participant's phone.
  */
 export function useStatisticsQuery<Definition extends Endpoint>(
   endpoint: Definition,

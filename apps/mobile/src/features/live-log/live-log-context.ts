@@ -15,7 +15,7 @@ interface LiveLog {
   joinedNight: JoinedNight;
   /** The joined night while it is open, with the queued mutations applied. */
   openNight: Night | null;
-  /** To `openNight`. */
+  /** The subscription to `openNight`'s channel. */
   connection: NightConnection;
 }
 

@@ -36,7 +36,7 @@ function LiveLog({ view }: { view: NightView }): ReactElement {
   const [sheet, setSheet] = useState<NightSheet | null>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   useKeepAwake();
-  // Loads the picker's suggestions before it opens, and before the signal goes.
+  // Prefetches the picker's suggestions, so that it has them offline.
   useSessionRepertoire(night.sessionId);
 
   function handleAddTune(): void {

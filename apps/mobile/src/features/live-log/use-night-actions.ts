@@ -18,7 +18,7 @@ export interface TuneChoice {
   typedName?: string | null;
 }
 
-export type SetTarget = { setId: string } | 'currentSet' | 'newSet';
+type SetTarget = { setId: string } | 'currentSet' | 'newSet';
 
 interface NightActions {
   /** Returns the id of the new entry. */

@@ -1,4 +1,5 @@
 import type { Session } from '@tune-tracker/core/api/sessions.ts';
+import { getWeekday, parseEpochDay } from '@tune-tracker/core/calendar/epoch-day.ts';
 import type { Localization } from '../../i18n/localization.ts';
 import type { FormatMessage } from '../../i18n/messages.ts';
 import type { SessionTiming } from './session-timing.ts';
@@ -30,7 +31,7 @@ export function formatShortTiming(localization: Localization, timing: SessionTim
   if (timing.isInProgress) return formatMessage('sessions.onNow');
   const time = formatStartTime(localization, timing);
   if (!timing.isWithinWeek) return `${formatDate(timing.date, 'short')}, ${time}`;
-  return `${formatWeekday(new Date(timing.date).getUTCDay(), 'short')} ${time}`;
+  return `${formatWeekday(getWeekday(parseEpochDay(timing.date)), 'short')} ${time}`;
 }
 
 /** "Next: today at 21:30". */

@@ -23,11 +23,11 @@ interface ConnectionInput {
 }
 
 interface ConnectionContext extends ConnectionInput {
-  /** Of the last snapshot. */
+  /** The last snapshot's version, or 0 before the first. */
   version: number;
   /** 0 unless connected. */
   participantCount: number;
-  /** Since the last message. */
+  /** Failed connections since the last snapshot. */
   failureCount: number;
 }
 
@@ -109,7 +109,7 @@ export const connectionMachine = setup({
         ],
         close: [
           {
-            // The player goes on watching as a guest. Their next write asks them to sign in.
+            // Resubscribes as a guest. The next write gets a 401, which opens the sign-in sheet.
             guard: ({ event }) => event.code === getCloseCode('UNAUTHENTICATED'),
             target: 'open',
             reenter: true,

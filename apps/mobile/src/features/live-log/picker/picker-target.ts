@@ -1,7 +1,7 @@
 import type { Entry, Night } from '@tune-tracker/core/api/nights.ts';
 import type { TuneChoice } from '../use-night-actions.ts';
 
-/** Where the chosen tune will go. */
+/** The night and the set that receive the chosen tune. */
 export interface PickerTarget {
   night: Night;
   setEntries: Entry[];

@@ -37,14 +37,14 @@ interface NewNight {
   generateId: () => string;
 }
 
-/** Returns a startNight at the time of the first late entry, followed by `lateItems` readdressed to it. */
+/** Returns a startNight at the time of the first late entry, then copies of `lateItems` for that night. */
 export function buildNewNightMutations(
   lateItems: LiveLogItem[],
   { sessionId, nightId, generateId }: NewNight,
 ): LocalMutation[] {
   const newSetIds = new Map<string, string>();
 
-  /** A set that began before the close belongs to the closed night. */
+  /** The closed night can already have a set with `setId`, so each set gets a new id. */
   function getNewSetId(setId: string): string {
     const newSetId = newSetIds.get(setId) ?? generateId();
     newSetIds.set(setId, newSetId);

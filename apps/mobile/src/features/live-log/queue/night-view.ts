@@ -31,7 +31,7 @@ function findRejectedStart(nightItems: LiveLogItem[]): FailedItem | undefined {
     .find(({ mutation }) => mutation.type === 'startNight');
 }
 
-/** Stands in for the first snapshot of a night that this phone started. It uses the phone's zone. */
+/** Predicts the first snapshot of a night that this phone started, with the phone's UTC offset. */
 function createProvisionalNight(
   nightId: string,
   items: LiveLogItem[],

@@ -47,7 +47,7 @@ export function SessionBrowser({ area }: { area: SearchArea }): ReactElement {
     }
     const isLoading = nearby.result === undefined && nearby.error === null;
     const isRefetchError = nearby.result !== undefined && nearby.error !== null;
-    // An empty or failed search has no pins, so the map gives way to the list's explanation.
+    // An empty or failed search has no pins, so it shows the list's status instead of the map.
     if (view === 'map' && area.center !== undefined && (isLoading || listings.length > 0)) {
       return (
         <SessionMap

@@ -18,24 +18,22 @@ const PIN_LABEL_MAX_LENGTH = 16;
 function truncateLabel(label: string): string {
   const characters = Array.from(label);
   if (characters.length <= PIN_LABEL_MAX_LENGTH) return label;
-  return `${characters
-    .slice(0, PIN_LABEL_MAX_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
+  const prefix = characters.slice(0, PIN_LABEL_MAX_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}…`;
 }
 
 /** A venue has one pin, which shows its soonest session. */
 function buildPin(localization: Localization, venue: VenueListings, isSelected: boolean): MapPin {
   const [{ session, timing }] = venue;
-  const when = timing
+  const timeLabel = timing
     ? formatShortTiming(localization, timing)
     : formatSchedule(localization.formatMessage, session);
   const names = venue.map((listing) => listing.session.name);
   return {
     id: session.id,
     coordinates: { lat: session.lat, lng: session.lng },
-    label: timing ? when : truncateLabel(session.venueName),
-    accessibilityLabel: [...names, session.venueName, when].join(', '),
+    label: timing ? timeLabel : truncateLabel(session.venueName),
+    accessibilityLabel: [...names, session.venueName, timeLabel].join(', '),
     count: venue.length,
     isHighlighted: timing?.isInProgress,
     isSelected,

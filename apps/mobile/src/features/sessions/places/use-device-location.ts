@@ -5,7 +5,7 @@ import type { DeviceLocation, PositionResult } from '../../../adapters/location/
 import type { PermissionStatus } from '../../../adapters/permission-status.ts';
 import { TRANSIENT_QUERY_OPTIONS } from '../../../api/queries.ts';
 
-export type LocationState =
+type LocationState =
   PositionResult | { status: Exclude<PermissionStatus, 'granted'> } | { status: 'locating' };
 
 export interface DeviceLocationControls {

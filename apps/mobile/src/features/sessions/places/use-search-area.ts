@@ -41,7 +41,7 @@ export interface SearchArea extends SearchSettings {
   updateSettings: (changes: Partial<SearchSettings>) => void;
 }
 
-/** Where the user looks for sessions. The town and radius outlast a restart. */
+/** The centre and radius of the session search. `town` and `radiusKm` are persisted. */
 export function useSearchArea(): SearchArea {
   const { monitoring } = useAdapters();
   const queryClient = useQueryClient();
