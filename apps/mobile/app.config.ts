@@ -69,7 +69,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'ga'] }],
+    // By default, Android mirrors the layout when the phone's language is right-to-left.
+    ['expo-localization', { supportedLocales: ['en', 'ga'], supportsRTL: false }],
     [
       'expo-splash-screen',
       {
