@@ -54,6 +54,6 @@ export function useDeleteAccountMutation(userId: string): UseMutationResult<void
       }
       await eraseAccount();
     },
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
