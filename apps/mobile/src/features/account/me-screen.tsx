@@ -30,7 +30,7 @@ export function MeScreen({ navigation }: ScreenProps<'Me'>): ReactElement {
         {isAuthTokenExpired && (
           <Notice
             icon={KeyRound}
-            message={formatMessage('account.signInAgain')}
+            message={formatMessage('account.syncPaused')}
             action={{ label: formatMessage('signIn.title'), onPress: openSignIn }}
           />
         )}

@@ -2,7 +2,7 @@ export const account = {
   guestTitle: 'Keep your tunes',
   editName: 'Edit display name',
   memberSince: 'Joined {{date}}',
-  signInAgain: 'Sign in again to sync your changes.',
+  syncPaused: 'Syncing is paused.',
   preferences: 'Preferences',
   language: 'Language',
   locale: { en: 'English', ga: 'Irish', system: 'Follow the phone' },

@@ -5,7 +5,7 @@ export const account: IrishStrings<typeof english> = {
   guestTitle: 'Coinnigh do chuid fonn',
   editName: 'Athraigh an t-ainm taispeána',
   memberSince: 'Cláraithe: {{date}}',
-  signInAgain: 'Logáil isteach arís chun do chuid athruithe a shioncronú.',
+  syncPaused: 'Tá an sioncronú ar sos.',
   preferences: 'Socruithe',
   language: 'Teanga',
   locale: { en: 'Béarla', ga: 'Gaeilge', system: 'Mar atá ar an bhfón' },
