@@ -13,6 +13,9 @@ import { waitUntilStable } from './wait-until-stable.ts';
 
 const SYSTEM_BARS_PATH = join(import.meta.dirname, 'system-bars.css');
 
+/** react-native-web logs the first for every sheet, and the crash scene causes the second. */
+const EXPECTED_CONSOLE_ERROR = /BackHandler is not supported|Simulated render error/;
+
 export interface SceneVariant extends NamedScene {
   language: Language;
   width: PhoneWidth;
@@ -26,7 +29,8 @@ function logPageErrors(page: Page, variantName: string): void {
   page.on('pageerror', (error) => console.warn(`${variantName}: ${error.stack ?? error.message}`));
   page.on('console', (message) => {
     // Chromium's own messages, such as a failed request in an offline scene, have no arguments.
-    if (message.type() === 'error' && message.args().length > 0) {
+    const isAppError = message.type() === 'error' && message.args().length > 0;
+    if (isAppError && !EXPECTED_CONSOLE_ERROR.test(message.text())) {
       console.warn(`${variantName}: ${message.text()}`);
     }
   });

@@ -78,6 +78,7 @@ export const scenes: Scenes = {
     await phone.setNetworkState('offline');
     await phone.pressControl(formatMessage('account.library'));
     await phone.waitForText(formatMessage('errors.UNREACHABLE'));
+    await phone.scrollToText(formatMessage('account.yourTunes'));
   },
   async 'sign-out-pending'({ phone, server, formatMessage }) {
     await phone.launchApp(`/tunes/${getDemoTuneId('The Kesh')}`, await server.signInUser());
