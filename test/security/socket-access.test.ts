@@ -84,3 +84,12 @@ test('no malformed first message closes a socket with a server error', async () 
   });
   await fastCheck.assert(property, { seed: 9, numRuns: 100 });
 });
+
+test('an upgrade request to another route is logged without its URL', async () => {
+  const sessionId = crypto.randomUUID();
+
+  socket = new WebSocket(`${serverUrl}/coverage?sessionIds=${sessionId}`);
+  await once(socket, 'close');
+
+  expect(logLines.join()).not.toContain(sessionId);
+});

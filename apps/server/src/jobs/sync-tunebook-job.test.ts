@@ -1,4 +1,5 @@
 import { afterAll, afterEach, expect, jest, test } from '@jest/globals';
+import { sql } from 'kysely';
 import { createTemporaryDatabase, dropDatabase } from '../../../../dev/server/databases.ts';
 import {
   COLLECTOR_MEMBER_ID,
@@ -43,4 +44,22 @@ test('resumes at the interrupted page after a server restart', async () => {
   const sync = await waitForSync(testServer, user, ({ phase }) => phase !== 'names');
   expect(testServer.archive.requests[0].url).toMatch(THIRD_PAGE_URL);
   expect(sync).toMatchObject({ addedCount: 2000, existingCount: 0 });
+});
+
+test('completes without a retry when its user has been deleted', async () => {
+  testServer = await createTestServer({ databaseUrl });
+  const { archive, database, sendRequest } = testServer;
+  const user = await createUser(database);
+  archive.setFault({ statusCode: 503 }, THIRD_PAGE_URL);
+  await startSync(testServer, user, COLLECTOR_MEMBER_ID);
+
+  await sendRequest('DELETE', '/me', { user });
+
+  const jobs = await waitUntil(async () => {
+    const { rows } = await sql`
+      select state, retry_count from pgboss.job where data->>'userId' = ${user.id}
+    `.execute(database);
+    return rows.every(({ state }) => state === 'completed') && rows;
+  });
+  expect(new Set(jobs.map(({ retryCount }) => retryCount))).toEqual(new Set([0]));
 });

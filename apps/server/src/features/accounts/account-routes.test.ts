@@ -40,7 +40,11 @@ test('a new display name is trimmed and saved', async () => {
   expect((await sendRequest('GET', '/me', { user })).body.displayName).toBe('Órla');
 });
 
-test.each(['A', 'A'.repeat(41)])('the display name %s is refused', async (displayName) => {
+test.each([
+  ['one letter', 'A'],
+  ['41 letters', 'A'.repeat(41)],
+  ['blank letters', '\u3164\u3164'],
+])('a display name of %s is refused', async (_description, displayName) => {
   const user = await createUser(database);
 
   expect((await sendRequest('PATCH', '/me', { user, body: { displayName } })).statusCode).toBe(400);

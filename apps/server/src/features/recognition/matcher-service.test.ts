@@ -1,7 +1,14 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import Fastify from 'fastify';
+import { createTune } from '../../../../../test/support/factories/tunes.ts';
+import {
+  buildExactFeatures,
+  UNCATALOGUED_SOURCE,
+} from '../../../../../test/support/listen-audio.ts';
 import { setUpTestDatabase } from '../../../../../test/support/test-database.ts';
 import { waitUntil } from '../../../../../test/support/wait-until.ts';
 import { MatcherService, MAX_PENDING_MATCH_COUNT } from './matcher-service.ts';
+import { registerRecognitionRoutes } from './recognition-routes.ts';
 
 const FEATURES = { intervals: [2, 2, 1] };
 
@@ -34,4 +41,18 @@ test('answers 503 while the catalogue cannot be read, and recovers afterwards', 
   await renameTable('renamed_settings', 'settings');
 
   expect(await waitUntil(() => matcher.matchFeatures(FEATURES).catch(() => null))).toEqual([]);
+});
+
+test("matches a tune that was added between its first build and the server's start", async () => {
+  matcher = new MatcherService(databaseUrl);
+  await matcher.matchFeatures(FEATURES);
+  const { abc, key } = UNCATALOGUED_SOURCE;
+  const tune = await createTune(database, { settings: [{ abc, key }] });
+
+  const notifications = { onNotification: jest.fn(), onReconnect: jest.fn() };
+  registerRecognitionRoutes(Fastify(), { matcher, notifications });
+
+  const features = buildExactFeatures(UNCATALOGUED_SOURCE);
+  const candidate = await waitUntil(async () => (await matcher.matchFeatures(features))[0]);
+  expect(candidate.tuneId).toBe(tune.id);
 });

@@ -91,6 +91,7 @@ test.each([
   'lat=91&lng=0&radiusKm=5',
   'lat=0&lng=west&radiusKm=5',
   'lat=0&lng=0&radiusKm=51',
+  'lat=&lng=&radiusKm=5',
   'radiusKm=5',
 ])('rejects the query %s', async (query) => {
   expect((await sendRequest('GET', `/sessions?${query}`)).body.code).toBe('INVALID_REQUEST');
