@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
+import { pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 
@@ -25,7 +25,9 @@ async function openSource(source: string): Promise<Readable> {
 
 async function openDecompressedSource(source: string): Promise<AsyncIterable<Uint8Array>> {
   const stream = await openSource(source);
-  return getSourcePath(source).endsWith('.gz') ? stream.compose<Readable>(createGunzip()) : stream;
+  if (!getSourcePath(source).endsWith('.gz')) return stream;
+  // Every error reaches the reader of the result. stream.compose can lose that of a truncated file.
+  return pipeline(stream, createGunzip(), () => undefined);
 }
 
 /** Streams a path or http(s) URL as UTF-8 text, decompressing it if its name ends in ".gz". */
