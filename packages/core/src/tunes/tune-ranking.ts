@@ -1,6 +1,6 @@
 import { MATCH_QUALITY, type MatchQuality } from './name-match.ts';
 
-interface RankedTune {
+export interface RankedTune {
   id: string;
   name: string;
   popularity: number;

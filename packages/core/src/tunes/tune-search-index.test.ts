@@ -1,7 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
-import { assert, property, string } from 'fast-check';
+import { assert, nat, property, string, subarray } from 'fast-check';
+import { MAX_SEARCH_RESULT_COUNT } from './best-matches.ts';
 import { getSortName } from './tune-name.ts';
-import { MAX_SEARCH_RESULT_COUNT, TuneSearchIndex } from './tune-search-index.ts';
+import { TuneSearchIndex } from './tune-search-index.ts';
 
 function buildTune(name, overrides = {}) {
   return { id: name, name, aliases: [], type: 'reel', popularity: 0, ...overrides };
@@ -132,6 +133,12 @@ describe('with more matches than are returned', () => {
     );
   });
 
+  test('puts a mistyped name before mistyped aliases of equal popularity', () => {
+    const aliasTunes = manyTunes.map((_, index) => buildTune(`${index}`, { aliases: ['Lark'] }));
+
+    expect(searchIds([...aliasTunes, buildTune('The Lark')], 'lork')[0]).toBe('The Lark');
+  });
+
   test.each(['lark', 'lark reel'])('puts an unpopular exact match for %j first', (query) => {
     expect(searchIds([...manyTunes, buildTune('The Lark')], query)[0]).toBe('The Lark');
   });
@@ -142,6 +149,31 @@ describe('with more matches than are returned', () => {
   ])('puts an unpopular %s tune first', (_description, ranking) => {
     expect(searchIds(manyTunes, 'l', ranking)[0]).toBe(leastPopularId);
   });
+
+  test.each(['l', 'lork', 'lark 1'])(
+    "reranking a guest's matches for %j equals a ranked search",
+    (query) => {
+      const index = new TuneSearchIndex(manyTunes);
+      const tuneIds = subarray(
+        manyTunes.map(({ id }) => id),
+        { maxLength: 40 },
+      );
+
+      assert(
+        property(tuneIds, tuneIds, nat(3), (ownIds, playedIds, playCount) => {
+          const ranking = {
+            ownTuneIds: new Set(ownIds),
+            playCountByTuneId: new Map(playedIds.map((id) => [id, playCount])),
+          };
+
+          expect(index.rerankMatches(query, index.searchTunes(query), ranking)).toEqual(
+            index.searchTunes(query, ranking),
+          );
+        }),
+        { seed: 1 },
+      );
+    },
+  );
 });
 
 describe('updates', () => {

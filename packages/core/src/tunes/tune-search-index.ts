@@ -1,3 +1,4 @@
+import { getMinUsefulQuality, insertMatch, MAX_SEARCH_RESULT_COUNT } from './best-matches.ts';
 import {
   listExactTexts,
   listExtraLookupWords,
@@ -11,7 +12,6 @@ import {
 } from './name-match.ts';
 import { getDisplayName, normalizeSearchText } from './tune-name.ts';
 import {
-  compareMatches,
   compareTunes,
   isGoodMatch,
   rankMatch,
@@ -21,8 +21,6 @@ import {
 } from './tune-ranking.ts';
 import type { TuneType } from './tune-types.ts';
 import { Vocabulary } from './vocabulary.ts';
-
-export const MAX_SEARCH_RESULT_COUNT = 30;
 
 export interface SearchableTune {
   id: string;
@@ -40,6 +38,14 @@ interface IndexedTune<Tune> {
   names: ParsedName[];
 }
 
+interface Search {
+  query: ParsedQuery;
+  ranking: SearchRanking;
+  sortedSlots: number[];
+  /** By slot, 1 for a tune with a word that resembles the query's lookup word. */
+  isCandidate: Uint8Array;
+}
+
 /** The slots of the tunes that have, or once had, each key. matchNames rejects the stale ones. */
 type Postings = Map<string, number[]>;
 
@@ -53,34 +59,6 @@ function flagPostings(flags: Uint8Array, postings: Postings, keys: string[]): vo
   for (const key of keys) {
     for (const slot of postings.get(key) ?? []) flags[slot] = 1;
   }
-}
-
-function matchTune<Tune extends SearchableTune>(
-  query: ParsedQuery,
-  { tune, names }: IndexedTune<Tune>,
-  minQuality: MatchQuality,
-): TuneMatch<Tune> | null {
-  const match = matchNames(query, names, tune.type, minQuality);
-  if (!match) return null;
-  const matchedAlias = match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null);
-  return { tune, matchedAlias, quality: match.quality };
-}
-
-/** Keeps `bestMatches` sorted and bounded, which costs less than sorting every match. */
-function insertMatch<Tune extends SearchableTune>(
-  bestMatches: RankedMatch<Tune>[],
-  match: RankedMatch<Tune>,
-): void {
-  const index = bestMatches.findLastIndex((other) => compareMatches(other, match) < 0) + 1;
-  if (index === MAX_SEARCH_RESULT_COUNT) return;
-  bestMatches.splice(index, 0, match);
-  if (bestMatches.length > MAX_SEARCH_RESULT_COUNT) bestMatches.pop();
-}
-
-/** In a full list, a tune that is no more popular can displace only a match by alias. */
-function canAdmitApproximateMatch(bestMatches: TuneMatch<unknown>[]): boolean {
-  const lastMatch = bestMatches[MAX_SEARCH_RESULT_COUNT - 1];
-  return lastMatch === undefined || (!isGoodMatch(lastMatch) && lastMatch.matchedAlias !== null);
 }
 
 /** An inverted index of names and aliases. The server and the phone both search with it. */
@@ -130,40 +108,79 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
    * popularity. Approximate matches follow all others, in the same order.
    */
   searchTunes(queryText: string, ranking: SearchRanking = {}): TuneMatch<Tune>[] {
+    return this.searchSlots(queryText, ranking, this.getSortedSlots());
+  }
+
+  /**
+   * Returns the result of searchTunes with `ranking`, given its result without. That is quicker,
+   * because no other tune can enter the result unless `ranking` names it.
+   */
+  rerankMatches(
+    queryText: string,
+    guestMatches: TuneMatch<Tune>[],
+    ranking: SearchRanking,
+  ): TuneMatch<Tune>[] {
+    const tunes = guestMatches.map(({ tune }) => tune).sort(compareTunes);
+    return this.searchSlots(
+      queryText,
+      ranking,
+      tunes.flatMap(({ id }) => this.slotById.get(id) ?? []),
+    );
+  }
+
+  /** Searches `sortedSlots`, which are in order of popularity, and the promoted tunes. */
+  private searchSlots(
+    queryText: string,
+    ranking: SearchRanking,
+    sortedSlots: number[],
+  ): TuneMatch<Tune>[] {
     const query = parseQuery(queryText);
     if (!query) return [];
-    const isCandidate = this.flagCandidates(query);
-    const matches = this.matchCandidates(query, isCandidate, ranking);
+    const search = { query, ranking, sortedSlots, isCandidate: this.flagCandidates(query) };
+    const matches = this.matchCandidates(search);
     const extraWords = listExtraLookupWords(query);
     if (extraWords.length === 0 || matches.some(isGoodMatch)) return matches;
 
     // A word such as "and" adds thousands of candidates, so only a failed search looks these up.
-    flagPostings(isCandidate, this.slotsByWord, extraWords);
-    return this.matchCandidates(query, isCandidate, ranking);
+    flagPostings(search.isCandidate, this.slotsByWord, extraWords);
+    return this.matchCandidates(search);
   }
 
-  private matchCandidates(
-    query: ParsedQuery,
-    isCandidate: Uint8Array,
-    ranking: SearchRanking,
-  ): TuneMatch<Tune>[] {
-    const isPromoted = this.flagPromotedTunes(query, ranking);
-
+  private matchCandidates({ query, ranking, sortedSlots, isCandidate }: Search): TuneMatch<Tune>[] {
     const bestMatches: RankedMatch<Tune>[] = [];
+    const promotedSlots = this.getPromotedSlots(query, ranking);
+    for (const slot of promotedSlots) {
+      const match = isCandidate[slot]
+        ? this.matchSlot(query, slot, MATCH_QUALITY.approximate)
+        : null;
+      if (match) insertMatch(bestMatches, rankMatch(match, ranking));
+    }
+
     let goodMatchCount = 0;
-    for (const slot of this.getSortedSlots().filter((slot) => isCandidate[slot] === 1)) {
-      // A one-letter query matches most tunes, but the less popular cannot displace these results.
-      if (goodMatchCount >= MAX_SEARCH_RESULT_COUNT && !isPromoted[slot]) continue;
-      const indexedTune = this.tunesBySlot[slot];
-      if (!indexedTune) continue;
-      const needsGoodMatch = !isPromoted[slot] && !canAdmitApproximateMatch(bestMatches);
-      const minQuality = needsGoodMatch ? MATCH_QUALITY.partial : MATCH_QUALITY.approximate;
-      const match = matchTune(query, indexedTune, minQuality);
+    for (const slot of sortedSlots) {
+      if (!isCandidate[slot] || promotedSlots.has(slot)) continue;
+      const match = this.matchSlot(query, slot, getMinUsefulQuality(bestMatches));
       if (!match) continue;
       insertMatch(bestMatches, rankMatch(match, ranking));
       if (isGoodMatch(match)) goodMatchCount++;
+      // A one-letter query matches most tunes, but the less popular cannot displace these results.
+      if (goodMatchCount === MAX_SEARCH_RESULT_COUNT) break;
     }
     return bestMatches;
+  }
+
+  private matchSlot(
+    query: ParsedQuery,
+    slot: number,
+    minQuality: MatchQuality,
+  ): TuneMatch<Tune> | null {
+    const indexedTune = this.tunesBySlot[slot];
+    if (!indexedTune) return null;
+    const { tune, names } = indexedTune;
+    const match = matchNames(query, names, tune.type, minQuality);
+    if (!match) return null;
+    const matchedAlias = match.nameIndex === 0 ? null : (tune.aliases[match.nameIndex - 1] ?? null);
+    return { tune, matchedAlias, quality: match.quality };
   }
 
   private getSortedSlots(): number[] {
@@ -184,16 +201,17 @@ export class TuneSearchIndex<Tune extends SearchableTune> {
     return flags;
   }
 
-  /** Flags the tunes that can rank above a more popular one: exact, own or played. */
-  private flagPromotedTunes(query: ParsedQuery, ranking: SearchRanking): Uint8Array {
-    const flags = new Uint8Array(this.tunesBySlot.length);
-    flagPostings(flags, this.slotsByCompactText, listExactTexts(query));
+  /** Returns the tunes that can rank above a more popular one: exact, own or played. */
+  private getPromotedSlots(query: ParsedQuery, ranking: SearchRanking): Set<number> {
+    const slots = new Set(
+      listExactTexts(query).flatMap((text) => this.slotsByCompactText.get(text) ?? []),
+    );
     for (const tuneIds of [ranking.ownTuneIds, ranking.playCountByTuneId]) {
       for (const tuneId of tuneIds?.keys() ?? []) {
         const slot = this.slotById.get(tuneId);
-        if (slot !== undefined) flags[slot] = 1;
+        if (slot !== undefined) slots.add(slot);
       }
     }
-    return flags;
+    return slots;
   }
 }

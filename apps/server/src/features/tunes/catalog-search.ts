@@ -1,13 +1,6 @@
-import {
-  compareMatches,
-  rankMatch,
-  type SearchRanking,
-  type TuneMatch,
-} from '@tune-tracker/core/tunes/tune-ranking.ts';
-import {
-  MAX_SEARCH_RESULT_COUNT,
-  TuneSearchIndex,
-} from '@tune-tracker/core/tunes/tune-search-index.ts';
+import { MAX_SEARCH_RESULT_COUNT } from '@tune-tracker/core/tunes/best-matches.ts';
+import type { TuneMatch } from '@tune-tracker/core/tunes/tune-ranking.ts';
+import { TuneSearchIndex } from '@tune-tracker/core/tunes/tune-search-index.ts';
 import type { DatabaseReader } from '../../database/reader.ts';
 import { getSearchRanking, listChangedTunes, type SearchedTune } from './search-repository.ts';
 
@@ -30,13 +23,13 @@ export class CatalogSearch {
     await this.refreshIndex();
     const guestMatches = this.index.searchTunes(query);
     if (userId === null || guestMatches.length <= 1) return guestMatches;
-    if (guestMatches.length === MAX_SEARCH_RESULT_COUNT) {
-      return this.index.searchTunes(query, await this.loadRanking(userId));
-    }
-    // These are all the matches, so the rest of the user's tunes and plays need not be read.
-    const tuneIds = guestMatches.map(({ tune }) => tune.id);
-    const ranking = await this.loadRanking(userId, tuneIds);
-    return guestMatches.map((match) => rankMatch(match, ranking)).sort(compareMatches);
+    // When these are all the matches, the rest of the user's tunes and plays need not be read.
+    const isComplete = guestMatches.length < MAX_SEARCH_RESULT_COUNT;
+    const tuneIds = isComplete ? guestMatches.map(({ tune }) => tune.id) : undefined;
+    const ranking = await this.reader.readAsUser(userId, (connection) =>
+      getSearchRanking(connection, userId, tuneIds),
+    );
+    return this.index.rerankMatches(query, guestMatches, ranking);
   }
 
   /**
@@ -50,12 +43,6 @@ export class CatalogSearch {
       return this.lastRefresh;
     });
     return this.queuedRefresh;
-  }
-
-  private loadRanking(userId: string, tuneIds?: string[]): Promise<SearchRanking> {
-    return this.reader.readAsUser(userId, (connection) =>
-      getSearchRanking(connection, userId, tuneIds),
-    );
   }
 
   private async indexChangedTunes(): Promise<void> {
