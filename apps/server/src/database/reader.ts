@@ -19,6 +19,7 @@ type ReadCallback<Result> = (connection: Database) => Promise<Result>;
  * transaction's round trips: its connections keep the restricted role, and cannot write.
  */
 export interface DatabaseReader {
+  /** For rows that anyone may read, whoever the caller is. It saves one round trip. */
   readAsGuest<Result>(callback: ReadCallback<Result>): Promise<Result>;
   /** `userId` is null for a guest. */
   readAsUser<Result>(userId: string | null, callback: ReadCallback<Result>): Promise<Result>;

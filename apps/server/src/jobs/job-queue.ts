@@ -33,7 +33,7 @@ export async function scheduleRecurringJob(
       await job.runJob();
     } catch (error) {
       // Shutdown aborts a running job, which pg-boss then retries.
-      const isAborted = error instanceof Error && error.name === 'AbortError';
+      const isAborted = Error.isError(error) && error.name === 'AbortError';
       if (!isAborted) {
         logger.error({ err: error, job: job.name }, 'Job failed');
         monitoring.captureError(error);

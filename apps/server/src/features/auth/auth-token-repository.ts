@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 
 const AUTH_TOKEN_BYTES = 32;
@@ -31,11 +32,14 @@ export async function findUserIdByAuthToken(
   now: Date,
 ): Promise<string | null> {
   const tokenHash = hashAuthToken(authToken);
-  const row = await database
-    .selectFrom('authTokens')
-    .select(['userId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  // Most requests run this, and building it with Kysely would take as long as running it.
+  const {
+    rows: [row],
+  } = await database.executeQuery<{ userId: string; lastUsedAt: Date }>(
+    CompiledQuery.raw('select user_id, last_used_at from auth_tokens where token_hash = $1', [
+      tokenHash,
+    ]),
+  );
   if (row === undefined) return null;
 
   const idleMs = now.getTime() - row.lastUsedAt.getTime();

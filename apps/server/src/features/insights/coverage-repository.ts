@@ -1,7 +1,7 @@
 import type { CountedTune, LearnNext, SessionCoverage } from '@tune-tracker/core/api/insights.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { KNOWN_TUNE_IDS, OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
+import { KNOWN_TUNE_IDS, selectOwnSessionIds, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
 
 const MAX_SUGGESTION_COUNT = 30;
 
@@ -28,11 +28,12 @@ export async function listCoverage(
 /** Without `sessionId`, it covers the caller's sessions that are not archived. */
 export function getLearnNext(
   database: Database,
-  sessionId: string | undefined,
+  { userId, sessionId }: { userId: string; sessionId?: string },
   cutoffDate: string,
 ): Promise<LearnNext> {
   const sessionIds =
-    sessionId ?? sql`select id from sessions where id in (${OWN_SESSION_IDS}) and not archived`;
+    sessionId ??
+    sql`select id from sessions where id in (${selectOwnSessionIds(userId)}) and not archived`;
   const totals = sql<{ playCount: number }>`(
     select tune_id, tune_id in (${KNOWN_TUNE_IDS}) as is_known,
       sum(count_plays_after(play_dates, ${cutoffDate}))::integer as play_count

@@ -21,13 +21,15 @@ export function registerInsightRoutes(
   { reader, clock }: ServerContext,
 ): void {
   registerEndpoint(server, getTuneStatisticsEndpoint, ({ userId, params }) =>
-    reader.readAsUser(userId, (connection) =>
-      getTuneStatistics(connection, params.tuneId, clock.getNow()),
+    reader.readAsGuest((connection) =>
+      getTuneStatistics(connection, { ...params, userId }, clock.getNow()),
     ),
   );
 
   registerEndpoint(server, getPlayCountsEndpoint, async ({ userId }) => ({
-    playCountByTuneId: await reader.readAsUser(userId, getPlayCountByTuneId),
+    playCountByTuneId: await reader.readAsUser(userId, (connection) =>
+      getPlayCountByTuneId(connection, userId),
+    ),
   }));
 
   registerEndpoint(server, listSessionTunesEndpoint, ({ params, query }) =>
@@ -54,7 +56,7 @@ export function registerInsightRoutes(
 
   registerEndpoint(server, getLearnNextEndpoint, ({ userId, query }) =>
     reader.readAsUser(userId, (connection) =>
-      getLearnNext(connection, query.sessionId, get12MonthCutoffDate(clock.getNow())),
+      getLearnNext(connection, { ...query, userId }, get12MonthCutoffDate(clock.getNow())),
     ),
   );
 }

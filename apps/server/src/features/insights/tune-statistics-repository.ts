@@ -1,7 +1,7 @@
 import type { CountedTune, TuneSession } from '@tune-tracker/core/api/insights.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { OWN_SESSION_IDS, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
+import { selectOwnSessionIds, TUNE_SUMMARY_COLUMNS } from './sql-fragments.ts';
 
 const MAX_OTHER_SESSION_COUNT = 3;
 const MAX_ADJACENT_TUNE_COUNT = 2;
@@ -15,7 +15,7 @@ interface TuneSessionRow extends TuneSession {
 /** Returns the caller's sessions that play the tune, then the active others that play it most. */
 export async function listTuneSessions(
   database: Database,
-  tuneId: string,
+  { userId, tuneId }: { userId: string | null; tuneId: string },
   cutoffDate: string,
 ): Promise<TuneSessionRow[]> {
   const { rows } = await sql<TuneSessionRow>`
@@ -23,11 +23,11 @@ export async function listTuneSessions(
       select sessions.id, name, true as is_regular, play_count, last_played_date,
         to_json(play_dates[width_bucket(${cutoffDate}::date, play_dates) + 1:]) as play_dates
       from session_tune_totals join sessions on sessions.id = session_id
-      where tune_id = ${tuneId} and session_id in (${OWN_SESSION_IDS})
+      where tune_id = ${tuneId} and session_id in (${selectOwnSessionIds(userId)})
     ) union all (
       select sessions.id, name, false, play_count, last_played_date, '[]'
       from session_tune_totals join sessions on sessions.id = session_id
-      where tune_id = ${tuneId} and session_id not in (${OWN_SESSION_IDS}) and not archived
+      where tune_id = ${tuneId} and session_id not in (${selectOwnSessionIds(userId)}) and not archived
       order by play_count desc, last_played_date desc
       limit ${sql.lit(MAX_OTHER_SESSION_COUNT)}
     )
@@ -64,9 +64,12 @@ export async function listAdjacentTunes(
 }
 
 /** Covers the tunes on the caller's list, and the most played of each of their sessions. */
-export async function getPlayCountByTuneId(database: Database): Promise<Record<string, number>> {
+export async function getPlayCountByTuneId(
+  database: Database,
+  userId: string,
+): Promise<Record<string, number>> {
   const mostPlayedTuneIds = sql`
-    select tune_id from (${OWN_SESSION_IDS}) own_sessions, lateral (
+    select tune_id from (${selectOwnSessionIds(userId)}) own_sessions, lateral (
       select tune_id from session_tune_totals where session_id = own_sessions.session_id
       order by play_count desc, last_played_date desc, tune_id limit ${sql.lit(MOST_PLAYED_COUNT_PER_SESSION)}
     ) most_played
@@ -76,7 +79,7 @@ export async function getPlayCountByTuneId(database: Database): Promise<Record<s
     select json_object_agg(tune_id, play_count) as counts
     from (
       select tune_id, sum(play_count) as play_count from session_tune_totals
-      where session_id in (${OWN_SESSION_IDS})
+      where session_id in (${selectOwnSessionIds(userId)})
         and (tune_id in (select tune_id from user_tunes) or tune_id in (${mostPlayedTuneIds}))
       group by tune_id
     ) totals

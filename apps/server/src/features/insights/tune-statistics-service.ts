@@ -6,11 +6,11 @@ import { listAdjacentTunes, listTuneSessions } from './tune-statistics-repositor
 
 export async function getTuneStatistics(
   database: Database,
-  requestedTuneId: string,
+  { userId, tuneId: requestedTuneId }: { userId: string | null; tuneId: string },
   now: Date,
 ): Promise<TuneStatistics> {
   const tuneId = await resolveTuneId(database, requestedTuneId);
-  const sessions = await listTuneSessions(database, tuneId, get12MonthCutoffDate(now));
+  const sessions = await listTuneSessions(database, { userId, tuneId }, get12MonthCutoffDate(now));
   const ownSessions = sessions.filter(({ isRegular }) => isRegular);
   const playDates = ownSessions.flatMap((session) => session.playDates);
   const cutoffDate = get90DayCutoffDate(now);
