@@ -116,38 +116,34 @@ function insertPostings(
   }
 }
 
-/** Sorts the postings of `pattern` by n-gram (a counting sort), and adds to `postingCounts`. */
+/**
+ * Sorts the postings of `pattern` by n-gram (a counting sort), and adds to `postingCounts`. Both
+ * passes compute the keys, because storing them would take as much memory as the table.
+ */
 function* buildTable(
   melodies: IndexedMelody[],
   pattern: NgramPattern,
-  keyBuffer: Int32Array,
   postingCounts: Int32Array,
 ): Steps<NgramTable> {
-  const keyOffsets = new Int32Array(melodies.length + 1);
-  const getKeys = (melodyIndex: number) =>
-    keyBuffer.subarray(keyOffsets[melodyIndex], keyOffsets[melodyIndex + 1]);
   const recentKeys = new Int32Array(RECENT_KEY_COUNT);
+  const keyBuffer = new Int32Array(MAX_INDEXED_QUAVERS + WRAP_AROUND_QUAVERS);
+  const computeKeys = ({ pitches }: IndexedMelody) =>
+    keyBuffer.subarray(0, writeKeys(pitches, pattern, recentKeys, keyBuffer));
   const postingOffsets = new Int32Array(NGRAM_COUNT + 1);
 
-  for (const [melodyIndex, { pitches }] of melodies.entries()) {
-    const keyCount = writeKeys(
-      pitches,
-      pattern,
-      recentKeys,
-      keyBuffer.subarray(keyOffsets[melodyIndex]),
-    );
-    keyOffsets[melodyIndex + 1] = keyOffsets[melodyIndex]! + keyCount;
-    postingCounts[melodyIndex]! += keyCount;
-    countNgrams(getKeys(melodyIndex), postingOffsets);
+  for (const [melodyIndex, melody] of melodies.entries()) {
+    const keys = computeKeys(melody);
+    postingCounts[melodyIndex]! += keys.length;
+    countNgrams(keys, postingOffsets);
     yield;
   }
   for (let ngram = 0; ngram < NGRAM_COUNT; ngram++) {
     postingOffsets[ngram + 1]! += postingOffsets[ngram]!;
     if (ngram % NGRAMS_PER_STEP === 0) yield;
   }
-  const table = { pattern, postingOffsets, postings: new Int32Array(keyOffsets[melodies.length]!) };
-  for (const melodyIndex of melodies.keys()) {
-    insertPostings(table, getKeys(melodyIndex), melodyIndex);
+  const table = { pattern, postingOffsets, postings: new Int32Array(postingOffsets[NGRAM_COUNT]!) };
+  for (const [melodyIndex, melody] of melodies.entries()) {
+    insertPostings(table, computeKeys(melody), melodyIndex);
     yield;
   }
   return table;
@@ -156,10 +152,9 @@ function* buildTable(
 /** Builds an immutable index, which keeps `melodies`. */
 export function* indexMelodies(melodies: IndexedMelody[]): Steps<TuneIndex> {
   const tables: NgramTable[] = [];
-  const keyBuffer = new Int32Array(melodies.reduce((sum, { pitches }) => sum + pitches.length, 0));
   const postingCounts = new Int32Array(melodies.length);
   for (const pattern of NGRAM_PATTERNS) {
-    tables.push(yield* buildTable(melodies, pattern, keyBuffer, postingCounts));
+    tables.push(yield* buildTable(melodies, pattern, postingCounts));
   }
   return { melodies, tables, postingCounts };
 }
