@@ -3,6 +3,9 @@ import type { ServerDependencies } from '../../server-context.ts';
 import { renewPresences } from './presence-repository.ts';
 import { getNightSnapshot, listNightVersions, type NightSnapshot } from './snapshot-repository.ts';
 
+/** Small enough that a night's change does not wait long behind a batch of heartbeats. */
+const HEARTBEAT_BATCH_NIGHT_COUNT = 10;
+
 export interface Subscriber {
   socketId: string;
   nightId: string;
@@ -81,16 +84,26 @@ export class NightChannels {
 
   /** Compares each night's version with the database's, which repairs a lost notification. */
   async sendHeartbeats(): Promise<void> {
+    const nightIds = [...this.#channels.keys()];
+    while (nightIds.length > 0) {
+      await this.#sendHeartbeatBatch(nightIds.splice(0, HEARTBEAT_BATCH_NIGHT_COUNT));
+    }
+  }
+
+  #listSentVersions(nightId: string): [Subscriber, number][] {
+    return [...(this.#channels.get(nightId)?.sentVersions ?? [])];
+  }
+
+  async #sendHeartbeatBatch(nightIds: string[]): Promise<void> {
     const { database, clock } = this.#dependencies;
-    if (this.#channels.size === 0) return;
-    const socketIds = [...this.#channels.values()].flatMap(({ sentVersions }) =>
-      [...sentVersions.keys()].map(({ socketId }) => socketId),
-    );
+    const socketIds = nightIds
+      .flatMap((nightId) => this.#listSentVersions(nightId))
+      .map(([{ socketId }]) => socketId);
     await renewPresences(database, socketIds, clock.getNow());
 
-    const nights = await listNightVersions(database, [...this.#channels.keys()], clock.getNow());
+    const nights = await listNightVersions(database, nightIds, clock.getNow());
     for (const { id, version, participantCount } of nights) {
-      const sentVersions = [...(this.#channels.get(id)?.sentVersions ?? [])];
+      const sentVersions = this.#listSentVersions(id);
       if (sentVersions.some(([, sentVersion]) => sentVersion < version)) {
         await this.refreshNight(id);
       } else {
