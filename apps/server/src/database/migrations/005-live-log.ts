@@ -56,9 +56,9 @@ const CREATE_TABLES = sql`
   create index on set_tunes (tune_id);
   create index on set_tunes (logged_by, logged_at, id);
 
-  -- Each user who has logged an entry in each night, including an entry that was later removed.
+  -- Each user who has added a set or an entry to each night, even one that was later removed.
   create table night_authors (
-    user_id uuid not null references users on delete cascade,
+    user_id uuid not null references authors on delete cascade,
     night_id uuid not null references nights,
     primary key (user_id, night_id)
   );
@@ -194,7 +194,7 @@ const CREATE_DERIVED_DATA_TRIGGERS = sql`
     referencing old table as changed_entries
     for each statement execute function update_night_totals();
 
-  create function insert_night_authors() returns trigger
+  create function insert_entry_authors() returns trigger
   language plpgsql security definer set search_path from current set jit = off as $$ begin
     insert into night_authors (user_id, night_id)
     select distinct logged_by, (select night_id from sets where id = set_id)
@@ -204,7 +204,18 @@ const CREATE_DERIVED_DATA_TRIGGERS = sql`
   end $$;
   create trigger insert_authors after insert on set_tunes
     referencing new table as new_entries
-    for each statement execute function insert_night_authors();
+    for each statement execute function insert_entry_authors();
+
+  create function insert_set_authors() returns trigger
+  language plpgsql security definer set search_path from current as $$ begin
+    insert into night_authors (user_id, night_id)
+    select distinct created_by, night_id from new_sets where created_by is not null
+    on conflict do nothing;
+    return null;
+  end $$;
+  create trigger insert_authors after insert on sets
+    referencing new table as new_sets
+    for each statement execute function insert_set_authors();
 `;
 
 // Snapshots contain display names and tune names, so a change to either is a change to the night.
@@ -214,8 +225,6 @@ const CREATE_SNAPSHOT_TRIGGERS = sql`
     perform publish_night_changes(array(
       select id from nights where opened_by = old.id
       union select night_id from night_authors where user_id = old.id
-      -- A snapshot has the id of a set's creator, and not the display name.
-      union select night_id from sets where created_by = old.id and tg_op = 'DELETE'
     ));
     return old;
   end $$;

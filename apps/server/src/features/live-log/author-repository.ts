@@ -7,8 +7,7 @@ async function lockAuthorNights(transaction: DatabaseTransaction, authorId: stri
     select from nights
     where id in (
       select id from nights where opened_by = ${authorId}
-      union select night_id from sets where created_by = ${authorId}
-      union select night_id from sets join set_tunes on set_id = sets.id where logged_by = ${authorId}
+      union select night_id from night_authors where user_id = ${authorId}
     )
     order by id for no key update
   `.execute(transaction);
