@@ -23,10 +23,11 @@ export async function listOwnEntries(
     ), numbered_sets as (
       select sets.id, date, sessions.name as session_name, venue_name,
         row_number() over (partition by night_id order by created_at, position) as set_number
-      from nights join sessions on sessions.id = session_id join sets on night_id = nights.id
+      from nights join sessions on sessions.id = session_id join sets on night_id = nights.id,
+        lateral (select count(*) = set_count as has_no_empty_set from sets where night_id = nights.id) night
       where nights.id in (select night_id from page)
         -- Empty sets are not displayed, so they take no number.
-        and exists (select from set_tunes where set_id = sets.id)
+        and (has_no_empty_set or (select count(*) > 0 from set_tunes where set_id = sets.id))
     )
     select page.id, logged_at, date, session_name, venue_name, set_number,
       coalesce(tunes.name, typed_name) as tune_name, tunes.type as tune_type, archive_tune_id
