@@ -8,6 +8,7 @@ import { completeSignIn } from '../app/complete-sign-in.ts';
 import { logTunes, startNightServer, waitForCachedText } from '../app/live-log-phone.ts';
 import { renderApp, type Phone } from '../app/render-app.tsx';
 import { startServer } from '../app/start-server.ts';
+import { waitForBlockedQueries } from '../support/blocked-queries.ts';
 
 const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife' };
 
@@ -117,8 +118,13 @@ test('the user stays signed in when the deletion does not reach the server', asy
 
 test('a deletion whose response was lost is completed on the phone after reconnecting', async () => {
   const { server, phone } = await startWithListedTune();
-  await phone.setNetworkState('responsesLost');
-  await deleteAccount(phone);
+  // The lock holds the deletion until the network drops responses.
+  await server.database.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('users').select('id').forKeyShare().execute();
+    await deleteAccount(phone);
+    await waitForBlockedQueries(server.database, 1);
+    await phone.setNetworkState('responsesLost');
+  });
   await waitFor(async () =>
     expect(await server.database.selectFrom('users').select('id').execute()).toEqual([]),
   );
@@ -145,4 +151,17 @@ test('an offline deletion with an expired authToken erases nothing', async () =>
   await phone.pressControl('Cancel');
 
   expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
+});
+
+test('an offline deletion erases nothing when the authToken then proves to have expired', async () => {
+  const { server, phone } = await startWithListedTune();
+  await phone.setNetworkState('offline');
+  await server.database.deleteFrom('authTokens').execute();
+  await deleteAccount(phone);
+  await phone.findByText(errors.UNREACHABLE);
+
+  await phone.setNetworkState('online');
+
+  expect(await phone.findByText(signIn.expiredReason)).toBeOnTheScreen();
+  expect(phone.adapters.secureStorage.items.size).toBe(1);
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { deleteAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
+import { deleteAccountEndpoint, getAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { UnreachableError } from '../../api/api-client.ts';
 import { useApiClient } from '../../api/api-context.tsx';
@@ -45,11 +45,12 @@ export function useDeleteAccountMutation(userId: string): UseMutationResult<void
 
   return useMutation({
     async mutationFn() {
+      // Proves that the authToken is valid, so that a later 401 cannot mean that it had expired.
+      await apiClient.sendRequest(getAccountEndpoint, {});
       try {
         await apiClient.sendRequest(deleteAccountEndpoint, {});
       } catch (error) {
-        // A request with an authToken that had already expired cannot have deleted the account.
-        if (error instanceof UnreachableError && !isAuthTokenExpired) setHasUnansweredRequest(true);
+        if (error instanceof UnreachableError) setHasUnansweredRequest(true);
         throw error;
       }
       await eraseAccount();
