@@ -48,7 +48,7 @@ function rejectOnAbort(signal: AbortSignal) {
  * Simulates failures of the phone's requests, and passes the user and catalogue text in its
  * responses to `onDataText`. Requests that go straight to `serverUrl` are another player's.
  */
-export function interceptFetch(serverUrl: string, onDataText: (text: string) => void) {
+export function interceptFetch(serverUrl: string, onDataText?: (text: string) => void) {
   const handlerByEndpoint = new Map<Endpoint, (signal: AbortSignal) => unknown>();
   const originalFetch = globalThis.fetch;
   let pendingRequestCount = 0;
@@ -59,7 +59,7 @@ export function interceptFetch(serverUrl: string, onDataText: (text: string) => 
     const body = await response.json();
     // A response that passed the proxy before it closed would put the app online again.
     if (isOffline) throw new Error('Response dropped: isOffline=true');
-    listDataTexts(body).forEach(onDataText);
+    if (onDataText) listDataTexts(body).forEach(onDataText);
     return createResponse(response.status, response.headers, body);
   }
 

@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
+import { listOwnSessionsEndpoint } from '@tune-tracker/core/api/sessions.ts';
 import { renderApp } from '../../../../../test/app/render-app.tsx';
+import { interceptFetch } from '../../../../../test/app/scenes/intercept-fetch.ts';
 import { startServer } from '../../../../../test/app/start-server.ts';
 import { addRegular, createSession } from '../../../../../test/support/factories/sessions.ts';
 
@@ -16,7 +18,7 @@ async function openSession(
     await addRegular(server.database, { sessionId: session.id, userId: user.id });
   }
   const phone = await renderApp(server, { user, path: `/sessions/${session.id}` });
-  return { phone, session };
+  return { server, phone, session };
 }
 
 test('Join adds the player to the regulars', async () => {
@@ -31,6 +33,20 @@ test('Join adds the player to the regulars', async () => {
 test('Leave removes the player from the regulars', async () => {
   const { phone } = await openSession('regular');
   await phone.pressControl('Regulars', 'tab');
+
+  await phone.pressControl('Leave');
+  await phone.pressControl('Leave session');
+
+  expect(await phone.findByText('No regulars yet')).toBeOnTheScreen();
+});
+
+test('Leave updates the regulars after the refetch that followed a Join failed', async () => {
+  const { server, phone } = await openSession('player');
+  await phone.pressControl('Regulars', 'tab');
+  await phone.findByRole('button', { name: 'Join', disabled: false });
+  await interceptFetch(server.url).failEndpoint(listOwnSessionsEndpoint);
+  await phone.pressControl('Join');
+  await phone.findByText('Orla Keane');
 
   await phone.pressControl('Leave');
   await phone.pressControl('Leave session');

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getSessionEndpoint, listRegularsEndpoint } from '@tune-tracker/core/api/sessions.ts';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useIsOnline, useServerClock } from '../../../api/api-context.tsx';
 import { invalidateEndpoints } from '../../../api/queries.ts';
 import { invalidatePlayStatistics } from '../../insights/invalidate-play-statistics.ts';
@@ -34,7 +34,9 @@ function NightReconciler({ nightId, version }: { nightId: string; version: numbe
   return null;
 }
 
-function MembershipReconciler({ clientId }: { clientId: string }): null {
+/** `clientIds` are those of acknowledged Join and Leave mutations, and are read once. */
+function MembershipReconciler(props: { clientIds: string[] }): null {
+  const [clientIds] = useState(props.clientIds);
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const { removeMutations } = useLiveLog().queue;
@@ -45,9 +47,9 @@ function MembershipReconciler({ clientId }: { clientId: string }): null {
     void invalidateEndpoints(queryClient, [listRegularsEndpoint, getSessionEndpoint]);
     void invalidatePlayStatistics(queryClient);
     void refetchOwnSessions().then(({ isSuccess }) => {
-      if (isSuccess) removeMutations([clientId]);
+      if (isSuccess) removeMutations(clientIds);
     });
-  }, [clientId, isOnline, refetchOwnSessions, removeMutations, queryClient]);
+  }, [clientIds, isOnline, refetchOwnSessions, removeMutations, queryClient]);
   return null;
 }
 
@@ -56,7 +58,9 @@ export function QueueReconciler(): ReactElement {
   const acknowledgedItems = useLiveLog().queue.items.filter(
     (item) => item.status === 'acknowledged',
   );
-  const membershipItem = acknowledgedItems.find(({ result }) => result.night === null);
+  const membershipIds = listClientIds(
+    acknowledgedItems.filter(({ result }) => result.night === null),
+  );
   const versionByNightId = new Map<string, number>();
   for (const { id, version } of acknowledgedItems.flatMap(({ result }) => result.night ?? [])) {
     versionByNightId.set(id, Math.max(version, versionByNightId.get(id) ?? 0));
@@ -66,7 +70,9 @@ export function QueueReconciler(): ReactElement {
       {[...versionByNightId].map(([nightId, version]) => (
         <NightReconciler key={nightId} nightId={nightId} version={version} />
       ))}
-      {membershipItem && <MembershipReconciler clientId={membershipItem.mutation.clientId} />}
+      {membershipIds.length > 0 && (
+        <MembershipReconciler key={membershipIds.join()} clientIds={membershipIds} />
+      )}
     </>
   );
 }
