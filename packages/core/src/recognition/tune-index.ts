@@ -47,7 +47,7 @@ export interface NgramTable {
   /** The postings of n-gram `n` lie from `postingOffsets[n]` up to `postingOffsets[n + 1]`. */
   postingOffsets: Int32Array;
   /** `melodyIndex * 12 +` the pitch class on which the n-gram starts. */
-  postings: Int32Array;
+  postings: Int32Array<ArrayBuffer>;
 }
 
 export interface TuneIndex {

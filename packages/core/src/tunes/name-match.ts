@@ -40,7 +40,7 @@ export interface ParsedQuery {
 }
 
 function getCompactText(normalizedText: string): string {
-  return normalizedText.replace(ARTICLES_AND_SPACES, '');
+  return normalizedText.split(ARTICLES_AND_SPACES).join('');
 }
 
 /** `normalizedName` is the result of normalizeSearchText. */
@@ -49,7 +49,9 @@ export function parseName(normalizedName: string, type: TuneType): ParsedName {
   const nameWithoutType = normalizedName.endsWith(typeSuffix)
     ? normalizedName.slice(0, -typeSuffix.length)
     : normalizedName;
-  return { text: ` ${nameWithoutType}${typeSuffix}`, compactText: getCompactText(nameWithoutType) };
+  // Unlike concatenation, join gives one flat string, which takes less memory.
+  const text = ['', nameWithoutType, type].join(' ');
+  return { text, compactText: getCompactText(nameWithoutType) };
 }
 
 /** The longest word is the most selective. A later word that may name a type need not be in the name. */

@@ -27,7 +27,7 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
     concurrentTasksPerWorker: 2,
     atomics: 'disabled',
     // The default lets the garbage of one rebuild take more memory than the index itself.
-    resourceLimits: { maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
   private readonly databaseUrl: string;
   private readonly firstBuild = Promise.withResolvers<undefined>();

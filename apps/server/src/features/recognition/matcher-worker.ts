@@ -29,6 +29,11 @@ async function loadChangedMelodies(database: Database): Promise<void> {
   }
 }
 
+/** The garbage collector could keep these buffers until a third index exists. */
+function freePostings({ tables }: TuneIndex): void {
+  for (const { postings } of tables) postings.buffer.transfer(0);
+}
+
 /**
  * Rebuilds the index if the catalogue has changed. Matches use the old one in the meantime.
  * Returns the number of settings indexed, which is 0 without a rebuild.
@@ -37,8 +42,10 @@ export async function refreshIndex(databaseUrl: string): Promise<number> {
   const database = createDatabase(databaseUrl);
   await loadChangedMelodies(database).finally(() => database.destroy());
   if (indexedRevision === loadedRevision) return 0;
+  const previousIndex = index;
   index = await runStepsInSlices(indexMelodies([...melodyBySettingId.values()]));
   indexedRevision = loadedRevision;
+  if (previousIndex) freePostings(previousIndex);
   return index.melodies.length;
 }
 

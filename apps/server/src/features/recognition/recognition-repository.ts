@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 
 /** Bounds the memory that the rows take. */
-export const TUNES_PER_PAGE = 250;
+export const TUNES_PER_PAGE = 50;
 
 interface ChangedSetting {
   settingId: string;
