@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
+import { getPersonalManifestEndpoint } from '@tune-tracker/core/api/tune-library.ts';
 import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
 import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
 import { signIn } from '@tune-tracker/mobile/i18n/en/sign-in.ts';
@@ -7,6 +8,7 @@ import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { completeSignIn } from '../app/complete-sign-in.ts';
 import { logTunes, startNightServer, waitForCachedText } from '../app/live-log-phone.ts';
 import { renderApp, type Phone } from '../app/render-app.tsx';
+import { interceptFetch } from '../app/scenes/intercept-fetch.ts';
 import { startServer } from '../app/start-server.ts';
 import { waitForBlockedQueries } from '../support/blocked-queries.ts';
 
@@ -117,7 +119,11 @@ test('the user stays signed in when the deletion does not reach the server', asy
 });
 
 test('a deletion whose response was lost is completed on the phone after reconnecting', async () => {
-  const { server, phone } = await startWithListedTune();
+  const server = await startServer();
+  const phone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
+  await phone.findByText(/\d MB/);
+  // Otherwise a background refresh of the library could get the 401 first.
+  await interceptFetch(server.url).hangEndpoint(getPersonalManifestEndpoint);
   // The lock holds the deletion until the network drops responses.
   await server.database.transaction().execute(async (transaction) => {
     await transaction.selectFrom('users').select('id').forKeyShare().execute();

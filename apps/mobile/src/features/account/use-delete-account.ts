@@ -3,7 +3,8 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { deleteAccountEndpoint, getAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { UnreachableError } from '../../api/api-client.ts';
-import { useApiClient } from '../../api/api-context.tsx';
+import { useApiClient, useIsOnline } from '../../api/api-context.tsx';
+import { invalidateEndpoints } from '../../api/queries.ts';
 import { showErrorToast, showToast } from '../../components/toast.tsx';
 import { useLocalization } from '../../i18n/localization-context.tsx';
 import { useResultStore } from '../listen/results/result-context.ts';
@@ -33,11 +34,19 @@ function useEraseAccount(userId: string): () => Promise<void> {
 
 export function useDeleteAccountMutation(userId: string): UseMutationResult<void, Error, void> {
   const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const { isAuthTokenExpired } = useAccount();
   const eraseAccount = useEraseAccount(userId);
   const [hasUnansweredRequest, setHasUnansweredRequest] = useState(false);
 
-  // When the response to a deletion is lost, the next 401 shows that the deletion took effect.
+  // When the response to a deletion is lost, a 401 for this refetch shows that it took effect.
+  useEffect(() => {
+    if (hasUnansweredRequest && isOnline) {
+      void invalidateEndpoints(queryClient, [getAccountEndpoint]);
+    }
+  }, [hasUnansweredRequest, isOnline, queryClient]);
+
   const handleDeleted = useEffectEvent(() => void eraseAccount().catch(showErrorToast));
   useEffect(() => {
     if (hasUnansweredRequest && isAuthTokenExpired) handleDeleted();
