@@ -6,6 +6,15 @@ import { isDatabaseUnavailableError } from '../database/connection-errors.ts';
 /** A validation message lists every invalid value of the request. */
 const MESSAGE_MAX_LENGTH = 1000;
 
+/** Classifies an error that a route or socket handler threw. */
+export function convertHandlerError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailableError(error)) {
+    return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unavailable');
+  }
+  return new ApiError('INTERNAL_ERROR', 'Internal server error');
+}
+
 function convertToApiError(error: FastifyError): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
@@ -15,10 +24,7 @@ function convertToApiError(error: FastifyError): ApiError {
   if (statusCode < 500 || error.code === 'ERR_STREAM_PREMATURE_CLOSE') {
     return new ApiError('INVALID_REQUEST', message.slice(0, MESSAGE_MAX_LENGTH));
   }
-  if (isDatabaseUnavailableError(error)) {
-    return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unavailable');
-  }
-  return new ApiError('INTERNAL_ERROR', 'Internal server error');
+  return convertHandlerError(error);
 }
 
 export function sendError(reply: FastifyReply, error: FastifyError): void {

@@ -1,16 +1,12 @@
-import { sql } from 'kysely';
-import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/connection.ts';
+import { lockNights } from './night-repository.ts';
 
-/** Every writer of several nights locks them first, in id order, so that none deadlocks. */
-async function lockAuthorNights(transaction: DatabaseTransaction, authorId: string): Promise<void> {
-  await sql`
-    select from nights
-    where id in (
-      select id from nights where opened_by = ${authorId}
-      union select night_id from night_authors where user_id = ${authorId}
-    )
-    order by id for no key update
-  `.execute(transaction);
+function selectAuthorNightIds(authorId: string): RawBuilder<unknown> {
+  return sql`
+    select id from nights where opened_by = ${authorId}
+    union select night_id from night_authors where user_id = ${authorId}
+  `;
 }
 
 /** Sets the author of each night, set and entry of a deleted user to null, through foreign keys. */
@@ -23,7 +19,7 @@ export async function eraseFormerAuthors(database: Database): Promise<void> {
 
   for (const { id } of formerAuthors) {
     await database.transaction().execute(async (transaction) => {
-      await lockAuthorNights(transaction, id);
+      await lockNights(transaction, selectAuthorNightIds(id));
       await transaction.deleteFrom('authors').where('id', '=', id).execute();
     });
   }

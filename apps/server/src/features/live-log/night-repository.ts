@@ -2,7 +2,7 @@ import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { MutationResult } from '@tune-tracker/core/api/live-log-mutations.ts';
 import { NIGHTS_PAGE_SIZE, type NightSummary } from '@tune-tracker/core/api/nights.ts';
 import { getClosingTime, MAX_NIGHT_DURATION_MS } from '@tune-tracker/core/live-log/night-rules.ts';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
 import { buildCursorCondition, buildPage } from '../../database/pagination.ts';
 import type { LiveLogTables } from '../../database/tables/live-log-tables.ts';
@@ -29,6 +29,16 @@ export async function lockNight(
   if (rows[0] === undefined) throw createNightNotFoundError(nightId);
   const { storedResult, ...night } = rows[0];
   return { night, storedResult };
+}
+
+/** Every writer of several nights locks them first, in id order, so that none deadlocks. */
+export async function lockNights(
+  transaction: DatabaseTransaction,
+  nightIdQuery: RawBuilder<unknown>,
+): Promise<void> {
+  await sql`
+    select from nights where id in (${nightIdQuery}) order by id for no key update
+  `.execute(transaction);
 }
 
 export async function insertNight(

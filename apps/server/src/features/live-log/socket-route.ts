@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import websocket, { type WebSocket } from '@fastify/websocket';
-import { ApiError, type ErrorCode } from '@tune-tracker/core/api/errors.ts';
+import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import { HEARTBEAT_INTERVAL_MS, SOCKET_PATH } from '@tune-tracker/core/api/night-channel.ts';
 import type { FastifyInstance } from 'fastify';
 import { isDatabaseUnavailableError } from '../../database/connection-errors.ts';
+import { convertHandlerError } from '../../http/error-handling.ts';
 import type { ServerContext } from '../../server-context.ts';
 import { NightChannels } from './night-channels.ts';
 import { deletePresence, insertPresence } from './presence-repository.ts';
@@ -16,11 +17,6 @@ import {
   sendUnlessCongested,
   terminateWhenUnresponsive,
 } from './socket-limits.ts';
-
-function getErrorCode(error: unknown): ErrorCode {
-  if (error instanceof ApiError) return error.code;
-  return isDatabaseUnavailableError(error) ? 'DATABASE_UNAVAILABLE' : 'INTERNAL_ERROR';
-}
 
 /** Returns a function that serves one socket, and settles when it closes or is refused. */
 function createSocketHandler(context: ServerContext, channels: NightChannels) {
@@ -99,7 +95,7 @@ export async function registerSocketRoute(
     const task = serveSocket(socket, request.ip);
     trackTask(task);
     task.catch((error: unknown) => {
-      closeSocket(socket, getErrorCode(error));
+      closeSocket(socket, convertHandlerError(error).code);
     });
   });
 }

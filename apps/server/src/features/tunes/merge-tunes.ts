@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../database/connection.ts';
+import { lockNights } from '../live-log/night-repository.ts';
 import { markSettingsChanged } from './catalog-repository.ts';
 import { runCatalogTransaction } from './catalog-transaction.ts';
 import type { TuneMerge } from './catalog-tune.ts';
@@ -43,20 +44,13 @@ async function moveSettings(
   await markSettingsChanged(transaction, [tuneId]);
 }
 
-async function lockNightsWithTune(transaction: DatabaseTransaction, tuneId: string): Promise<void> {
-  await sql`
-    select from nights
-    where id in (
-      select night_id from sets join set_tunes on set_id = sets.id where tune_id = ${tuneId}
-    )
-    order by id for no key update
-  `.execute(transaction);
-}
-
 async function replaceTune(transaction: DatabaseTransaction, merge: TuneMerge): Promise<void> {
   const { mergedTuneId, tuneId } = merge;
   // A live-log mutation locks its night and then the tune. The opposite order would deadlock.
-  await lockNightsWithTune(transaction, mergedTuneId);
+  await lockNights(
+    transaction,
+    sql`select night_id from sets join set_tunes on set_id = sets.id where tune_id = ${mergedTuneId}`,
+  );
   // Waits for requests that are adding a reference to the tune, so that their rows move too.
   await sql`select from tunes where id = ${mergedTuneId} for update`.execute(transaction);
   await moveSettings(transaction, merge);
