@@ -4,7 +4,7 @@ import { renewPresences } from './presence-repository.ts';
 import { getNightSnapshot, listNightVersions, type NightSnapshot } from './snapshot-repository.ts';
 
 /** Small enough that a night's change does not wait long behind a batch of heartbeats. */
-const HEARTBEAT_BATCH_NIGHT_COUNT = 10;
+export const HEARTBEAT_BATCH_NIGHT_COUNT = 10;
 
 export interface Subscriber {
   socketId: string;
