@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import { enablePreparedStatements } from './prepared-statements.ts';
@@ -8,7 +9,7 @@ export type DatabaseTransaction = Transaction<Tables>;
 
 const DEFAULT_POOL_SIZE = 8;
 /** A new connection has to prepare its statements again. */
-const IDLE_TIMEOUT_MS = 5 * 60_000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 3000,

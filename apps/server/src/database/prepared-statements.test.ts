@@ -8,11 +8,11 @@ const { database } = await setUpTestDatabase();
 /** Runs `statements` on one connection, and returns the number of statements that it prepared. */
 function countNewPreparedStatements(statements) {
   return database.connection().execute(async (connection) => {
-    const countPrepared = async () =>
+    const countStatements = async () =>
       (await sql`select from pg_prepared_statements`.execute(connection)).rows.length;
-    const initialCount = await countPrepared();
+    const initialCount = await countStatements();
     for (const statement of statements) await statement.execute(connection);
-    return (await countPrepared()) - initialCount;
+    return (await countStatements()) - initialCount;
   });
 }
 

@@ -16,7 +16,9 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   function runQuery<Row>(text: string, values: unknown[]): Promise<PostgresQueryResult<Row>>;
   function runQuery<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
   function runQuery(text: string | PostgresCursor<unknown>, values: unknown[] = []): unknown {
-    if (typeof text !== 'string') throw new Error('Cursors are not supported');
+    if (typeof text !== 'string') {
+      throw new Error(`Expected SQL text, not a cursor: type=${typeof text}`);
+    }
     // Text without parameters can hold several statements, which PostgreSQL cannot prepare.
     const isPrepared = values.length > 0 && values.length <= MAX_PREPARED_PARAMETER_COUNT;
     return client.query(isPrepared ? { text, name: getStatementName(text) } : text, values);

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from './connection.ts';
 
 export class UserDeletedError extends ApiError {
-  constructor() {
-    super('UNAUTHENTICATED', 'The user has been deleted');
+  constructor(userId: string | null) {
+    super('UNAUTHENTICATED', `User has been deleted: userId=${String(userId)}`);
   }
 }
 
@@ -31,7 +31,7 @@ export function runTransactionAsUser<Result>(
              set_config('idle_in_transaction_session_timeout', '15s', true),
              (select id from users where id = ${userId} for ${lockMode}) as locked_user_id
     `.execute(transaction);
-    if (rows[0]?.lockedUserId !== userId) throw new UserDeletedError();
+    if (rows[0]?.lockedUserId !== userId) throw new UserDeletedError(userId);
     return callback(transaction);
   });
 }

@@ -1,12 +1,12 @@
 import { expect, test } from '@jest/globals';
-import * as fc from 'fast-check';
+import * as fastCheck from 'fast-check';
 import { isCandidateWord, parseQuery } from './name-match.ts';
 import { Vocabulary } from './vocabulary.ts';
 
-const editArbitrary = fc.record({
-  index: fc.nat(12),
-  deleteCount: fc.nat(2),
-  insertedText: fc.stringMatching(/^[a-z0-9]{0,2}$/),
+const editArbitrary = fastCheck.record({
+  index: fastCheck.nat(12),
+  deleteCount: fastCheck.nat(2),
+  insertedText: fastCheck.stringMatching(/^[a-z0-9]{0,2}$/),
 });
 
 function applyEdit(word, { index, deleteCount, insertedText }) {
@@ -14,9 +14,9 @@ function applyEdit(word, { index, deleteCount, insertedText }) {
 }
 
 test('the character masks exclude no word that isCandidateWord accepts', () => {
-  const property = fc.property(
-    fc.stringMatching(/^[a-z]{1,12}$/),
-    fc.array(editArbitrary, { maxLength: 2 }),
+  const property = fastCheck.property(
+    fastCheck.stringMatching(/^[a-z]{1,12}$/),
+    fastCheck.array(editArbitrary, { maxLength: 2 }),
     (typedWord, edits) => {
       const query = parseQuery(typedWord);
       const word = edits.reduce(applyEdit, typedWord);
@@ -30,5 +30,5 @@ test('the character masks exclude no word that isCandidateWord accepts', () => {
     },
   );
 
-  fc.assert(property, { seed: 1, numRuns: 5000 });
+  fastCheck.assert(property, { seed: 1, numRuns: 5000 });
 });

@@ -1,9 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { selectDisplayedCandidates } from '@tune-tracker/core/recognition/candidates.ts';
-import { computePitchSignature } from '@tune-tracker/core/tunes/pitch-signature.ts';
 import { convertToCatalogTune } from '../../../../../dev/server/demo/seed-demo-catalog.ts';
 import { buildArchiveTune, createTune } from '../../../../../test/support/factories/tunes.ts';
-import { getDemoSource } from '../../../../../test/support/listen-audio.ts';
+import { buildExactFeatures, getDemoSource } from '../../../../../test/support/listen-audio.ts';
 import { setUpTestDatabase } from '../../../../../test/support/test-database.ts';
 import { mergeTunes } from '../tunes/merge-tunes.ts';
 import { saveTunes } from '../tunes/save-tunes.ts';
@@ -23,7 +22,7 @@ function replaceNotation(tune, notation) {
 }
 
 function listMatchingTuneIds(source) {
-  const candidates = matchFeatures({ intervals: computePitchSignature(source).pitchSignature });
+  const candidates = matchFeatures(buildExactFeatures(source));
   return selectDisplayedCandidates(candidates).map(({ tuneId }) => tuneId);
 }
 

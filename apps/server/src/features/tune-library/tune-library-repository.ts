@@ -39,7 +39,7 @@ async function listRevisions(
 export function listPopularTunes(database: Database, tuneCount: number): Promise<TuneRevision[]> {
   return listRevisions(
     database,
-    sql`select id as tune_id from tunes order by popularity desc, id limit ${tuneCount}`,
+    sql`select id as tune_id from tunes order by popularity desc, id limit ${sql.lit(tuneCount)}`,
   );
 }
 
