@@ -33,7 +33,8 @@ async function sendCommand<Name extends keyof ServerCommands>(
     if (reply.error) throw new Error(`Server command failed: name=${name}\n${reply.error}`);
     return reply.result;
   }
-  throw new Error(`The server process ended: exitCode=${serverProcess.exitCode}`);
+  const { exitCode, signalCode } = serverProcess;
+  throw new Error(`The server process ended: exitCode=${exitCode}, signalCode=${signalCode}`);
 }
 
 /** Sets `Date` for every phone in this test. It keeps running, and timers stay real. */

@@ -1,5 +1,7 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import Fastify from 'fastify';
+import { sql } from 'kysely';
+import { waitForBlockedQueries } from '../../../../../test/support/blocked-queries.ts';
 import { createTune } from '../../../../../test/support/factories/tunes.ts';
 import {
   buildExactFeatures,
@@ -55,4 +57,15 @@ test("matches a tune that was added between its first build and the server's sta
   const features = buildExactFeatures(UNCATALOGUED_SOURCE);
   const candidate = await waitUntil(async () => (await matcher.matchFeatures(features))[0]);
   expect(candidate.tuneId).toBe(tune.id);
+});
+
+test('closing lets a worker that is still starting run its first build', async () => {
+  await database.transaction().execute(async (transaction) => {
+    await sql`lock table settings`.execute(transaction);
+    matcher = new MatcherService(databaseUrl);
+
+    void matcher.close();
+
+    await expect(waitForBlockedQueries(database, 1)).resolves.toBeUndefined();
+  });
 });

@@ -11,6 +11,8 @@ export const MAX_PENDING_MATCH_COUNT = 32;
 /** The pause after a rebuild leaves the worker to matches while the catalogue keeps changing. */
 const MIN_REFRESH_PAUSE_MS = 1_000;
 const REFRESH_PAUSE_MS_PER_SETTING = 0.25;
+/** Longer than a full build, and shorter than the server's shutdown timeout. */
+const CLOSE_TIMEOUT_MS = 10_000;
 
 type WorkerTasks = typeof matcherWorker;
 
@@ -26,6 +28,7 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
     // A match can run while a rebuild waits for the database, which needs the worker's event loop.
     concurrentTasksPerWorker: 2,
     atomics: 'disabled',
+    closeTimeout: CLOSE_TIMEOUT_MS,
     // The default lets the garbage of one rebuild take more memory than the index itself.
     resourceLimits: { maxYoungGenerationSizeMb: 6 },
   });
@@ -70,9 +73,13 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
     }
   }
 
+  /**
+   * Waits for the worker's tasks first. Terminating a worker while it loads its modules can abort
+   * the whole process: https://github.com/nodejs/node/issues/63323
+   */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.pool.destroy();
+    await this.pool.close();
   }
 
   private runTask<Name extends keyof WorkerTasks>(
