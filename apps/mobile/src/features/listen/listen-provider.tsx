@@ -26,7 +26,12 @@ function LateMatches(): ReactNode {
   );
   const nightIds = new Set(matchedResults.flatMap(({ loggedEntry }) => loggedEntry?.nightId ?? []));
   return [...nightIds].map((nightId) => (
-    <NameOfferSheet key={nightId} nightId={nightId} userId={user.id} results={matchedResults} />
+    <NameOfferSheet
+      key={nightId}
+      nightId={nightId}
+      userId={user.id}
+      results={matchedResults.filter(({ loggedEntry }) => loggedEntry?.nightId === nightId)}
+    />
   ));
 }
 

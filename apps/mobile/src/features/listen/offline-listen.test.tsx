@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@tune-tracker/core/calendar/epoch-day.ts';
 import {
   addMatchableTune,
   createOpenNight,
@@ -94,4 +95,17 @@ test('after a restart, offers the late match as the name of the unknown entry', 
       ["Cooley's", UNSAVED_NAME],
     ]),
   );
+});
+
+test("drops a name offer that is ready only after the night's edit deadline", async () => {
+  const { server, phone } = await setUpOfflineNoMatch();
+  const getStoredResults = () => phone.getStoredItems().get('listen-results');
+  await phone.pressControl('Log as unknown tune');
+  await waitFor(() => expect(getStoredResults()).toContain('"shouldOfferName":true'));
+  await server.setTime(new Date(Date.now() + 8 * DAY_MS).toISOString());
+  await phone.restartApp('/me');
+
+  await phone.setNetworkState('online');
+
+  await waitFor(() => expect(getStoredResults()).toContain('"shouldOfferName":false'));
 });

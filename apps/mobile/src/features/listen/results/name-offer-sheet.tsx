@@ -1,6 +1,6 @@
 import type { TuneCandidate } from '@tune-tracker/core/api/recognition.ts';
 import { getEditDeadline } from '@tune-tracker/core/live-log/night-rules.ts';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button.tsx';
 import { Card } from '../../../components/card.tsx';
@@ -61,7 +61,7 @@ function OfferCard({ offer, isFirst, onAccept }: OfferCardProps): ReactElement {
 interface NameOfferSheetProps {
   nightId: string;
   userId: string;
-  /** Results that matched after they were logged as unknown tunes. */
+  /** Results that matched after they were logged to this night as unknown tunes. */
   results: ListenResult[];
 }
 
@@ -77,7 +77,14 @@ export function NameOfferSheet({
   const { night } = useNight(nightId);
   const rankCandidates = useCandidateRanking(night?.sessionId);
   const now = useNow();
-  if (night === undefined || now > getEditDeadline(night)) return null;
+  const isExpired = night !== undefined && now > getEditDeadline(night);
+
+  // Otherwise this component would stay mounted, and fetch the night at every return to the app.
+  useEffect(() => {
+    if (!isExpired) return;
+    for (const { id } of results) store.updateResult(id, { shouldOfferName: false });
+  }, [isExpired, results, store]);
+  if (night === undefined || isExpired) return null;
 
   const offers = results.flatMap((result) => {
     const entry = findOwnEntry(night, result, userId);
