@@ -52,6 +52,20 @@ test('acceptance 6: the same holds across an app restart while offline', async (
   await waitFor(() => expect(listEntryNames(otherPhone)).toEqual(TUNE_NAMES));
 });
 
+test('an entry whose response was lost is logged once', async () => {
+  const { opener, coLogger, openLiveLog } = await startNightServer();
+  const otherPhone = await openLiveLog(opener);
+  const phone = await openLiveLog(coLogger);
+  await phone.setNetworkState('responsesLost');
+  await logTypedName(phone, 'Only tune');
+  await otherPhone.findByLabelText(/^Only tune/);
+
+  await phone.setNetworkState('online');
+
+  await phone.findByLabelText(/^Only tune, Logged by Seán/);
+  expect(listEntryNames(phone)).toEqual(['Only tune']);
+});
+
 test('a phone that syncs an hour late puts its set before the current one', async () => {
   const { server, nightId, opener, coLogger, openLiveLog } = await startNightServer();
   const phone = await openLiveLog(coLogger);
@@ -172,4 +186,21 @@ test('an entry made after the night ended stays on screen with the reason', asyn
   expect(
     await phone.findByLabelText('Late tune, Not saved: This night has ended.'),
   ).toBeOnTheScreen();
+});
+
+test('a Remove and its Undo, both made after the night ended, leave the entry saved', async () => {
+  const { server, nightId, opener, coLogger, openLiveLog } = await startNightServer();
+  await logDemoTune(server, coLogger, { nightId, setId: randomUUID(), name: 'The Kesh' });
+  const phone = await openLiveLog(coLogger);
+  await phone.pressControl(/^The Kesh/);
+  await phone.setNetworkState('offline');
+  await postMutation(server, opener, { type: 'endNight', nightId });
+  await server.setTime(new Date(Date.now() + HOUR_MS).toISOString());
+  await phone.pressControl('Remove');
+  await phone.pressControl('Undo');
+  await phone.findByLabelText(/^The Kesh, .*Waiting to sync/);
+
+  await phone.setNetworkState('online');
+
+  expect(await phone.findByLabelText(/^The Kesh, .*Logged by Seán/)).toBeOnTheScreen();
 });

@@ -67,6 +67,26 @@ function dropCancelledEntries(items: LiveLogItem[]): LiveLogItem[] {
   return keptItems;
 }
 
+function isRejected(item: LiveLogItem | undefined, type: LocalMutation['type']): boolean {
+  return item?.status === 'failed' && item.mutation.type === type;
+}
+
+/** When the server has rejected both a removal and its Undo, nothing is left to sync. */
+function dropUndoneRemovals(items: LiveLogItem[]): LiveLogItem[] {
+  let keptItems: LiveLogItem[] = [];
+  for (const item of items) {
+    const previousItem = isRejected(item, 'addTune')
+      ? keptItems.findLast((earlierItem) => getEntryId(earlierItem) === getEntryId(item))
+      : undefined;
+    if (isRejected(previousItem, 'removeTune')) {
+      keptItems = keptItems.filter((earlierItem) => earlierItem !== previousItem);
+    } else {
+      keptItems.push(item);
+    }
+  }
+  return keptItems;
+}
+
 /** The pending and the failed items. */
 export function listUnsyncedItems(items: LiveLogItem[]): LiveLogItem[] {
   return items.filter(({ status }) => status !== 'acknowledged');
@@ -122,5 +142,5 @@ export const LIVE_LOG_QUEUE: QueueDefinition<LocalMutation, MutationResult> = {
     const { tune, ...body } = mutation;
     return apiClient.sendRequest(postMutationEndpoint, { body });
   },
-  rewriteItems: (items) => dropCancelledEntries(rewriteNightIds(items)),
+  rewriteItems: (items) => dropUndoneRemovals(dropCancelledEntries(rewriteNightIds(items))),
 };

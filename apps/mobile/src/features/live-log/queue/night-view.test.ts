@@ -112,3 +112,12 @@ describe('a rejected entry that the player removed', () => {
     expect(listDisplayedIds(buildNight(), items)).toEqual(['entry']);
   });
 });
+
+test('a rejected Undo stays in the queue when the server accepted the removal', () => {
+  const items = [
+    acknowledgeMutation({ ...addTune, type: 'removeTune' }, 2),
+    { mutation: addTune, status: 'failed', errorCode: 'NIGHT_CLOSED' },
+  ];
+
+  expect(LIVE_LOG_QUEUE.rewriteItems(items)).toEqual(items);
+});
