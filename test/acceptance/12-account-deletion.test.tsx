@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
+import { deleteAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
 import { getPersonalManifestEndpoint } from '@tune-tracker/core/api/tune-library.ts';
 import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
 import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
@@ -51,6 +52,19 @@ async function dumpStorage({ adapters, getStoredItems }: Phone) {
   ]);
 }
 
+/** Returns once the phone has stored the user's id, name, authToken and personal library. */
+async function startWithStoredUserData() {
+  const { server, user, phone } = await startWithLoggedNight();
+  const userData = [user.id, user.displayName, user.authToken, '"personal"'];
+  const listStoredUserData = async () => {
+    const dump = await dumpStorage(phone);
+    return userData.filter((text) => dump.includes(text));
+  };
+  await waitForCachedText(phone, user.displayName);
+  await waitFor(async () => expect(await listStoredUserData()).toEqual(userData));
+  return { server, user, phone, listStoredUserData };
+}
+
 test("acceptance 12: the user's list disappears with their account", async () => {
   const { phone } = await startWithListedTune();
 
@@ -82,16 +96,18 @@ test('acceptance 12: a guest who is watching the night sees "Former member"', as
 });
 
 test("acceptance 12: nothing of the user's stays on the phone", async () => {
-  const { phone, user } = await startWithLoggedNight();
-  const userData = [user.id, user.displayName, user.authToken, '"personal"'];
-  const listStoredUserData = async () => {
-    const dump = await dumpStorage(phone);
-    return userData.filter((text) => dump.includes(text));
-  };
-  await waitForCachedText(phone, user.displayName);
-  await waitFor(async () => expect(await listStoredUserData()).toEqual(userData));
+  const { phone, listStoredUserData } = await startWithStoredUserData();
 
   await deleteAccount(phone);
+
+  await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
+});
+
+test("a deletion on another phone erases the user's data at this phone's next request", async () => {
+  const { server, user, phone, listStoredUserData } = await startWithStoredUserData();
+  await server.callEndpoint(deleteAccountEndpoint, {}, user);
+
+  await phone.restartApp('/me');
 
   await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
 });
@@ -118,25 +134,40 @@ test('the user stays signed in when the deletion does not reach the server', asy
   expect(await phone.findByText(AOIFE.displayName)).toBeOnTheScreen();
 });
 
-test('a deletion whose response was lost is completed on the phone after reconnecting', async () => {
+/** Returns an offline phone that never received the response to its user's deletion. */
+async function deleteAccountWithoutResponse() {
   const server = await startServer();
   const phone = await renderApp(server, { user: await server.signInUser(AOIFE), path: '/me' });
   await phone.findByText(/\d MB/);
   // Otherwise a background refresh of the library could get the 401 first.
   await interceptFetch(server.url).hangEndpoint(getPersonalManifestEndpoint);
-  // The lock holds the deletion until the network drops responses.
+  // The lock holds the deletion until the phone is offline.
   await server.database.transaction().execute(async (transaction) => {
     await transaction.selectFrom('users').select('id').forKeyShare().execute();
     await deleteAccount(phone);
     await waitForBlockedQueries(server.database, 1);
-    await phone.setNetworkState('responsesLost');
+    await phone.setNetworkState('offline');
   });
   await waitFor(async () =>
     expect(await server.database.selectFrom('users').select('id').execute()).toEqual([]),
   );
-  await phone.setNetworkState('offline');
   await phone.findByText(errors.UNREACHABLE);
+  return phone;
+}
 
+test('a deletion whose response was lost is completed on the phone after reconnecting', async () => {
+  const phone = await deleteAccountWithoutResponse();
+
+  await phone.setNetworkState('online');
+
+  expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();
+  expect(phone.adapters.secureStorage.items.size).toBe(0);
+});
+
+test('a deletion whose response was lost is completed on the phone after a restart', async () => {
+  const phone = await deleteAccountWithoutResponse();
+
+  await phone.restartApp();
   await phone.setNetworkState('online');
 
   expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import { ErrorBoundary } from './components/error-boundary.tsx';
 import { SheetProvider } from './components/sheet/sheet-host.tsx';
 import { ToastHost } from './components/toast.tsx';
 import { AccountProvider } from './features/account/account-context.tsx';
+import { DeletedAccountEraser } from './features/account/deleted-account-eraser.tsx';
 import { SignInSheet } from './features/account/sign-in/sign-in-sheet.tsx';
 import { RepertoirePrefetcher } from './features/insights/repertoire-prefetcher.tsx';
 import { ListenProvider } from './features/listen/listen-provider.tsx';
@@ -33,6 +34,7 @@ function Features(): ReactElement {
               <ToastHost />
               <RepertoirePrefetcher />
               <TunebookSyncWatcher />
+              <DeletedAccountEraser />
             </ListenProvider>
           </LiveLogProvider>
         </TuneLibraryProvider>

@@ -33,7 +33,7 @@ export function ApiProvider({
   children,
 }: ApiProviderProps): ReactElement {
   const { monitoring } = useAdapters();
-  const { user, authToken, reportExpiredAuthToken } = useAccount();
+  const { user, authToken, reportExpiredAuthToken, reportDeletedUser } = useAccount();
   const [serverClock] = useState(() => createServerClock(initialClockOffsetMs));
   const [isOnline, setIsOnline] = useState(true);
   const userId = user?.id ?? null;
@@ -47,13 +47,14 @@ export function ApiProvider({
         serverClock,
         onReachabilityChange: setIsOnline,
         onApiError(error, { method }) {
-          if (error.statusCode === 401) {
+          if (error.code === 'UNAUTHENTICATED') {
             reportExpiredAuthToken({ authToken, isWrite: method !== 'GET' });
           }
+          if (error.code === 'ACCOUNT_DELETED' && userId !== null) reportDeletedUser(userId);
           if (error.statusCode === 403) showErrorToast(error);
         },
       }),
-    [apiUrl, userId, authToken, serverClock, reportExpiredAuthToken],
+    [apiUrl, userId, authToken, serverClock, reportExpiredAuthToken, reportDeletedUser],
   );
   useConnectionProbe(apiClient, isOnline, setIsOnline);
 

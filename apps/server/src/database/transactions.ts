@@ -4,7 +4,7 @@ import type { Database, DatabaseTransaction } from './connection.ts';
 
 export class UserDeletedError extends ApiError {
   constructor(userId: string | null) {
-    super('UNAUTHENTICATED', `User has been deleted: userId=${String(userId)}`);
+    super('ACCOUNT_DELETED', `User has been deleted: userId=${String(userId)}`);
   }
 }
 

@@ -1,7 +1,10 @@
 import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { findUserIdByAuthToken } from '../features/auth/auth-token-repository.ts';
+import {
+  findUserIdByAuthToken,
+  isAuthTokenOfDeletedUser,
+} from '../features/auth/auth-token-repository.ts';
 import type { ServerDependencies } from '../server-context.ts';
 
 declare module 'fastify' {
@@ -28,11 +31,13 @@ export function registerAuthentication(
     const { access = 'public' } = request.routeOptions.config;
     const authToken = getAuthToken(request);
     if (access === 'public' || (access === 'personalized' && authToken === undefined)) return;
-    if (authToken !== undefined) {
-      request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
+    if (authToken === undefined) throw new ApiError('UNAUTHENTICATED', 'Missing authToken');
+
+    request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
+    if (request.userId !== null) return;
+    if (await isAuthTokenOfDeletedUser(database, authToken)) {
+      throw new ApiError('ACCOUNT_DELETED', 'authToken belongs to a deleted user');
     }
-    if (request.userId === null) {
-      throw new ApiError('UNAUTHENTICATED', 'Missing, revoked or expired authToken');
-    }
+    throw new ApiError('UNAUTHENTICATED', 'Revoked or expired authToken');
   });
 }

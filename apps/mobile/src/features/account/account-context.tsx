@@ -29,6 +29,7 @@ interface AccountActions {
   clearCredentials: () => void;
   setUser: (user: User) => void;
   reportExpiredAuthToken: (rejection: AuthTokenRejection) => void;
+  reportDeletedUser: (userId: string) => void;
 }
 
 interface Account extends AccountActions {
@@ -37,6 +38,7 @@ interface Account extends AccountActions {
   authToken: string | null;
   isAuthTokenExpired: boolean;
   signInRequest: SignInRequest | null;
+  deletedUserId: string | null;
 }
 
 const AccountContext = createContext<Account | null>(null);
@@ -49,6 +51,7 @@ function createAccountActions(dispatch: Dispatch<AccountEvent>): AccountActions 
     clearCredentials: () => dispatch({ type: 'signedOut' }),
     setUser: (user) => dispatch({ type: 'userUpdated', user }),
     reportExpiredAuthToken: (rejection) => dispatch({ type: 'authTokenRejected', ...rejection }),
+    reportDeletedUser: (userId) => dispatch({ type: 'userDeleted', userId }),
   };
 }
 
@@ -63,7 +66,7 @@ export function AccountProvider({
 }: AccountProviderProps): ReactElement {
   const { secureStorage, monitoring } = useAdapters();
   const [state, dispatch] = useReducer(reduceAccountState, initialCredentials, createAccountState);
-  const { credentials, isAuthTokenExpired, signInRequest, fulfilledRequest } = state;
+  const { credentials, isAuthTokenExpired, signInRequest, fulfilledRequest, deletedUserId } = state;
 
   // Only changes are written, so credentials that could not be read at start are not deleted.
   const storedCredentials = useRef(initialCredentials);
@@ -89,8 +92,9 @@ export function AccountProvider({
       authToken: credentials?.authToken ?? null,
       isAuthTokenExpired,
       signInRequest,
+      deletedUserId,
     }),
-    [actions, credentials, isAuthTokenExpired, signInRequest],
+    [actions, credentials, isAuthTokenExpired, signInRequest, deletedUserId],
   );
   return <AccountContext value={account}>{children}</AccountContext>;
 }

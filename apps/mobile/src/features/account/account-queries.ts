@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import {
+  deleteAccountEndpoint,
   getAccountEndpoint,
   updateAccountEndpoint,
   type User,
@@ -8,7 +9,8 @@ import {
 import { signOutEndpoint } from '@tune-tracker/core/api/auth.ts';
 import { useEffect } from 'react';
 import { useApiClient } from '../../api/api-context.tsx';
-import { TRANSIENT_QUERY_OPTIONS, useApiQuery } from '../../api/queries.ts';
+import { invalidateEndpoints, TRANSIENT_QUERY_OPTIONS, useApiQuery } from '../../api/queries.ts';
+import { showErrorToast } from '../../components/toast.tsx';
 import { useAccount } from './account-context.tsx';
 
 /** Updates the phone's copy of the user, which a sync or another phone may have changed. */
@@ -31,6 +33,21 @@ export function useUpdateUserMutation(): UseMutationResult<User, Error, UserChan
       setUser(user);
       // Cached nights and lists of regulars hold the previous name.
       if (changes.displayName !== undefined) void queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useDeleteAccountMutation(userId: string): UseMutationResult<unknown, Error, void> {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  const { reportDeletedUser } = useAccount();
+  return useMutation({
+    mutationFn: () => apiClient.sendRequest(deleteAccountEndpoint, {}),
+    onSuccess: () => reportDeletedUser(userId),
+    onError(error) {
+      showErrorToast(error);
+      // If only the response was lost, this refetch gets ACCOUNT_DELETED once the phone is online.
+      void invalidateEndpoints(queryClient, [getAccountEndpoint]);
     },
   });
 }

@@ -40,3 +40,7 @@ test('a late response about another account does not replace the user', () => {
     CREDENTIALS,
   );
 });
+
+test("a late report of another account's deletion does not sign the user out", () => {
+  expect(applyEvents({ type: 'userDeleted', userId: 'sean' }).credentials).toEqual(CREDENTIALS);
+});

@@ -23,6 +23,8 @@ export interface AccountState {
   signInRequest: SignInRequest | null;
   /** The request that led to the last sign-in. */
   fulfilledRequest: SignInRequest | null;
+  /** Set from an account's deletion until the next sign-in. */
+  deletedUserId: string | null;
 }
 
 export interface AuthTokenRejection {
@@ -36,10 +38,17 @@ export type AccountEvent =
   | { type: 'signedIn'; credentials: Credentials }
   | { type: 'signedOut' }
   | { type: 'userUpdated'; user: User }
+  | { type: 'userDeleted'; userId: string }
   | ({ type: 'authTokenRejected' } & AuthTokenRejection);
 
 export function createAccountState(credentials: Credentials | null): AccountState {
-  return { credentials, isAuthTokenExpired: false, signInRequest: null, fulfilledRequest: null };
+  return {
+    credentials,
+    isAuthTokenExpired: false,
+    signInRequest: null,
+    fulfilledRequest: null,
+    deletedUserId: null,
+  };
 }
 
 export function reduceAccountState(state: AccountState, event: AccountEvent): AccountState {
@@ -55,6 +64,9 @@ export function reduceAccountState(state: AccountState, event: AccountEvent): Ac
     case 'userUpdated':
       if (state.credentials?.user.id !== event.user.id) return state;
       return { ...state, credentials: { ...state.credentials, user: event.user } };
+    case 'userDeleted':
+      if (state.credentials?.user.id !== event.userId) return state;
+      return { ...createAccountState(null), deletedUserId: event.userId };
     case 'authTokenRejected':
       if (state.credentials?.authToken !== event.authToken) return state;
       // Background reads do not reopen a sheet that the user has dismissed.

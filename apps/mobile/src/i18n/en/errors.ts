@@ -7,6 +7,7 @@ export const errors = {
   SIGN_IN_CODE_INCORRECT: 'That code isn’t right. Check the latest email.',
   SIGN_IN_CODE_EXPIRED: 'That code no longer works. Ask for a new one.',
   UNAUTHENTICATED: 'Sign in again to continue.',
+  ACCOUNT_DELETED: 'This account has been deleted.',
   FORBIDDEN: 'Not allowed',
   NOT_A_REGULAR: 'Not allowed: only regulars can start a night.',
   NOT_FOUND: 'That couldn’t be found.',

@@ -8,6 +8,7 @@ export const errors: IrishStrings<typeof english> = {
   SIGN_IN_CODE_INCORRECT: 'Níl an cód sin ceart. Féach ar an ríomhphost is déanaí.',
   SIGN_IN_CODE_EXPIRED: 'Tá an cód sin as feidhm. Iarr ceann nua.',
   UNAUTHENTICATED: 'Logáil isteach arís chun leanúint ar aghaidh.',
+  ACCOUNT_DELETED: 'Scriosadh an cuntas seo.',
   FORBIDDEN: 'Ní cheadaítear é sin',
   NOT_A_REGULAR: 'Ní cheadaítear é sin: ní féidir ach le gnáthóirí tús a chur le hoíche.',
   NOT_FOUND: 'Níor aimsíodh é sin.',

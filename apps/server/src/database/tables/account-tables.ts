@@ -16,5 +16,6 @@ export interface AccountTables {
   emailAddresses: { userId: string; email: string };
   signInCodes: { emailHash: string; codeHash: string; failedAttemptCount: number; expiresAt: Date };
   signInCounters: { key: string; eventCount: number; expiresAt: Date };
-  authTokens: { tokenHash: string; userId: string; lastUsedAt: Date };
+  /** `userId` is null after the user's deletion. */
+  authTokens: { tokenHash: string; userId: string | null; lastUsedAt: Date };
 }

@@ -35,12 +35,12 @@ export async function findUserIdByAuthToken(
   // Most requests run this, and building it with Kysely would take as long as running it.
   const {
     rows: [row],
-  } = await database.executeQuery<{ userId: string; lastUsedAt: Date }>(
+  } = await database.executeQuery<{ userId: string | null; lastUsedAt: Date }>(
     CompiledQuery.raw('select user_id, last_used_at from auth_tokens where token_hash = $1', [
       tokenHash,
     ]),
   );
-  if (row === undefined) return null;
+  if (row === undefined || row.userId === null) return null;
 
   const idleMs = now.getTime() - row.lastUsedAt.getTime();
   if (idleMs > IDLE_LIFETIME_MS) return null;
@@ -52,6 +52,18 @@ export async function findUserIdByAuthToken(
       .execute();
   }
   return row.userId;
+}
+
+export async function isAuthTokenOfDeletedUser(
+  database: Database,
+  authToken: string,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('authTokens')
+    .select('userId')
+    .where('tokenHash', '=', hashAuthToken(authToken))
+    .executeTakeFirst();
+  return row?.userId === null;
 }
 
 export async function deleteAuthToken(database: Database, authToken: string): Promise<void> {
