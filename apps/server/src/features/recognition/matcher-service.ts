@@ -37,7 +37,7 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
   private pendingMatchCount = 0;
   private isIndexStale = false;
   private isRefreshing = false;
-  private isClosed = false;
+  private closing: Promise<void> | undefined;
 
   constructor(databaseUrl: string) {
     super();
@@ -77,9 +77,10 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
    * Waits for the worker's tasks first. Terminating a worker while it loads its modules can abort
    * the whole process: https://github.com/nodejs/node/issues/63323
    */
-  async close(): Promise<void> {
-    this.isClosed = true;
-    await this.pool.close();
+  close(): Promise<void> {
+    // A second pool.close() during the first would start a new worker.
+    this.closing ??= this.pool.close();
+    return this.closing;
   }
 
   private runTask<Name extends keyof WorkerTasks>(
@@ -92,7 +93,7 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
 
   private async refreshWhileStale(): Promise<void> {
     this.isRefreshing = true;
-    while (this.isIndexStale && !this.isClosed) {
+    while (this.isIndexStale && this.closing === undefined) {
       const settingCount = await this.refreshIndex();
       this.firstBuild.resolve(undefined);
       const pauseMs = Math.max(MIN_REFRESH_PAUSE_MS, REFRESH_PAUSE_MS_PER_SETTING * settingCount);
@@ -108,7 +109,7 @@ export class MatcherService extends EventEmitter<{ failure: [error: unknown] }> 
       return await this.runTask('refreshIndex', this.databaseUrl);
     } catch (error) {
       this.isIndexStale = true;
-      if (!this.isClosed) this.emit('failure', error);
+      if (this.closing === undefined) this.emit('failure', error);
       return 0;
     }
   }
