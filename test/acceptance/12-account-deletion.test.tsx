@@ -1,7 +1,8 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { deleteAccountEndpoint } from '@tune-tracker/core/api/accounts.ts';
 import { getPersonalManifestEndpoint } from '@tune-tracker/core/api/tune-library.ts';
+import { QUERY_CACHE_KEY } from '@tune-tracker/mobile/api/query-cache-format.ts';
 import { LIBRARY_FILE_NAME } from '@tune-tracker/mobile/features/tune-library/library-schema.ts';
 import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
 import { signIn } from '@tune-tracker/mobile/i18n/en/sign-in.ts';
@@ -12,6 +13,7 @@ import { renderApp, type Phone } from '../app/render-app.tsx';
 import { interceptFetch } from '../app/scenes/intercept-fetch.ts';
 import { startServer } from '../app/start-server.ts';
 import { waitForBlockedQueries } from '../support/blocked-queries.ts';
+import { createSession } from '../support/factories/sessions.ts';
 
 const AOIFE = { email: 'aoife@example.com', displayName: 'Aoife' };
 
@@ -103,11 +105,49 @@ test("acceptance 12: nothing of the user's stays on the phone", async () => {
   await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
 });
 
+test('a session that the user created and opened leaves no copy of their id on the phone', async () => {
+  const server = await startServer();
+  const user = await server.signInUser(AOIFE);
+  await createSession(server.database, { createdBy: user.id });
+  const phone = await renderApp(server, { user, path: '/sessions' });
+  await phone.pressControl(/^Test Session/);
+  await phone.pressControl('Back');
+
+  await deleteAccount(phone);
+  await phone.findByText('Your account is deleted');
+  // Caching this tune makes the phone store its query cache again.
+  await phone.openDeepLink(`/tunes/${getDemoTuneId('The Kesh')}`);
+  await waitForCachedText(phone, getDemoTuneId('The Kesh'));
+
+  expect(phone.getStoredItems().get(QUERY_CACHE_KEY)).not.toContain(user.id);
+});
+
+test("a restart just after the deletion leaves nothing of the user's on the phone", async () => {
+  const { phone, listStoredUserData } = await startWithStoredUserData();
+  await deleteAccount(phone);
+  await phone.findByText('Your account is deleted');
+
+  await phone.restartApp();
+
+  await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
+});
+
+test('an erasure that failed on the phone is repeated after a restart', async () => {
+  const { phone, listStoredUserData } = await startWithStoredUserData();
+  jest.spyOn(phone.getAsyncStorage(), 'getAllKeys').mockRejectedValue(new Error('Storage failed'));
+  await deleteAccount(phone);
+  await phone.findByText(errors.UNEXPECTED);
+
+  await phone.restartApp('/me');
+
+  await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
+});
+
 test("a deletion on another phone erases the user's data at this phone's next request", async () => {
   const { server, user, phone, listStoredUserData } = await startWithStoredUserData();
   await server.callEndpoint(deleteAccountEndpoint, {}, user);
 
-  await phone.restartApp('/me');
+  await phone.pressControl('Me', 'tab');
 
   await waitFor(async () => expect(await listStoredUserData()).toEqual([]));
 });
@@ -161,7 +201,7 @@ test('a deletion whose response was lost is completed on the phone after reconne
   await phone.setNetworkState('online');
 
   expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();
-  expect(phone.adapters.secureStorage.items.size).toBe(0);
+  await waitFor(() => expect(phone.adapters.secureStorage.items.size).toBe(0));
 });
 
 test('a deletion whose response was lost is completed on the phone after a restart', async () => {
@@ -171,7 +211,7 @@ test('a deletion whose response was lost is completed on the phone after a resta
   await phone.setNetworkState('online');
 
   expect(await phone.findByText('Your account is deleted')).toBeOnTheScreen();
-  expect(phone.adapters.secureStorage.items.size).toBe(0);
+  await waitFor(() => expect(phone.adapters.secureStorage.items.size).toBe(0));
 });
 
 test('an offline deletion with an expired authToken erases nothing', async () => {

@@ -86,6 +86,7 @@ export async function renderApp(server: AppTestServer, options: RenderAppOptions
     element: phoneScreen.element,
     adapters,
     system,
+    getAsyncStorage: () => asyncStorage,
     getStoredItems: () => asyncStorage.items,
     pressControl,
     enterText,

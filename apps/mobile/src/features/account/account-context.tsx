@@ -30,6 +30,7 @@ interface AccountActions {
   setUser: (user: User) => void;
   reportExpiredAuthToken: (rejection: AuthTokenRejection) => void;
   reportDeletedUser: (userId: string) => void;
+  reportErasedUser: () => void;
 }
 
 interface Account extends AccountActions {
@@ -52,6 +53,7 @@ function createAccountActions(dispatch: Dispatch<AccountEvent>): AccountActions 
     setUser: (user) => dispatch({ type: 'userUpdated', user }),
     reportExpiredAuthToken: (rejection) => dispatch({ type: 'authTokenRejected', ...rejection }),
     reportDeletedUser: (userId) => dispatch({ type: 'userDeleted', userId }),
+    reportErasedUser: () => dispatch({ type: 'userErased' }),
   };
 }
 
@@ -72,12 +74,14 @@ export function AccountProvider({
   const storedCredentials = useRef(initialCredentials);
   useEffect(() => {
     if (credentials === storedCredentials.current) return;
+    // The authToken is removed last, so that the next start repeats an interrupted erasure.
+    if (deletedUserId !== null) return;
     storedCredentials.current = credentials;
     const write = credentials
       ? writeStoredValue(secureStorage, CREDENTIALS_FORMAT, credentials)
       : secureStorage.removeItem(CREDENTIALS_FORMAT.key);
     write.catch(monitoring.captureError);
-  }, [credentials, secureStorage, monitoring]);
+  }, [credentials, deletedUserId, secureStorage, monitoring]);
 
   // A parent's effects run after its children's, so the action finds the user's queues started.
   useEffect(() => {

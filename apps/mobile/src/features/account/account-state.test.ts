@@ -8,7 +8,7 @@ function applyEvents(...events) {
   return events.reduce(reduceAccountState, createAccountState(CREDENTIALS));
 }
 
-test('a 401 opens the sign-in sheet and keeps the user', () => {
+test('a rejected authToken opens the sign-in sheet and keeps the user', () => {
   expect(applyEvents(READ_REJECTED)).toMatchObject({
     credentials: CREDENTIALS,
     signInRequest: expect.anything(),
@@ -43,4 +43,20 @@ test('a late response about another account does not replace the user', () => {
 
 test("a late report of another account's deletion does not sign the user out", () => {
   expect(applyEvents({ type: 'userDeleted', userId: 'sean' }).credentials).toEqual(CREDENTIALS);
+});
+
+test('a deletion that the sign-out request reports still starts the erasure', () => {
+  const state = applyEvents({ type: 'signedOut' }, { type: 'userDeleted', userId: 'aoife' });
+
+  expect(state.deletedUserId).toBe('aoife');
+});
+
+test("a late report of a deletion leaves a guest's sign-in sheet open", () => {
+  const state = applyEvents(
+    { type: 'signedOut' },
+    { type: 'signInOpened', request: {} },
+    { type: 'userDeleted', userId: 'aoife' },
+  );
+
+  expect(state.signInRequest).not.toBeNull();
 });

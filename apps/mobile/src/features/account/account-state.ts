@@ -17,13 +17,13 @@ export interface SignInRequest {
 
 export interface AccountState {
   credentials: Credentials | null;
-  /** The server answered 401. The user stays signed in on the phone, so their queues are kept. */
+  /** The server answered UNAUTHENTICATED. The user stays signed in, so their queues are kept. */
   isAuthTokenExpired: boolean;
   /** Set while the sign-in sheet is open. */
   signInRequest: SignInRequest | null;
   /** The request that led to the last sign-in. */
   fulfilledRequest: SignInRequest | null;
-  /** Set from an account's deletion until the next sign-in. */
+  /** Set from an account's deletion until its data has been erased from the phone. */
   deletedUserId: string | null;
 }
 
@@ -39,6 +39,7 @@ export type AccountEvent =
   | { type: 'signedOut' }
   | { type: 'userUpdated'; user: User }
   | { type: 'userDeleted'; userId: string }
+  | { type: 'userErased' }
   | ({ type: 'authTokenRejected' } & AuthTokenRejection);
 
 export function createAccountState(credentials: Credentials | null): AccountState {
@@ -65,8 +66,11 @@ export function reduceAccountState(state: AccountState, event: AccountEvent): Ac
       if (state.credentials?.user.id !== event.user.id) return state;
       return { ...state, credentials: { ...state.credentials, user: event.user } };
     case 'userDeleted':
-      if (state.credentials?.user.id !== event.userId) return state;
+      if (state.credentials === null) return { ...state, deletedUserId: event.userId };
+      if (state.credentials.user.id !== event.userId) return state;
       return { ...createAccountState(null), deletedUserId: event.userId };
+    case 'userErased':
+      return { ...state, deletedUserId: null };
     case 'authTokenRejected':
       if (state.credentials?.authToken !== event.authToken) return state;
       // Background reads do not reopen a sheet that the user has dismissed.

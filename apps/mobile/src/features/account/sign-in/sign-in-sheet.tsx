@@ -59,7 +59,7 @@ function OpenSignInSheet({ reason }: { reason?: string }): ReactElement {
   );
 }
 
-/** Mounted once. `useSignedInAction`, `openSignIn` and a 401 response open it. */
+/** Mounted once. `useSignedInAction`, `openSignIn` and an UNAUTHENTICATED response open it. */
 export function SignInSheet(): ReactElement | null {
   const { signInRequest } = useAccount();
   return signInRequest && <OpenSignInSheet reason={signInRequest.reason} />;

@@ -109,7 +109,7 @@ export const connectionMachine = setup({
         ],
         close: [
           {
-            // Resubscribes as a guest. The next write gets a 401, which opens the sign-in sheet.
+            // Resubscribes as a guest. ApiProvider handles the 401 that the next write gets.
             guard: ({ event }) => event.code === getCloseCode('UNAUTHENTICATED'),
             target: 'open',
             reenter: true,
