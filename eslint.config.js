@@ -124,6 +124,14 @@ export default defineConfig(
       'jest/expect-expect': 'error',
       'jest/no-disabled-tests': 'error',
       'jest/prefer-importing-jest-globals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > :matches([callee.name='assert'], [callee.property.name='assert'])",
+          message: "fast-check's assert returns a promise, which the test must await.",
+        },
+      ],
     },
   },
 );

@@ -152,14 +152,14 @@ describe('with more matches than are returned', () => {
 
   test.each(['l', 'lork', 'lark 1'])(
     "reranking a guest's matches for %j equals a ranked search",
-    (query) => {
+    async (query) => {
       const index = new TuneSearchIndex(manyTunes);
       const tuneIds = subarray(
         manyTunes.map(({ id }) => id),
         { maxLength: 40 },
       );
 
-      assert(
+      await assert(
         property(tuneIds, tuneIds, nat(3), (ownIds, playedIds, playCount) => {
           const ranking = {
             ownTuneIds: new Set(ownIds),

@@ -13,7 +13,7 @@ function applyEdit(word, { index, deleteCount, insertedText }) {
   return word.slice(0, index) + insertedText + word.slice(index + deleteCount);
 }
 
-test('the character masks exclude no word that isCandidateWord accepts', () => {
+test('the character masks exclude no word that isCandidateWord accepts', async () => {
   const property = fastCheck.property(
     fastCheck.stringMatching(/^[a-z]{1,12}$/),
     fastCheck.array(editArbitrary, { maxLength: 2 }),
@@ -30,5 +30,5 @@ test('the character masks exclude no word that isCandidateWord accepts', () => {
     },
   );
 
-  fastCheck.assert(property, { seed: 1, numRuns: 5000 });
+  await fastCheck.assert(property, { seed: 1, numRuns: 5000 });
 });
