@@ -95,7 +95,10 @@ test('a mutation that arrives while its account is being deleted gets 401', asyn
     () => addTune(opener),
   ]);
 
-  expect(responses).toMatchObject([{ statusCode: 200 }, { statusCode: 401 }]);
+  expect(responses).toMatchObject([
+    { statusCode: 200 },
+    { statusCode: 401, body: { code: 'ACCOUNT_DELETED' } },
+  ]);
 });
 
 test('of two simultaneous deletions of an account, the later one gets 401', async () => {
@@ -107,5 +110,8 @@ test('of two simultaneous deletions of an account, the later one gets 401', asyn
     deleteAccount,
   ]);
 
-  expect(responses).toMatchObject([{ statusCode: 200 }, { statusCode: 401 }]);
+  expect(responses).toMatchObject([
+    { statusCode: 200 },
+    { statusCode: 401, body: { code: 'ACCOUNT_DELETED' } },
+  ]);
 });

@@ -1,10 +1,7 @@
 import type { Endpoint } from '@tune-tracker/core/api/endpoint.ts';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import {
-  findUserIdByAuthToken,
-  isAuthTokenOfDeletedUser,
-} from '../features/auth/auth-token-repository.ts';
+import { verifyAuthToken } from '../features/auth/auth-token-repository.ts';
 import type { ServerDependencies } from '../server-context.ts';
 
 declare module 'fastify' {
@@ -33,11 +30,13 @@ export function registerAuthentication(
     if (access === 'public' || (access === 'personalized' && authToken === undefined)) return;
     if (authToken === undefined) throw new ApiError('UNAUTHENTICATED', 'Missing authToken');
 
-    request.userId = await findUserIdByAuthToken(database, authToken, clock.getNow());
-    if (request.userId !== null) return;
-    if (await isAuthTokenOfDeletedUser(database, authToken)) {
+    const storedToken = await verifyAuthToken(database, authToken, clock.getNow());
+    if (storedToken === undefined) {
+      throw new ApiError('UNAUTHENTICATED', 'Revoked or expired authToken');
+    }
+    if (storedToken.userId === null) {
       throw new ApiError('ACCOUNT_DELETED', 'authToken belongs to a deleted user');
     }
-    throw new ApiError('UNAUTHENTICATED', 'Revoked or expired authToken');
+    request.userId = storedToken.userId;
   });
 }

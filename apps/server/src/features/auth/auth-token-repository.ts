@@ -25,12 +25,15 @@ export async function createAuthToken(
   return authToken;
 }
 
-/** Renews a valid `authToken`. Returns null for one that is unknown, revoked or expired. */
-export async function findUserIdByAuthToken(
+/**
+ * Renews a valid `authToken`. Returns undefined for one that is unknown, revoked or expired, and a
+ * null `userId` for a deleted user's.
+ */
+export async function verifyAuthToken(
   database: Database,
   authToken: string,
   now: Date,
-): Promise<string | null> {
+): Promise<{ userId: string | null } | undefined> {
   const tokenHash = hashAuthToken(authToken);
   // Most requests run this, and building it with Kysely would take as long as running it.
   const {
@@ -40,10 +43,10 @@ export async function findUserIdByAuthToken(
       tokenHash,
     ]),
   );
-  if (row === undefined || row.userId === null) return null;
+  if (row === undefined || row.userId === null) return row;
 
   const idleMs = now.getTime() - row.lastUsedAt.getTime();
-  if (idleMs > IDLE_LIFETIME_MS) return null;
+  if (idleMs > IDLE_LIFETIME_MS) return undefined;
   if (idleMs > RENEWAL_INTERVAL_MS) {
     await database
       .updateTable('authTokens')
@@ -51,19 +54,7 @@ export async function findUserIdByAuthToken(
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return row.userId;
-}
-
-export async function isAuthTokenOfDeletedUser(
-  database: Database,
-  authToken: string,
-): Promise<boolean> {
-  const row = await database
-    .selectFrom('authTokens')
-    .select('userId')
-    .where('tokenHash', '=', hashAuthToken(authToken))
-    .executeTakeFirst();
-  return row?.userId === null;
+  return row;
 }
 
 export async function deleteAuthToken(database: Database, authToken: string): Promise<void> {

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { WebSocket } from '@fastify/websocket';
 import { ApiError } from '@tune-tracker/core/api/errors.ts';
 import type { ServerContext } from '../../server-context.ts';
-import { findUserIdByAuthToken } from '../auth/auth-token-repository.ts';
+import { verifyAuthToken } from '../auth/auth-token-repository.ts';
 import { closeSocket } from './socket-handshake.ts';
 
 const EVERY_USER = Symbol('EVERY_USER');
@@ -18,7 +18,8 @@ export function createSocketAuthenticator({
   notifications.onReconnect(() => revocations.emit(EVERY_USER));
 
   return async function authenticateSocket(socket, authToken) {
-    const findUserId = () => findUserIdByAuthToken(database, authToken, clock.getNow());
+    const findUserId = async () =>
+      (await verifyAuthToken(database, authToken, clock.getNow()))?.userId ?? null;
     const userId = await findUserId();
     if (userId === null) throw new ApiError('UNAUTHENTICATED', 'Revoked or expired authToken');
     if (socket.readyState === socket.CLOSED) return userId;
