@@ -51,38 +51,29 @@ function isRemovalOfMissingEntry(item: LiveLogItem): boolean {
   return item.errorCode === 'ENTRY_NOT_FOUND' || item.errorCode === 'NIGHT_NOT_FOUND';
 }
 
-/** When the player has removed an entry that the server does not have, nothing is left to sync. */
-function dropCancelledEntries(items: LiveLogItem[]): LiveLogItem[] {
-  let keptItems: LiveLogItem[] = [];
-  for (const item of items) {
-    if (isRemovalOfMissingEntry(item)) {
-      keptItems = keptItems.filter(
-        (earlierItem) =>
-          earlierItem.status !== 'failed' || getEntryId(earlierItem) !== getEntryId(item),
-      );
-    } else {
-      keptItems.push(item);
-    }
+/** Returns `item` and the earlier items that it cancels, when nothing of them is left to sync. */
+function listCancelledItems(item: LiveLogItem, earlierItems: LiveLogItem[]): LiveLogItem[] {
+  if (item.status !== 'failed') return [];
+  const entryItems = earlierItems.filter(
+    (earlierItem) => getEntryId(earlierItem) === getEntryId(item),
+  );
+  if (isRemovalOfMissingEntry(item)) {
+    return [...entryItems.filter(({ status }) => status === 'failed'), item];
   }
-  return keptItems;
+  const previousItem = entryItems.at(-1);
+  const isUndoOfRejectedRemoval =
+    item.mutation.type === 'addTune' &&
+    previousItem?.status === 'failed' &&
+    previousItem.mutation.type === 'removeTune';
+  return isUndoOfRejectedRemoval ? [previousItem, item] : [];
 }
 
-function isRejected(item: LiveLogItem | undefined, type: LocalMutation['type']): boolean {
-  return item?.status === 'failed' && item.mutation.type === type;
-}
-
-/** When the server has rejected both a removal and its Undo, nothing is left to sync. */
-function dropUndoneRemovals(items: LiveLogItem[]): LiveLogItem[] {
+function dropCancelledItems(items: LiveLogItem[]): LiveLogItem[] {
   let keptItems: LiveLogItem[] = [];
   for (const item of items) {
-    const previousItem = isRejected(item, 'addTune')
-      ? keptItems.findLast((earlierItem) => getEntryId(earlierItem) === getEntryId(item))
-      : undefined;
-    if (isRejected(previousItem, 'removeTune')) {
-      keptItems = keptItems.filter((earlierItem) => earlierItem !== previousItem);
-    } else {
-      keptItems.push(item);
-    }
+    const cancelledItems = listCancelledItems(item, keptItems);
+    if (cancelledItems.length === 0) keptItems.push(item);
+    else keptItems = keptItems.filter((keptItem) => !cancelledItems.includes(keptItem));
   }
   return keptItems;
 }
@@ -142,5 +133,5 @@ export const LIVE_LOG_QUEUE: QueueDefinition<LocalMutation, MutationResult> = {
     const { tune, ...body } = mutation;
     return apiClient.sendRequest(postMutationEndpoint, { body });
   },
-  rewriteItems: (items) => dropUndoneRemovals(dropCancelledEntries(rewriteNightIds(items))),
+  rewriteItems: (items) => dropCancelledItems(rewriteNightIds(items)),
 };
