@@ -5,6 +5,7 @@ import { QUERY_CACHE_KEY } from '@tune-tracker/mobile/api/query-cache-format.ts'
 import { errors } from '@tune-tracker/mobile/i18n/en/errors.ts';
 import { getDemoTuneId } from '../../dev/server/demo/seed-demo-catalog.ts';
 import { completeSignIn } from '../app/complete-sign-in.ts';
+import { waitForCachedText } from '../app/live-log-phone.ts';
 import { renderApp } from '../app/render-app.tsx';
 import { startServer } from '../app/start-server.ts';
 
@@ -90,13 +91,12 @@ test('removes private responses from the stored query cache on sign-out', async 
   const server = await startServer();
   const user = await server.signInUser(AOIFE);
   const phone = await renderApp(server, { user, path: `/tunes/${getDemoTuneId('The Kesh')}` });
-  const readQueryCache = () => phone.getStoredItems().get(QUERY_CACHE_KEY);
-  await waitFor(() => expect(readQueryCache()).toContain(user.id));
+  await waitForCachedText(phone, user.id);
 
   await phone.pressControl('Me', 'tab');
   await phone.pressControl('Sign out');
 
-  await waitFor(() => expect(readQueryCache()).not.toContain(user.id));
+  await waitFor(() => expect(phone.getStoredItems().get(QUERY_CACHE_KEY)).not.toContain(user.id));
 });
 
 test.each(['offline', 'unresponsive'] as const)(

@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { downloadLibraryTunesEndpoint } from '@tune-tracker/core/api/tune-library.ts';
-import { FeatureExtractor } from '@tune-tracker/core/recognition/feature-extractor.ts';
 import { matchTune } from '@tune-tracker/core/recognition/matcher.ts';
 import { runSteps } from '@tune-tracker/core/recognition/steps.ts';
 import { createApiClient } from '@tune-tracker/mobile/api/api-client.ts';
@@ -13,7 +12,7 @@ import { FakeSqlite } from '../app/fakes/fake-sqlite.ts';
 import { createTune } from '../support/factories/tunes.ts';
 import { addGeneratedUserTunes, addUserTune } from '../support/factories/user-tunes.ts';
 import { createUser } from '../support/factories/users.ts';
-import { DEFAULT_SAMPLE_RATE_HZ, synthesizeTuneAudio } from '../support/synthesize-audio.ts';
+import { extractFeatures, synthesizeTuneAudio } from '../support/synthesize-audio.ts';
 import { setUpTestServer } from '../support/test-server.ts';
 
 const { server, database, sendRequest } = await setUpTestServer({ seed: 'catalog' });
@@ -192,9 +191,7 @@ describe('reading', () => {
 
   test('identifies a saved tune from audio', async () => {
     await refreshLibrary(null);
-    const extractor = new FeatureExtractor(DEFAULT_SAMPLE_RATE_HZ);
-    extractor.addSamples(synthesizeTuneAudio(popularTune.settings[0], {}));
-    const features = runSteps(extractor.extractFeatures());
+    const features = extractFeatures(synthesizeTuneAudio(popularTune.settings[0]));
 
     const matches = runSteps(matchTune(await library.loadTuneIndex(), features));
 
