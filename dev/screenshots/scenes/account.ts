@@ -100,6 +100,13 @@ export const scenes: Scenes = {
     await context.phone.pressControl(context.formatMessage('account.delete'));
     await context.phone.waitForText(context.formatMessage('account.deleteMessage'));
   },
+  async deleted(context) {
+    const { phone, formatMessage } = context;
+    await openMe(context);
+    await phone.pressControl(formatMessage('account.delete'));
+    await phone.pressControl(formatMessage('account.deleteConfirm'));
+    await phone.waitForText(formatMessage('account.deleted'));
+  },
   async about({ phone, formatMessage }) {
     await phone.launchApp('/about');
     await phone.waitForText(formatMessage('account.aboutPage.audioTitle'));

@@ -68,6 +68,11 @@ export const scenes: Scenes = {
     await openTune(context, 'The Banshee');
     await context.phone.waitForText(context.formatMessage('notation.cannotDraw'));
   },
+  async 'too-large'(context) {
+    await updateSettings(context, 'The Banshee', { abc: 'G2GD EDEG|AGAB d2Bd|\n'.repeat(150) });
+    await openTune(context, 'The Banshee');
+    await context.phone.waitForText(context.formatMessage('notation.tooLargeToDraw'));
+  },
   async 'full-screen'(context) {
     await openFullScreen(context, 'The Boys of Bluehill');
     await pauseInSecondBar(context);
